@@ -1,0 +1,4 @@
+export interface LoadFailure {
+  reason: 'storageError' | 'newerFormat' | 'unreadableBatch' | 'emptyStore'
+  hasSnapshot: boolean
+}
