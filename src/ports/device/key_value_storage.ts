@@ -1,0 +1,7 @@
+/** Only `setItem` is atomic. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>
+  getItem(key: string): Promise<string | null>
+  setItem(key: string, value: string): Promise<void>
+  multiRemove(keys: readonly string[]): Promise<void>
+}

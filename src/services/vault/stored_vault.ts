@@ -1,0 +1,118 @@
+import {
+  NewerFormatError,
+  parseBatch,
+  serializeBatch,
+  splitIntoBatches,
+} from '@/domain/vault/batch'
+import type { LoadFailure } from '@/domain/vault/load_failure'
+import type { StoredRecord } from '@/domain/vault/vault_record'
+import type { DevicePorts } from '@/ports/device/device_ports'
+import { BatchLog } from './batch_log'
+import { RecordTable } from './record_table'
+
+export type VaultPorts = Pick<DevicePorts, 'storage' | 'documentFiles' | 'clock' | 'cryptography'>
+
+interface RecoveryState {
+  /** Unreadable batches that the user has been told about. They stay in storage. */
+  acknowledgedKeys: string[]
+  /** True while a snapshot is partly copied into storage. */
+  isRestoring: boolean
+}
+
+/** One vault's batches, snapshot and recovery state. An instance is loaded once. */
+export class StoredVault {
+  readonly table = new RecordTable()
+  private readonly keyPrefix: string
+  private readonly snapshotPath: string
+  private readonly log: BatchLog
+  private unreadableKeys: string[] = []
+
+  constructor(
+    private readonly ports: VaultPorts,
+    readonly name: string,
+  ) {
+    this.keyPrefix = `vaults/${name}/`
+    this.snapshotPath = `snapshots/${name}.json`
+    this.log = new BatchLog(ports.storage, `${this.keyPrefix}batches/`)
+  }
+
+  get needsCompaction(): boolean {
+    return this.log.needsCompaction
+  }
+
+  /** Fills `table` with every readable batch. Returns the failure that blocks writes, if any. */
+  async load(): Promise<LoadFailure | undefined> {
+    try {
+      const { batches, unreadableKeys } = await this.log.read()
+      for (const batch of batches) this.table.applyBatch(batch.records, batch.isPendingSync ?? true)
+      this.unreadableKeys = unreadableKeys
+      return await this.findDataLoss(batches.length)
+    } catch (error) {
+      const reason = error instanceof NewerFormatError ? 'newerFormat' : 'storageError'
+      return { reason, hasSnapshot: false }
+    }
+  }
+
+  async writeBatch(records: readonly StoredRecord[], isPendingSync: boolean): Promise<void> {
+    await this.log.append(serializeBatch(records, { isPendingSync }))
+    this.table.applyBatch(records, isPendingSync)
+  }
+
+  compact(): Promise<void> {
+    return this.log.compact(this.table.serializeBatches())
+  }
+
+  async writeSnapshot(): Promise<void> {
+    const records = this.table.getAllRecords()
+    if (records.length > 0)
+      await this.ports.documentFiles.write(this.snapshotPath, serializeBatch(records))
+  }
+
+  /** Merges the snapshot into what is still readable. */
+  async restoreSnapshot(): Promise<void> {
+    const json = await this.ports.documentFiles.readText(this.snapshotPath)
+    const { records } = parseBatch(this.snapshotPath, json)
+    const missingRecords = records.filter((record) => this.table.isNewRevision(record))
+
+    await this.writeRecoveryState({ acknowledgedKeys: [], isRestoring: true })
+    for (const group of splitIntoBatches(missingRecords)) await this.writeBatch(group, true)
+    await this.writeRecoveryState({ acknowledgedKeys: this.unreadableKeys, isRestoring: false })
+  }
+
+  /** Continues with what is readable. The snapshot is renamed, so that it is never overwritten. */
+  async acknowledgeDataLoss(): Promise<void> {
+    const { documentFiles, clock } = this.ports
+    if (documentFiles.exists(this.snapshotPath)) {
+      const preservedPath = `snapshots/${this.name}.${clock.now()}.json`
+      await documentFiles.importFile(documentFiles.getUri(this.snapshotPath), preservedPath)
+    }
+    await this.writeRecoveryState({ acknowledgedKeys: this.unreadableKeys, isRestoring: false })
+  }
+
+  /** Removes the snapshot first: an empty store beside a snapshot would be a failed load. */
+  async erase(): Promise<void> {
+    await this.ports.documentFiles.removeFile(this.snapshotPath)
+    const keys = await this.ports.storage.getAllKeys()
+    await this.ports.storage.multiRemove(keys.filter((key) => key.startsWith(this.keyPrefix)))
+  }
+
+  private async findDataLoss(batchCount: number): Promise<LoadFailure | undefined> {
+    const hasSnapshot = this.ports.documentFiles.exists(this.snapshotPath)
+    const { acknowledgedKeys, isRestoring } = await this.readRecoveryState()
+    if (this.unreadableKeys.some((key) => !acknowledgedKeys.includes(key))) {
+      return { reason: 'unreadableBatch', hasSnapshot }
+    }
+    if (isRestoring || (hasSnapshot && batchCount === 0))
+      return { reason: 'emptyStore', hasSnapshot }
+    return undefined
+  }
+
+  private async readRecoveryState(): Promise<RecoveryState> {
+    const json = await this.ports.storage.getItem(`${this.keyPrefix}recovery`)
+    return json ? JSON.parse(json) : { acknowledgedKeys: [], isRestoring: false }
+  }
+
+  private writeRecoveryState(state: RecoveryState): Promise<void> {
+    return this.ports.storage.setItem(`${this.keyPrefix}recovery`, JSON.stringify(state))
+  }
+}
