@@ -1,0 +1,17 @@
+import type { LaunchOptions } from '@playwright/test'
+import which from 'which'
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+/** Returns Playwright options for the Chromium in `CHROMIUM_PATH`, or else the one on `PATH`. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean)
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`,
+    )
+  }
+  return { executablePath, args: ['--disable-quic'] }
+}

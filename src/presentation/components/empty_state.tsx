@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { SPACING } from '@/theme/geometry'
+import { Button, type Action } from './button'
+import { Column } from './stack'
+import { Text } from './text'
+
+interface EmptyStateProps {
+  artwork: ReactNode
+  title: string
+  message: string
+  action?: Action
+}
+
+/** Fills a screen that has no content: empty, locked or failed. */
+export function EmptyState({ artwork, title, message, action }: EmptyStateProps): ReactElement {
+  return (
+    <Column gap="lg" align="center" justify="center" style={styles.container}>
+      {artwork}
+      <Column gap="sm" style={styles.text}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="muted" align="center">
+          {message}
+        </Text>
+      </Column>
+      {action && <Button {...action} style={styles.action} />}
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingVertical: SPACING.xl },
+  text: { width: '100%', maxWidth: 300 },
+  action: { paddingHorizontal: SPACING.xxl },
+})

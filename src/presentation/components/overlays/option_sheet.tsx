@@ -1,0 +1,57 @@
+import Check from 'lucide-react-native/icons/check'
+import type { ReactElement, ReactNode } from 'react'
+import { createStylesHook, useTheme } from '@/hooks/use_theme'
+import { RADII, SPACING } from '@/theme/geometry'
+import type { Action } from '../button'
+import { ListRow } from '../list_row'
+import { Touchable } from '../touchable'
+import { Sheet, type SheetProps } from './sheet'
+
+export interface SheetOption extends Action {
+  description?: string
+  leading?: ReactNode
+  /** Set on every option of a single choice; omitted for commands. */
+  isSelected?: boolean
+}
+
+/** Choosing an option also closes the sheet. */
+export function OptionSheet({
+  options,
+  ...sheetProps
+}: SheetProps & { options: readonly SheetOption[] }): ReactElement {
+  const styles = useStyles()
+  const { colors } = useTheme()
+  return (
+    <Sheet {...sheetProps}>
+      {options.map(({ label, description, leading, isSelected, onPress }, index) => (
+        <Touchable
+          key={index}
+          role={isSelected === undefined ? 'button' : 'radio'}
+          aria-label={label}
+          aria-checked={isSelected}
+          accessibilityHint={description}
+          style={styles.option}
+          onPress={() => {
+            sheetProps.onClose()
+            onPress()
+          }}
+        >
+          <ListRow
+            title={label}
+            subtitle={description}
+            leading={leading}
+            trailing={isSelected && <Check size={20} color={colors.primary} />}
+          />
+        </Touchable>
+      ))}
+    </Sheet>
+  )
+}
+
+const useStyles = createStylesHook(({ colors, isDark }) => ({
+  option: {
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.card,
+    backgroundColor: isDark ? colors.tint : colors.page,
+  },
+}))

@@ -1,0 +1,70 @@
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createStylesHook } from '@/hooks/use_theme'
+import { SPACING } from '@/theme/geometry'
+import { Header, type HeaderProps } from './header'
+
+interface ScreenProps extends Partial<HeaderProps> {
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode
+  /** Pass false when `children` scroll by themselves, as a list does. */
+  isScrollable?: boolean
+  children: ReactNode
+}
+
+/** Owns the header, the safe area, scrolling and the keyboard. Without `title` it has no header. */
+export function Screen({
+  title,
+  footer,
+  isScrollable = true,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
+  return (
+    <View style={styles.page}>
+      {title ? <Header title={title} {...headerProps} /> : <View style={{ height: insets.top }} />}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + SPACING.xl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            !footer && { paddingBottom: insets.bottom + SPACING.lg },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.page}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+}))

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+import { createStylesHook } from '@/hooks/use_theme'
+import { RADII, SPACING } from '@/theme/geometry'
+import type { ChoiceProps } from './chip_group'
+import { Row } from './stack'
+import { Text } from './text'
+import { Touchable } from './touchable'
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles()
+  return (
+    <Row role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <Text variant="label" color={isSelected ? 'heading' : 'muted'} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </Row>
+  )
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  track: { borderRadius: RADII.pill, backgroundColor: colors.tint },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.pill,
+    borderWidth: 3,
+    borderColor: colors.tint,
+  },
+  selectedSegment: { backgroundColor: colors.card },
+}))

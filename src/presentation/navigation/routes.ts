@@ -1,0 +1,59 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native'
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack'
+import type { CalendarDate } from '@/domain/calendar/calendar_date'
+
+export type HomeTabRoutes = {
+  Pets: undefined
+  Reminders: undefined
+  Settings: undefined
+}
+
+export type PetTabRoutes = {
+  Timeline: undefined
+  Vaccines: undefined
+  Visits: undefined
+  Meds: undefined
+  Weight: undefined
+}
+
+/** Without `recordId` the form creates a record. */
+interface RecordFormParams {
+  petId: string
+  recordId?: string
+}
+
+export type CoreRoutes = {
+  Onboarding: undefined
+  Home: NavigatorScreenParams<HomeTabRoutes> | undefined
+  PetDetail: { petId: string; screen?: keyof PetTabRoutes }
+  PetProfile: { petId: string }
+  PetForm: { petId?: string }
+  DeceasedForm: { petId: string }
+  RecentlyDeleted: undefined
+  VaccineForm: RecordFormParams & { previousDoseId?: string }
+  VisitForm: RecordFormParams & { reason?: string }
+  MedicationForm: RecordFormParams
+  RefillForm: { recordId: string }
+  WeightForm: RecordFormParams
+  ReminderForm: Partial<RecordFormParams> & { dueOn?: CalendarDate }
+  ReminderHistory: undefined
+  HibernationGuide: undefined
+  Emergency: { petId?: string }
+  Vets: undefined
+  /** When no vet has `vetId`, the form creates one with that id. */
+  VetForm: { vetId?: string; isEmergency?: boolean }
+  OwnerContactForm: undefined
+  Privacy: undefined
+  CrashLog: undefined
+}
+
+export type RootRoutes = CoreRoutes & { Paywall: undefined; Document: Required<RecordFormParams> }
+
+export type PageProps<Route extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Route>
+
+export function useRootNavigation(): NativeStackNavigationProp<RootRoutes> {
+  return useNavigation()
+}
