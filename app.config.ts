@@ -1,0 +1,102 @@
+import type { ExpoConfig } from 'expo/config'
+import 'tsx/cjs'
+import { version } from './package.json'
+import { DARK_THEME, LIGHT_THEME } from './src/theme/colors'
+
+/** Each variant installs beside the others and keeps its own data. */
+const VARIANTS = {
+  development: { name: 'Tailkeep Dev', applicationId: 'app.tailkeep.dev', scheme: 'tailkeep-dev' },
+  preview: {
+    name: 'Tailkeep Preview',
+    applicationId: 'app.tailkeep.preview',
+    scheme: 'tailkeep-preview',
+  },
+  production: { name: 'Tailkeep', applicationId: 'app.tailkeep', scheme: 'tailkeep' },
+}
+
+const CAMERA_USAGE = 'Tailkeep uses the camera to photograph your pet and their vet documents.'
+const PHOTOS_USAGE =
+  'Tailkeep opens the photos that you choose of your pet and their vet documents.'
+
+/** Returns the environment variable `name`, or the first of `choices` when it is not set. */
+function readChoice<Choice extends string>(name: string, choices: [Choice, ...Choice[]]): Choice {
+  const value = process.env[name] || choices[0]
+  const choice = choices.find((candidate) => candidate === value)
+  if (!choice) throw new Error(`${name} is "${value}"; expected one of ${choices.join(', ')}`)
+  return choice
+}
+
+export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig {
+  const { name, applicationId, scheme } = VARIANTS[variantName]
+  return {
+    name,
+    slug: 'tailkeep',
+    version,
+    scheme,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    primaryColor: LIGHT_THEME.colors.primary,
+    ios: {
+      bundleIdentifier: applicationId,
+      config: { usesNonExemptEncryption: false },
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyCollectedDataTypes: [],
+        NSPrivacyAccessedAPITypes: Object.entries({
+          UserDefaults: ['CA92.1', '1C8F.1'],
+          FileTimestamp: ['C617.1', '3B52.1'],
+          DiskSpace: ['E174.1'],
+          SystemBootTime: ['35F9.1'],
+        }).map(([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        })),
+      },
+    },
+    android: {
+      package: applicationId,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive_icon.png',
+        monochromeImage: './assets/adaptive_icon.png',
+        backgroundColor: LIGHT_THEME.colors.bar,
+      },
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.RECORD_AUDIO',
+      ],
+    },
+    plugins: [
+      // Mods run in reverse order, so this one must be first to see what the others add.
+      './plugins/with_local_notifications_only',
+      './plugins/with_vault_storage',
+      [
+        'expo-notifications',
+        { icon: './assets/notification_icon.png', color: LIGHT_THEME.colors.primary },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash_icon.png',
+          imageWidth: 140,
+          backgroundColor: LIGHT_THEME.colors.bar,
+          dark: { image: './assets/splash_icon.png', backgroundColor: DARK_THEME.colors.bar },
+        },
+      ],
+      ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: CAMERA_USAGE,
+          photosPermission: PHOTOS_USAGE,
+          microphonePermission: false,
+        },
+      ],
+      'expo-localization',
+    ],
+    extra: {},
+  }
+}
+
+export default createAppConfig(readChoice('APP_ENV', ['production', 'preview', 'development']))

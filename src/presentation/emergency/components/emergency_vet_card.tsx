@@ -1,0 +1,53 @@
+import Navigation from 'lucide-react-native/icons/navigation'
+import PhoneCall from 'lucide-react-native/icons/phone-call'
+import type { ReactElement } from 'react'
+import { formatPhoneNumber } from '@/domain/contacts/phone_number'
+import type { Vet } from '@/domain/contacts/vet'
+import { usePorts } from '@/hooks/app_context'
+import { Button } from '../../components/button'
+import { Card } from '../../components/card'
+import { useRunTask } from '../../components/feedback/use_run_task'
+import { Column } from '../../components/stack'
+import { Text } from '../../components/text'
+import { useCallVet } from '../use_call_vet'
+
+const CALL_BUTTON_HEIGHT = 64
+
+export function EmergencyVetCard({ vet }: { vet: Vet }): ReactElement {
+  const { linker, locale } = usePorts()
+  const callVet = useCallVet()
+  const runTask = useRunTask()
+  const { address } = vet
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="caption" align="center">
+          {vet.clinic ?? 'Emergency vet'}
+        </Text>
+        <Text variant="title" align="center">
+          {vet.name}
+        </Text>
+        <Text selectable variant="title" weight="regular" color="text" align="center">
+          {formatPhoneNumber(vet.phone, locale.regionCode)}
+        </Text>
+      </Column>
+      <Button
+        variant="danger"
+        icon={PhoneCall}
+        label="Call"
+        accessibilityLabel={`Call ${vet.name}`}
+        onPress={() => callVet(vet)}
+        style={{ minHeight: CALL_BUTTON_HEIGHT }}
+      />
+      {address ? (
+        <Button
+          isCompact
+          variant="tinted"
+          icon={Navigation}
+          label={`Directions to ${address}`}
+          onPress={() => runTask(() => linker.openDirections(address), "Couldn't open a maps app.")}
+        />
+      ) : null}
+    </Card>
+  )
+}

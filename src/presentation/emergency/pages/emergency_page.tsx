@@ -1,0 +1,52 @@
+import PhoneCall from 'lucide-react-native/icons/phone-call'
+import type { ReactElement } from 'react'
+import { getEmergencyVets } from '@/domain/contacts/emergency_vets'
+import { getLivingPets, getVets } from '@/domain/vault/household'
+import { useVaultIndex } from '@/hooks/use_vault'
+import { Card } from '../../components/card'
+import { EmptyState } from '../../components/empty_state'
+import { IconCircle } from '../../components/icon_circle'
+import { CloseButton } from '../../components/screen/header'
+import { Screen } from '../../components/screen/screen'
+import { Section } from '../../components/section'
+import type { PageProps } from '../../navigation/routes'
+import { EmergencyVetCard } from '../components/emergency_vet_card'
+import { TriageCard } from '../components/triage_card'
+import { VetCallList } from '../components/vet_call_list'
+
+export function EmergencyPage({ navigation, route }: PageProps<'Emergency'>): ReactElement {
+  const index = useVaultIndex()
+  const pets = getLivingPets(index)
+  const pet = pets.find(({ id }) => id === route.params.petId) ?? pets[0]
+  const emergencyVets = getEmergencyVets(index, route.params.petId)
+  const otherVets = getVets(index).filter((vet) => !emergencyVets.includes(vet))
+  return (
+    <Screen isEmergency title="Emergency" leading={<CloseButton />}>
+      {emergencyVets.map((vet) => (
+        <EmergencyVetCard key={vet.id} vet={vet} />
+      ))}
+      {emergencyVets.length === 0 && (
+        <>
+          <VetCallList title="Your vets" vets={otherVets} />
+          <Card>
+            <EmptyState
+              artwork={<IconCircle icon={PhoneCall} tone="danger" size={72} />}
+              title="No emergency vet yet"
+              message="Add one, and SOS will call them in a single tap from any screen."
+              action={{
+                label: 'Add emergency vet',
+                onPress: () => navigation.navigate('VetForm', { isEmergency: true }),
+              }}
+            />
+          </Card>
+        </>
+      )}
+      {pet && (
+        <Section title="What the vet will ask">
+          <TriageCard pet={pet} onChangePet={(petId) => navigation.setParams({ petId })} />
+        </Section>
+      )}
+      {emergencyVets.length > 0 && <VetCallList title="Other vets" vets={otherVets} />}
+    </Screen>
+  )
+}

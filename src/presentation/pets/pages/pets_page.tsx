@@ -1,0 +1,62 @@
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+import { getDeletedPets, getPets } from '@/domain/vault/household'
+import { useAddPetDenial } from '@/hooks/use_access'
+import { useVault } from '@/hooks/use_vault'
+import { Button } from '../../components/button'
+import { EmptyState } from '../../components/empty_state'
+import { HouseholdArtwork } from '../../components/household_artwork'
+import { ReadOnlyNotice } from '../../components/read_only_notice'
+import { CardList } from '../../components/screen/card_list'
+import { Screen } from '../../components/screen/screen'
+import { useRootNavigation } from '../../navigation/routes'
+import { PetCard } from '../components/pet_card'
+
+export function PetsPage(): ReactElement {
+  const navigation = useRootNavigation()
+  const pets = useVault(getPets)
+  const deletedPetCount = useVault(getDeletedPets).length
+  const denial = useAddPetDenial()
+
+  function addPet(): void {
+    if (denial) navigation.navigate('Paywall')
+    else navigation.navigate('PetForm', {})
+  }
+
+  return (
+    <Screen title="Pets" leading={null} isScrollable={false}>
+      <CardList
+        header={
+          denial === 'readOnlyVault' ? (
+            <ReadOnlyNotice />
+          ) : (
+            <Button variant="dashed" icon={Plus} label="Add pet" onPress={addPet} />
+          )
+        }
+        sections={[
+          { layout: 'cards', items: pets.filter((pet) => !pet.deceasedOn) },
+          { layout: 'cards', title: 'In memory', items: pets.filter((pet) => pet.deceasedOn) },
+        ]}
+        getKey={(pet) => pet.id}
+        renderItem={(pet) => <PetCard pet={pet} />}
+        emptyState={
+          <EmptyState
+            artwork={<HouseholdArtwork />}
+            title="Add your first pet"
+            message={'A name is all you need to start.\nThe rest can come later.'}
+          />
+        }
+        footer={
+          deletedPetCount > 0 && (
+            <Button
+              isCompact
+              variant="text"
+              label={`Recently deleted (${deletedPetCount})`}
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
+          )
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,82 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock'
+import Circle from 'lucide-react-native/icons/circle'
+import Repeat from 'lucide-react-native/icons/repeat'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { formatCompactDate } from '@/domain/calendar/date_format'
+import { joinDetails } from '@/domain/common/text'
+import { formatDueLabel } from '@/domain/reminders/due_label'
+import { describeRepeat } from '@/domain/reminders/recurrence'
+import type { Reminder } from '@/domain/reminders/reminder'
+import { useDisplayContext } from '@/hooks/use_display_context'
+import { useTheme } from '@/hooks/use_theme'
+import { usePet } from '@/hooks/use_vault'
+import { SPACING } from '@/theme/geometry'
+import { BadgedAvatar } from '../../components/badged_avatar'
+import { Card } from '../../components/card'
+import { IconButton } from '../../components/icon_button'
+import { REMINDER_ICONS } from '../../components/record_icons'
+import { Column } from '../../components/stack'
+import { Text } from '../../components/text'
+import { Touchable } from '../../components/touchable'
+import { getReminderDestination } from '../../navigation/destinations'
+import { useRootNavigation } from '../../navigation/routes'
+import { useReminderActions } from '../use_reminder_actions'
+
+export function ReminderCard({
+  reminder,
+  onSnooze,
+}: {
+  reminder: Reminder
+  onSnooze(): void
+}): ReactElement {
+  const navigation = useRootNavigation()
+  const { colors } = useTheme()
+  const { today, locale } = useDisplayContext()
+  const { markDone } = useReminderActions()
+  const pet = usePet(reminder.petId)
+  const { title, petName, dueOn, repeat, kind } = reminder
+  const tone = dueOn < today ? 'danger' : undefined
+  const badge = repeat ? { ...REMINDER_ICONS[kind], icon: Repeat } : REMINDER_ICONS[kind]
+  return (
+    <Card tone={tone} style={styles.card}>
+      <Touchable
+        role="checkbox"
+        aria-checked={false}
+        aria-label={`Mark ${title} for ${petName} done`}
+        onPress={() => markDone(reminder)}
+        style={styles.checkbox}
+      >
+        <Circle size={30} strokeWidth={1.6} color={colors.inputBorder} />
+      </Touchable>
+      <Touchable
+        onPress={() => navigation.navigate(...getReminderDestination(reminder))}
+        style={styles.content}
+      >
+        {pet && <BadgedAvatar pet={pet} badge={badge} size={42} />}
+        <Column isFlexible>
+          <Text variant="rowTitle">{title}</Text>
+          <Text variant="caption" tone={tone}>
+            {joinDetails([
+              petName,
+              formatDueLabel(dueOn, today, locale),
+              repeat && describeRepeat(repeat),
+            ])}
+          </Text>
+          {reminder.state === 'snoozed' && (
+            <Text variant="badge">
+              Snoozed to {formatCompactDate(reminder.effectiveNotifyAt.date, today, locale)}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+      <IconButton icon={AlarmClock} label={`Snooze ${title} for ${petName}`} onPress={onSnooze} />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
+  checkbox: { alignItems: 'center' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 10 },
+})
