@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test'
+import { getChromiumLaunchOptions } from './scripts/chromium'
+
+const port = Number(process.env.PREVIEW_PORT ?? 8190)
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    launchOptions: getChromiumLaunchOptions(),
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    contextOptions: { reducedMotion: 'reduce' },
+  },
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'capture_screenshots.ts', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: { command: `sirv dev/dist --quiet --host 127.0.0.1 --port ${port}`, port },
+})
