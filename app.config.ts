@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 import 'tsx/cjs'
 import { version } from './package.json'
+import type { BuildConfig } from './src/adapters/build_config'
 import { DARK_THEME, LIGHT_THEME } from './src/theme/colors'
 
 /** Each variant installs beside the others and keeps its own data. */
@@ -24,6 +25,13 @@ function readChoice<Choice extends string>(name: string, choices: [Choice, ...Ch
   const choice = choices.find((candidate) => candidate === value)
   if (!choice) throw new Error(`${name} is "${value}"; expected one of ${choices.join(', ')}`)
   return choice
+}
+
+function readHttpsUrl(name: string): string | undefined {
+  const url = process.env[name]
+  if (url && !url.startsWith('https://'))
+    throw new Error(`${name} is "${url}"; expected an https:// URL`)
+  return url || undefined
 }
 
 export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig {
@@ -94,8 +102,26 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
         },
       ],
       'expo-localization',
+      [
+        'expo-camera',
+        {
+          cameraPermission: CAMERA_USAGE,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      './plugins/with_private_text_recognition',
+      './plugins/with_widgets',
     ],
-    extra: {},
+    extra: {
+      scheme,
+      includedTier: readChoice('INCLUDED_TIER', ['free', 'paid']),
+      passSignerUrl: readHttpsUrl('PASS_SIGNER_URL'),
+      oauthIssuer: readHttpsUrl('OAUTH_ISSUER'),
+      oauthClientId: process.env.OAUTH_CLIENT_ID,
+      oauthServerUrl: readHttpsUrl('OAUTH_SERVER_URL'),
+    } satisfies BuildConfig,
   }
 }
 

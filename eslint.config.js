@@ -36,6 +36,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The rule protects Metro's inlining of variables; this file runs in Node.
+    files: ['app.config.ts'],
+    rules: { 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -1,6 +1,14 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web'
 import type { Ports } from '@/ports/ports'
-import type { StandIns } from '../panel/dev_controls'
+import { createBillingStandIns } from '../billing/billing_stand_ins'
+import { createDocumentBrowserStandIns } from '../documents/document_browser_stand_ins'
+import { createExportBrowserStandIns } from '../export/export_browser_stand_ins'
+import { createInsightsBrowserStandIns } from '../insights/insights_browser_stand_ins'
+import { createScanBrowserStandIns } from '../scan/scan_browser_stand_ins'
+import { createSyncBrowserStandIns } from '../sync/sync_browser_stand_ins'
+import { createWalletBrowserStandIns } from '../wallet/wallet_browser_stand_ins'
+import { createWidgetBrowserStandIns } from '../widget/widget_browser_stand_ins'
+import { collectControls, type StandIns } from '../panel/dev_controls'
 import { createBrowserDevice } from './browser_device'
 
 export async function createStandIns(): Promise<StandIns<Ports>> {
@@ -8,5 +16,36 @@ export async function createStandIns(): Promise<StandIns<Ports>> {
     createBrowserDevice(),
     LoadSkiaWeb({ locateFile: (name) => `/${name}` }),
   ])
-  return device
+  const billing = createBillingStandIns(device.ports)
+  const widget = createWidgetBrowserStandIns(device.ports)
+  const documents = createDocumentBrowserStandIns(device.ports)
+  const scan = createScanBrowserStandIns(device.ports)
+  const printing = createExportBrowserStandIns(device.ports)
+  const wallet = createWalletBrowserStandIns(device.ports)
+  const sync = createSyncBrowserStandIns(device.ports)
+  const insights = createInsightsBrowserStandIns(device.ports)
+  return {
+    ports: {
+      ...device.ports,
+      ...billing.ports,
+      ...widget.ports,
+      ...documents.ports,
+      ...scan.ports,
+      ...printing.ports,
+      ...wallet.ports,
+      ...sync.ports,
+      ...insights.ports,
+    },
+    ...collectControls([
+      device,
+      billing,
+      widget,
+      documents,
+      scan,
+      printing,
+      wallet,
+      sync,
+      insights,
+    ]),
+  }
 }

@@ -18,6 +18,7 @@ export async function createDevController({
   ports,
   switches = [],
   actions: standInActions = [],
+  prepareLaunch,
 }: StandIns<Ports>): Promise<DevController> {
   const switchStore = createDeviceStore<Record<string, boolean>>(ports.storage, 'dev-switches', {})
   const launchIdStore = createStore<string | undefined>(() => ports.cryptography.createUuid())
@@ -36,6 +37,7 @@ export async function createDevController({
       await action.run(text)
     } finally {
       await applyStoredSwitches()
+      await prepareLaunch?.()
       launchIdStore.setState(ports.cryptography.createUuid())
     }
   }
@@ -50,6 +52,7 @@ export async function createDevController({
   }
 
   await applyStoredSwitches()
+  await prepareLaunch?.()
   return { switches, actions, switchStore, launchIdStore, setSwitch, runAction }
 }
 

@@ -18,6 +18,8 @@ export interface StandIns<Ports> {
   ports: Ports
   switches?: DevSwitch[]
   actions?: DevAction[]
+  /** Runs before each launch of the app. */
+  prepareLaunch?(): Promise<void>
 }
 
 export function collectControls(
@@ -26,5 +28,8 @@ export function collectControls(
   return {
     switches: standIns.flatMap(({ switches = [] }) => switches),
     actions: standIns.flatMap(({ actions = [] }) => actions),
+    async prepareLaunch() {
+      for (const standIn of standIns) await standIn.prepareLaunch?.()
+    },
   }
 }

@@ -1,6 +1,10 @@
 import { createDeviceAdapters } from '@/adapters/device/device_adapters'
 import { createProductionPorts } from '@/adapters/production_ports'
 import type { Ports } from '@/ports/ports'
+import { createBillingStandIns } from '../billing/billing_stand_ins'
+import { createInsightsPhoneStandIns } from '../insights/insights_phone_stand_ins'
+import { createSyncPhoneStandIns } from '../sync/sync_phone_stand_ins'
+import { createWalletPhoneStandIns } from '../wallet/wallet_phone_stand_ins'
 import { createClockStandIn } from '../fakes/adjustable_clock'
 import { collectControls, type StandIns } from '../panel/dev_controls'
 
@@ -9,5 +13,18 @@ export async function createStandIns(): Promise<StandIns<Ports>> {
   const deviceAdapters = createDeviceAdapters()
   const clock = await createClockStandIn(deviceAdapters.storage)
   const device = { ...deviceAdapters, ...clock.ports }
-  return { ports: createProductionPorts(device), ...collectControls([clock]) }
+  const billing = createBillingStandIns(device)
+  const wallet = createWalletPhoneStandIns(device)
+  const sync = createSyncPhoneStandIns(device)
+  const insights = createInsightsPhoneStandIns(device)
+  return {
+    ports: {
+      ...createProductionPorts(device),
+      ...billing.ports,
+      ...wallet.ports,
+      ...sync.ports,
+      ...insights.ports,
+    },
+    ...collectControls([clock, billing, wallet, sync, insights]),
+  }
 }

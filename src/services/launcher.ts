@@ -30,7 +30,7 @@ export function createLauncher(
         ])
         await vault.open(settings.getState().openVault.name)
         stopServices ??= combineSubscriptions(
-          ...backgroundServices.map((service) => service.start()),
+          ...backgroundServices.flatMap((service) => service.start?.() ?? []),
         )
         store.setState('started')
       } catch (error) {

@@ -23,10 +23,9 @@ export function getTier(index: VaultIndex, settings: DeviceSettings): Tier {
   return isCoveredByOwner ? 'paid' : settings.entitlement.tier
 }
 
-/** Returns the pet that the free tier can edit: the chosen one, or else the first. */
-export function findFreeTierPet(index: VaultIndex, settings: DeviceSettings): Pet | undefined {
-  const pets = getLivingPets(index)
-  return pets.find((pet) => pet.id === settings.editablePetId) ?? pets[0]
+/** Returns the living pet that was chosen to stay editable on the free tier. */
+export function findChosenPet(index: VaultIndex, settings: DeviceSettings): Pet | undefined {
+  return getLivingPets(index).find((pet) => pet.id === settings.editablePetId)
 }
 
 /** Returns why the user cannot add a pet, or undefined when they can. */
@@ -48,7 +47,8 @@ export function findEditDenial(
   if (settings.openVault.role === 'removedMember') return 'readOnlyVault'
   const pet = findPet(index, petId)
   if (!pet || pet.deceasedOn || getTier(index, settings) === 'paid') return undefined
-  return pet === findFreeTierPet(index, settings) ? undefined : 'readOnlyPet'
+  const editablePet = findChosenPet(index, settings) ?? getLivingPets(index)[0]
+  return pet === editablePet ? undefined : 'readOnlyPet'
 }
 
 export function findSaveDenial(

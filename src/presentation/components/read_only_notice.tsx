@@ -13,7 +13,7 @@ export function ReadOnlyNotice({ petId }: { petId?: string }): ReactElement | nu
 
   const actions =
     denial === 'readOnlyPet'
-      ? [{ label: 'See options', onPress: () => navigation.navigate('Paywall') }]
+      ? [{ label: 'Edit with Plus', onPress: () => navigation.navigate('Paywall') }]
       : []
   return (
     <Notice icon={Lock} title="Read-only" message={DENIAL_MESSAGES[denial]} actions={actions} />

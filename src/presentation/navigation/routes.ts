@@ -4,20 +4,14 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack'
 import type { CalendarDate } from '@/domain/calendar/calendar_date'
-
-export type HomeTabRoutes = {
-  Pets: undefined
-  Reminders: undefined
-  Settings: undefined
-}
-
-export type PetTabRoutes = {
-  Timeline: undefined
-  Vaccines: undefined
-  Visits: undefined
-  Meds: undefined
-  Weight: undefined
-}
+import type { BackupRoutes } from '../backup/backup_routes'
+import type { DocumentRoutes } from '../documents/document_routes'
+import type { ExportRoutes } from '../export/export_routes'
+import type { InsightsRoutes } from '../insights/insights_routes'
+import type { ScanRoutes } from '../scan/scan_routes'
+import type { SyncRoutes } from '../sync/sync_routes'
+import type { WidgetRoutes } from '../widget/widget_routes'
+import type { HomeTabRoutes, PetTabRoutes } from './tab_routes'
 
 /** Without `recordId` the form creates a record. */
 interface RecordFormParams {
@@ -48,9 +42,17 @@ export type CoreRoutes = {
   OwnerContactForm: undefined
   Privacy: undefined
   CrashLog: undefined
+  Paywall: undefined
 }
 
-export type RootRoutes = CoreRoutes & { Paywall: undefined; Document: Required<RecordFormParams> }
+export type RootRoutes = CoreRoutes &
+  WidgetRoutes &
+  DocumentRoutes &
+  ScanRoutes &
+  ExportRoutes &
+  BackupRoutes &
+  SyncRoutes &
+  InsightsRoutes
 
 export type PageProps<Route extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Route>
 

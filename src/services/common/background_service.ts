@@ -1,11 +1,11 @@
 import type { Unsubscribe } from '@/ports/unsubscribe'
 
-/** A service that reacts to changes for as long as the app runs. */
+/** The launch hooks of a service that keeps device state or reacts to changes. */
 export interface BackgroundService {
   /** Reads device state. It runs before the vault opens; a rejection shows the recovery screen. */
   load?(): Promise<void>
   /** Runs once, after the vault has opened or failed to. Check its status before using it. */
-  start(): Unsubscribe
+  start?(): Unsubscribe
 }
 
 export function combineSubscriptions(...subscriptions: Unsubscribe[]): Unsubscribe {

@@ -3,6 +3,7 @@ import { MedicationFormPage } from '@/presentation/medications/pages/medication_
 import { RefillFormPage } from '@/presentation/medications/pages/refill_form_page'
 import type { CoreRoutes } from '@/presentation/navigation/routes'
 import { OnboardingPage } from '@/presentation/onboarding/pages/onboarding_page'
+import { PaywallPage } from '@/presentation/paywall/pages/paywall_page'
 import { DeceasedFormPage } from '@/presentation/pets/pages/deceased_form_page'
 import { PetFormPage } from '@/presentation/pets/pages/pet_form_page'
 import { PetProfilePage } from '@/presentation/pets/pages/pet_profile_page'
@@ -33,6 +34,7 @@ export const CORE_SCREENS: ScreenRegistry<CoreRoutes> = {
   Vets: { page: VetsPage },
   Privacy: { page: PrivacyPage },
   CrashLog: { page: CrashLogPage },
+  Paywall: { page: PaywallPage, slidesUp: true },
   Emergency: { page: EmergencyPage, slidesUp: true },
   PetForm: { page: PetFormPage, slidesUp: true },
   DeceasedForm: { page: DeceasedFormPage, slidesUp: true },

@@ -10,6 +10,7 @@ import { ReadOnlyNotice } from '../../components/read_only_notice'
 import { CardList } from '../../components/screen/card_list'
 import { Screen } from '../../components/screen/screen'
 import { useRootNavigation } from '../../navigation/routes'
+import { EditablePetNotice } from '../../paywall/components/editable_pet_notice'
 import { PetCard } from '../components/pet_card'
 
 export function PetsPage(): ReactElement {
@@ -27,11 +28,14 @@ export function PetsPage(): ReactElement {
     <Screen title="Pets" leading={null} isScrollable={false}>
       <CardList
         header={
-          denial === 'readOnlyVault' ? (
-            <ReadOnlyNotice />
-          ) : (
-            <Button variant="dashed" icon={Plus} label="Add pet" onPress={addPet} />
-          )
+          <>
+            <EditablePetNotice />
+            {denial === 'readOnlyVault' ? (
+              <ReadOnlyNotice />
+            ) : (
+              <Button variant="dashed" icon={Plus} label="Add pet" onPress={addPet} />
+            )}
+          </>
         }
         sections={[
           { layout: 'cards', items: pets.filter((pet) => !pet.deceasedOn) },

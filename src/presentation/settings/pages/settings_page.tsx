@@ -1,5 +1,8 @@
+import Archive from 'lucide-react-native/icons/archive'
 import Bug from 'lucide-react-native/icons/bug'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import MoonStar from 'lucide-react-native/icons/moon-star'
+import PawPrint from 'lucide-react-native/icons/paw-print'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Trash from 'lucide-react-native/icons/trash-2'
@@ -10,6 +13,7 @@ import { formatCount } from '@/domain/common/text'
 import { DISCLAIMER } from '@/domain/settings/disclaimer'
 import { findOwnerContact, getVets } from '@/domain/vault/household'
 import { usePorts, useServices } from '@/hooks/app_context'
+import { useTier } from '@/hooks/use_access'
 import { useDeviceSettings } from '@/hooks/use_device_settings'
 import { useVault } from '@/hooks/use_vault'
 import { RowCard } from '../../components/card'
@@ -23,6 +27,9 @@ import { Screen } from '../../components/screen/screen'
 import { Section } from '../../components/section'
 import { SwitchRow } from '../../components/switch_row'
 import { Text } from '../../components/text'
+import { FamilySettingsRow } from '../../family/components/family_settings_row'
+import { InsightsSettingsSection } from '../../insights/components/insights_settings_section'
+import { CloudSettingsRow } from '../../sync/components/cloud_settings_row'
 import { WeightUnitToggle } from '../../weight/components/weight_unit_toggle'
 import { LeadTimeRow } from '../components/lead_time_row'
 
@@ -30,11 +37,21 @@ export function SettingsPage(): ReactElement {
   const { appVersion } = usePorts()
   const { crashLog } = useServices()
   const { isCrashLogEnabled } = useDeviceSettings()
+  const tier = useTier()
   const runTask = useRunTask()
   const vetCount = useVault(getVets).length
   const ownerContact = useVault(findOwnerContact)
   return (
     <Screen title="Settings" leading={null}>
+      <RowCard>
+        <LinkRow
+          icon={PawPrint}
+          tone="info"
+          title="Tailkeep Plus"
+          subtitle={tier === 'paid' ? 'Active' : 'More pets, scanning and family sharing'}
+          destination={['Paywall', undefined]}
+        />
+      </RowCard>
       <Section title="Household">
         <RowCard>
           <LinkRow
@@ -62,6 +79,13 @@ export function SettingsPage(): ReactElement {
           <LeadTimeRow kind="vaccine" title="Vaccines" />
           <LeadTimeRow kind="refill" title="Refills" />
           <LeadTimeRow kind="exam" title="Annual exams" />
+          <LinkRow
+            icon={LayoutGrid}
+            tone="info"
+            title="Home screen widget"
+            subtitle="The next three due items"
+            destination={['Widget', undefined]}
+          />
           {Platform.OS === 'android' && (
             <LinkRow
               icon={MoonStar}
@@ -73,8 +97,18 @@ export function SettingsPage(): ReactElement {
           )}
         </RowCard>
       </Section>
+      <InsightsSettingsSection />
       <Section title="Your data">
         <RowCard>
+          <CloudSettingsRow />
+          <FamilySettingsRow />
+          <LinkRow
+            icon={Archive}
+            tone="weight"
+            title="Backup and restore"
+            subtitle="Everything in one file"
+            destination={['Backup', undefined]}
+          />
           <LinkRow
             icon={Trash}
             tone="neutral"

@@ -1,0 +1,3 @@
+export type DocumentRoutes = {
+  Document: { petId: string; recordId: string }
+}

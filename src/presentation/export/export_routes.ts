@@ -1,0 +1,3 @@
+export type ExportRoutes = {
+  Export: { petId: string }
+}

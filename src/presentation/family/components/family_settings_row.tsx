@@ -1,0 +1,3 @@
+export function FamilySettingsRow(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function InsightsSettingsSection(): null {
+  return null
+}

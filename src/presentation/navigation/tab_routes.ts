@@ -1,0 +1,13 @@
+export type HomeTabRoutes = {
+  Pets: undefined
+  Reminders: undefined
+  Settings: undefined
+}
+
+export type PetTabRoutes = {
+  Timeline: undefined
+  Vaccines: undefined
+  Visits: undefined
+  Meds: undefined
+  Weight: undefined
+}

@@ -1,0 +1,3 @@
+export function CloudSettingsRow(): null {
+  return null
+}

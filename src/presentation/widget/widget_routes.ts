@@ -1,0 +1,3 @@
+export type WidgetRoutes = {
+  Widget: undefined
+}
