@@ -9,7 +9,6 @@ import {
 import { createReminderService, type ReminderService } from './reminders/reminder_service'
 import { createStorageServices, type StorageServices } from './storage_services'
 import type { BackgroundService } from './common/background_service'
-import { createSnapshotService } from './vault/snapshot_service'
 
 /** Records and reminders: the services that need only the device. */
 export interface CoreServices extends StorageServices {
@@ -29,7 +28,9 @@ export function createCoreServices(ports: DevicePorts): CoreServices {
   const deletedPets = createDeletedPetsService(ports, storageServices)
   const reminders = createReminderService(ports, storageServices, calendar.store)
   const notifications = createNotificationService(ports, storageServices, reminders)
-  const snapshots = createSnapshotService(ports.lifecycle, vault, reportError)
+  const snapshots: BackgroundService = {
+    start: () => ports.lifecycle.onBackground(() => vault.writeSnapshot().catch(reportError)),
+  }
   return {
     ...storageServices,
     calendar,

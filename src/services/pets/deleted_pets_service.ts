@@ -49,6 +49,7 @@ export function createDeletedPetsService(
   }
 
   async function purgePet(pet: Pet): Promise<void> {
+    if (!getDeletedPets(vault.index).some(({ id }) => id === pet.id)) return
     // The pet comes last, so an interrupted purge leaves it listed and is repeated.
     const records = [...vault.getAllRecords().filter(({ petId }) => petId === pet.id), pet]
     const tombstones = records.map(({ id, type }) =>

@@ -23,6 +23,11 @@ export class BatchLog {
     private readonly keyPrefix: string,
   ) {}
 
+  /** Grows with every write. */
+  get lastSequence(): number {
+    return this.nextSequence - 1
+  }
+
   get needsCompaction(): boolean {
     return this.smallBatchCount >= COMPACTION_THRESHOLD
   }

@@ -63,9 +63,17 @@ export class StoredVault {
   }
 
   async writeSnapshot(): Promise<void> {
+    const { documentFiles, storage } = this.ports
+    const sequenceKey = `${this.keyPrefix}snapshot-sequence`
+    const snapshotSequence = documentFiles.exists(this.snapshotPath)
+      ? Number(await storage.getItem(sequenceKey))
+      : 0
+    if (snapshotSequence === this.log.lastSequence) return
+
     const records = this.table.getAllRecords()
-    if (records.length > 0)
-      await this.ports.documentFiles.write(this.snapshotPath, serializeBatch(records))
+    if (records.length === 0) return
+    await documentFiles.write(this.snapshotPath, serializeBatch(records))
+    await storage.setItem(sequenceKey, String(this.log.lastSequence))
   }
 
   /** Merges the snapshot into what is still readable. */

@@ -111,8 +111,9 @@ export class Vault {
     return this.enqueueWrite((stored) => stored.compact())
   }
 
-  writeSnapshot(): Promise<void> {
-    return this.enqueueWrite((stored) => stored.writeSnapshot())
+  /** Does nothing after a failed load, or when the snapshot is current. */
+  async writeSnapshot(): Promise<void> {
+    if (this.isReady) await this.enqueueWrite((stored) => stored.writeSnapshot())
   }
 
   private async load(name: string): Promise<void> {
