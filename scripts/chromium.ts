@@ -13,5 +13,5 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`,
     )
   }
-  return { executablePath, args: ['--disable-quic'] }
+  return { executablePath, args: ['--disable-quic', '--font-render-hinting=none'] }
 }

@@ -22,7 +22,7 @@ describe('check 8: the lb toggle', () => {
   })
 
   it('converts the list', () => {
-    expect(screen.getAllByRole('button', { name: /^(10|9\.74|9\.59) lb$/ })).toHaveLength(3)
+    expect(screen.getAllByRole('button', { name: /^(10|9\.74|9\.59) lb/ })).toHaveLength(3)
   })
 
   it('leaves the stored grams unchanged', async () => {

@@ -56,3 +56,8 @@ const getDecimalFormat = memoizeByKey(
 export function formatDecimal(value: number, locale: string): string {
   return getDecimalFormat(locale).format(value)
 }
+
+/** Gives ASCII digits the locale's decimal separator, for a text field that is parsed again. */
+export function toEditableDecimal(digits: string, locale: string): string {
+  return digits.replace('.', getDecimalSeparator(locale))
+}

@@ -1,6 +1,6 @@
 import * as yup from 'yup'
 import type { CalendarDate } from '../calendar/calendar_date'
-import { formatDecimal } from '../common/decimal'
+import { formatDecimal, toEditableDecimal } from '../common/decimal'
 import { createPastDateSchema, lineSchema, noteSchema } from '../common/field_schemas'
 import type { DeviceLocale } from '../common/locale'
 import { toOptionalText } from '../common/text'
@@ -54,7 +54,10 @@ export function toVisitFormValues(
     isExam: visit.isExam ?? true,
     vetId: visit.vetId ?? '',
     notes: visit.notes ?? '',
-    cost: visit.costCents === undefined ? '' : formatDecimal(visit.costCents / 100, languageTag),
+    cost:
+      visit.costCents === undefined
+        ? ''
+        : toEditableDecimal((visit.costCents / 100).toFixed(2), languageTag),
     currency: visit.currency ?? currencyCode,
   }
 }

@@ -16,7 +16,7 @@ export function describeWeightChange(
 
   const displayUnit =
     difference < MIN_MAJOR_UNIT_GRAMS ? MINOR_UNITS[unit] : getDisplayUnit(toGrams, unit)
-  const percent = formatDecimal(Math.round((difference / fromGrams) * 1000) / 10, locale)
-  const direction = toGrams > fromGrams ? 'Up' : 'Down'
-  return `${direction} ${formatMass(difference, displayUnit, locale)} (${percent}%)`
+  const change = `${toGrams > fromGrams ? 'Up' : 'Down'} ${formatMass(difference, displayUnit, locale)}`
+  const percent = Math.round((difference / fromGrams) * 1000) / 10
+  return percent > 0 ? `${change} (${formatDecimal(percent, locale)}%)` : change
 }

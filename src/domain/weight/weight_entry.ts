@@ -1,7 +1,7 @@
 import * as yup from 'yup'
 import type { CalendarDate } from '../calendar/calendar_date'
 import { compareStrings, findMaximum } from '../common/collections'
-import { formatDecimal } from '../common/decimal'
+import { formatDecimal, toEditableDecimal } from '../common/decimal'
 import { createPastDateSchema, lineSchema } from '../common/field_schemas'
 import { memoizeByReference } from '../common/memoize'
 import type { Draft, PetRecordMetadata } from '../vault/record_metadata'
@@ -56,11 +56,9 @@ export function toWeightFormValues(
   unit: MassUnit,
   locale: string,
 ): WeightFormValues {
-  return {
-    date,
-    weight: grams === undefined ? '' : formatDecimal(grams / GRAMS_PER_UNIT[unit], locale),
-    unit,
-  }
+  if (grams === undefined) return { date, weight: '', unit }
+  const amount = Number((grams / GRAMS_PER_UNIT[unit]).toFixed(unit === 'kg' ? 3 : 2))
+  return { date, weight: toEditableDecimal(String(amount), locale), unit }
 }
 
 export function toWeightDraft(

@@ -2,7 +2,8 @@ import { usePorts, useServices } from '@/hooks/app_context'
 import { getErrorMessage } from './error_messages'
 import { useShowToast } from './toast'
 
-type RunTask = (task: () => Promise<unknown>, failureMessage?: string) => void
+type FailureMessage = string | ((error: unknown) => string)
+type RunTask = (task: () => Promise<unknown>, failureMessage?: FailureMessage) => void
 
 /** Returns a function that starts `task` from an event handler and shows its failure in a toast. */
 export function useRunTask(): RunTask {
@@ -13,7 +14,11 @@ export function useRunTask(): RunTask {
     task().catch((error) => {
       reportError(error)
       haptics.playFeedback('error')
-      showToast(getErrorMessage(error, failureMessage))
+      showToast(
+        typeof failureMessage === 'function'
+          ? failureMessage(error)
+          : getErrorMessage(error, failureMessage),
+      )
     })
   }
 }

@@ -20,6 +20,8 @@ const INVALID_FORM_MESSAGE = 'Check the fields marked in red.'
 interface FormScreenProps<Values, Result> {
   title: string
   saveLabel: string
+  /** The toast after a successful save. */
+  savedMessage?: string
   /** The pet that the form edits a record of. */
   petId?: string
   /** Pass true for a form that edits device settings, which a read-only vault does not lock. */
@@ -40,6 +42,7 @@ interface FormScreenProps<Values, Result> {
 export function FormScreen<Values extends FormikValues, Result>({
   title,
   saveLabel,
+  savedMessage = 'Saved',
   petId,
   isDeviceSetting = false,
   initialValues,
@@ -68,7 +71,7 @@ export function FormScreen<Values extends FormikValues, Result>({
     try {
       const result = await onSave(values)
       haptics.playFeedback('success')
-      showToast('Saved')
+      showToast(savedMessage)
       leaveForm(onSaved && (() => onSaved(result)))
     } catch (error) {
       isSavingRef.current = false

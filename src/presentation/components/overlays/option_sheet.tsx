@@ -48,10 +48,11 @@ export function OptionSheet({
   )
 }
 
-const useStyles = createStylesHook(({ colors, isDark }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   option: {
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
-    backgroundColor: isDark ? colors.tint : colors.page,
+    borderWidth: 1,
+    borderColor: colors.divider,
   },
 }))

@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { View } from 'react-native'
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStylesHook } from '@/hooks/use_theme'
 import { SPACING } from '@/theme/geometry'
@@ -11,6 +15,7 @@ interface ScreenProps extends Partial<HeaderProps> {
   footer?: ReactNode
   /** Pass false when `children` scroll by themselves, as a list does. */
   isScrollable?: boolean
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>
   children: ReactNode
 }
 
@@ -19,6 +24,7 @@ export function Screen({
   title,
   footer,
   isScrollable = true,
+  scrollRef,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -30,6 +36,7 @@ export function Screen({
       {title ? <Header title={title} {...headerProps} /> : <View style={{ height: insets.top }} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
