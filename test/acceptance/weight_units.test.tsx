@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
 import { buildPet, buildWeight } from '../support/builders'
 import { readStoredRecords } from '../support/launch_services'
 import { openPetTab, renderApp, selectOption } from '../support/render_app'
@@ -22,7 +22,13 @@ describe('check 8: the lb toggle', () => {
   })
 
   it('converts the list', () => {
-    expect(screen.getAllByRole('button', { name: /^(10|9\.74|9\.59) lb/ })).toHaveLength(3)
+    const rows = screen.getAllByRole('button', { name: /^(Down|First weight)/ })
+
+    expect(rows.map((row) => within(row).getByText(/^[\d.]+ lb$/).props.children)).toEqual([
+      '9.59 lb',
+      '9.74 lb',
+      '10 lb',
+    ])
   })
 
   it('leaves the stored grams unchanged', async () => {
