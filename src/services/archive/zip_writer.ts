@@ -1,8 +1,9 @@
-import { Zip, ZipPassThrough } from 'fflate'
+import { Zip, type ZipInputFile } from 'fflate'
 import type { Clock } from '@/ports/device/clock'
 import type { FileWriter } from '@/ports/device/file_store'
 import { createTimeSlicer } from '../common/time_slicer'
 import { readChunks, type ChunkListener, type StoredFile } from './chunks'
+import { updateCrc32 } from './crc32'
 
 export const ZIP_MIME_TYPE = 'application/zip'
 
@@ -47,15 +48,22 @@ async function streamZip(
     onChunk?: ChunkListener,
   ): Promise<void> {
     // Entries are not deflated: JPEG and PDF content is already compressed, and Hermes has no JIT.
-    const entry = new ZipPassThrough(name)
-    entry.mtime = clock.now()
+    const entry: ZipInputFile = {
+      filename: name,
+      mtime: clock.now(),
+      compression: 0,
+      size: 0,
+      crc: 0,
+    }
     zip.add(entry)
     for (const chunk of chunks) {
-      entry.push(chunk)
+      entry.size += chunk.length
+      entry.crc = updateCrc32(entry.crc, chunk)
+      entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false)
       await onChunk?.(chunk)
       await timeSlicer.yieldIfDue()
     }
-    entry.push(new Uint8Array(), true)
+    entry.ondata?.(null, new Uint8Array(), true)
   }
 
   await addEntries({
