@@ -1,3 +1,4 @@
 export type BackupRoutes = {
   Backup: undefined
+  RestoreBackup: undefined
 }
