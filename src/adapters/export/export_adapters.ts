@@ -1,8 +1,8 @@
-import type { DevicePorts } from '@/ports/device/device_ports'
 import type { ExportPorts } from '@/ports/export/export_ports'
-import type { BuildConfig } from '../build_config'
+import { loadBundledFonts } from './bundled_fonts'
+import { expoPdfPrinter } from './expo_pdf_printer'
+import { NativeHtmlView } from './native_html_view'
 
-export const createExportAdapters: (
-  device: DevicePorts,
-  config: BuildConfig,
-) => ExportPorts = () => ({})
+export function createExportAdapters(): ExportPorts {
+  return { pdfPrinter: expoPdfPrinter, loadPrintFonts: loadBundledFonts, HtmlView: NativeHtmlView }
+}
