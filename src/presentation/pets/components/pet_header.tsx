@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import Share from 'lucide-react-native/icons/share'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { joinDetails } from '@/domain/common/text'
@@ -11,6 +12,7 @@ import { createStylesHook, useTheme } from '@/hooks/use_theme'
 import { useVault } from '@/hooks/use_vault'
 import { RADII, SPACING } from '@/theme/geometry'
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography'
+import { Button } from '../../components/button'
 import { PetAvatar } from '../../components/pet_avatar'
 import { Header, HeaderTitle } from '../../components/screen/header'
 import { Column, Row } from '../../components/stack'
@@ -27,6 +29,7 @@ interface PetHeaderProps {
 export function PetHeader({ pet, onSwitchPet }: PetHeaderProps): ReactElement {
   const styles = useStyles()
   const { colors } = useTheme()
+  const navigation = useRootNavigation()
   const pets = useVault(getPets)
   const [isSwitching, setIsSwitching] = useState(false)
 
@@ -47,6 +50,14 @@ export function PetHeader({ pet, onSwitchPet }: PetHeaderProps): ReactElement {
     <Header title={pets.length > 1 ? switcher : pet.name} petId={pet.id}>
       <Row gap="sm" style={styles.summaryRow}>
         <PetSummary pet={pet} />
+        <Button
+          isCompact
+          variant="bar"
+          icon={Share}
+          label="Export"
+          onPress={() => navigation.navigate('Export', { petId: pet.id })}
+          style={styles.exportButton}
+        />
       </Row>
       {isSwitching && (
         <PetPickerSheet
@@ -92,5 +103,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   switcher: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   summaryRow: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  exportButton: { paddingHorizontal: SPACING.md },
   avatarRing: { padding: 2, borderRadius: RADII.pill, backgroundColor: colors.onBar },
 }))

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react'
+import type { PetHistory } from '@/domain/export/pet_history'
+import { getVaccineCardContent } from '@/domain/wallet/vaccine_card'
+import { useDisplayContext } from '@/hooks/use_display_context'
+import { Card } from '../../components/card'
+import { DetailRow } from '../../components/detail_row'
+
+export function WalletCardBack({ history }: { history: PetHistory }): ReactElement {
+  const { backFields } = getVaccineCardContent(history, useDisplayContext())
+  return (
+    <Card>
+      {backFields.map((field, index) => (
+        <DetailRow key={index} {...field} />
+      ))}
+    </Card>
+  )
+}
