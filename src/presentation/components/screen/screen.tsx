@@ -37,6 +37,8 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
+          // Lets a hardware keyboard scroll a page that has no controls.
+          tabIndex={0}
           bottomOffset={footerHeight + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
