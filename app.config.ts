@@ -18,6 +18,8 @@ const VARIANTS = {
 const CAMERA_USAGE = 'Tailkeep uses the camera to photograph your pet and their vet documents.'
 const PHOTOS_USAGE =
   'Tailkeep opens the photos that you choose of your pet and their vet documents.'
+const LOCAL_NETWORK_USAGE =
+  'Tailkeep connects to your own cloud or AI service when it is on your home network.'
 
 /** Returns the environment variable `name`, or the first of `choices` when it is not set. */
 function readChoice<Choice extends string>(name: string, choices: [Choice, ...Choice[]]): Choice {
@@ -40,7 +42,8 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
     name,
     slug: 'tailkeep',
     version,
-    scheme,
+    // The second scheme receives the OAuth redirect, which RFC 8252 requires in reverse domain form.
+    scheme: [scheme, applicationId],
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -49,6 +52,7 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
     ios: {
       bundleIdentifier: applicationId,
       config: { usesNonExemptEncryption: false },
+      infoPlist: { NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE },
       privacyManifests: {
         NSPrivacyTracking: false,
         NSPrivacyCollectedDataTypes: [],
@@ -73,6 +77,7 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
       blockedPermissions: [
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.RECORD_AUDIO',
+        'android.permission.READ_EXTERNAL_STORAGE',
       ],
     },
     plugins: [
