@@ -1,0 +1,90 @@
+import { ABBREVIATION, CONNECTIVE_ENDING, SENTENCE_WORD } from '../vocabulary/grammar'
+import { createCell, getOverlap, type Cell, type Word } from './cell'
+import type { CellGrid } from './cell_grid'
+
+const MIN_SENTENCE_WORD_COUNT = 4
+const MAX_PARAGRAPH_WORD_COUNT = 200
+const MAX_LINE_GAP_IN_LINE_HEIGHTS = 2.5
+
+/** Rejoins text that wraps or has fill-in gaps, then gives each sentence a row of its own. */
+export function reflowSentences(grid: CellGrid, lineHeight: number): CellGrid {
+  const rows = grid.map(joinFillIns)
+  rows.forEach((cells, rowIndex) => {
+    rows[rowIndex] = cells.map((cell) => takeParagraph(cell, rows, rowIndex + 1, lineHeight))
+  })
+  return rows.filter((cells) => cells.length > 0).flatMap(splitRow)
+}
+
+export function isSentence({ words, foldedText }: Cell): boolean {
+  return words.length >= MIN_SENTENCE_WORD_COUNT && SENTENCE_WORD.test(foldedText)
+}
+
+/** Joins "was vaccinated against", "Rabies", "on" and "4 May 2026". */
+function joinFillIns(cells: readonly Cell[]): Cell[] {
+  const joinedRow = createCell(cells.flatMap((cell) => cell.words))
+  const hasFillIn = cells
+    .slice(0, -1)
+    .some(
+      (cell) => CONNECTIVE_ENDING.test(cell.text) && (isSentence(cell) || startsLowerCase(cell)),
+    )
+  return hasFillIn ? [joinedRow] : [...cells]
+}
+
+/** Returns `cell` with the lines that continue it, which are removed from `rows`. */
+function takeParagraph(cell: Cell, rows: Cell[][], startIndex: number, lineHeight: number): Cell {
+  let paragraph = cell
+  for (let index = startIndex; paragraph.words.length < MAX_PARAGRAPH_WORD_COUNT; index++) {
+    const cells = rows[index]
+    const maxTop = paragraph.bottom + lineHeight * MAX_LINE_GAP_IN_LINE_HEIGHTS
+    if (!cells || cells.some(({ top }) => top > maxTop)) break
+
+    const [next, ...others] = cells.filter((candidate) => getOverlap(candidate, cell) > 0)
+    if (!next) continue
+    if (others.length > 0 || !isContinuation(paragraph, next, cells.length)) break
+    paragraph = createCell([...paragraph.words, ...next.words])
+    cells.splice(cells.indexOf(next), 1)
+  }
+  return paragraph
+}
+
+function isContinuation(paragraph: Cell, next: Cell, nextRowCellCount: number): boolean {
+  if (paragraph.words.length < MIN_SENTENCE_WORD_COUNT) return false
+  if (endsSentence(paragraph.text) || paragraph.text.endsWith(':')) return false
+  if (!isSentence(paragraph) && nextRowCellCount > 1) return false
+  if (CONNECTIVE_ENDING.test(paragraph.foldedText) || startsLowerCase(next)) return true
+
+  const isField = /^[^:]{1,25}:/.test(next.text)
+  const fillsLine = paragraph.right - paragraph.left > (next.right - next.left) * 0.8
+  const isProse = isSentence(next) || /\.( |$)/.test(next.text)
+  return isSentence(paragraph) && fillsLine && isProse && !isField
+}
+
+/** One letter is not enough: OCR reads a bullet as "e" or "o". */
+function startsLowerCase({ text }: Cell): boolean {
+  return /^\(?[a-z]{2}/.test(text)
+}
+
+function endsSentence(text: string): boolean {
+  return /[.!?]$/.test(text) && !ABBREVIATION.test(text.toLowerCase())
+}
+
+/** The first sentence of each cell stays in the row. */
+function splitRow(cells: readonly Cell[]): Cell[][] {
+  const sentencesByCell = cells.map(splitSentences)
+  const laterSentences = sentencesByCell.flatMap((sentences) => sentences.slice(1))
+  return [
+    sentencesByCell.flatMap((sentences) => sentences.slice(0, 1)),
+    ...laterSentences.map((sentence) => [sentence]),
+  ]
+}
+
+function splitSentences(cell: Cell): Cell[] {
+  if (cell.words.length <= MIN_SENTENCE_WORD_COUNT) return [cell]
+  const sentences: Word[][] = []
+  cell.words.forEach((word, index) => {
+    const previous = cell.words[index - 1]
+    if (!previous || (endsSentence(previous.text) && /^[A-Z]/.test(word.text))) sentences.push([])
+    sentences[sentences.length - 1]?.push(word)
+  })
+  return sentences.map((words) => ({ ...createCell(words), left: cell.left }))
+}

@@ -1,0 +1,46 @@
+import type { ParsedScan, ScanInput } from '../parsed_scan'
+import { readMedications } from './medications/read_medications'
+import { matchPet } from './pet/match_pet'
+import { findPrintedSpecies } from './pet/printed_species'
+import { analyzePages, containsText } from './scan_document'
+import { readVaccines } from './vaccines/read_vaccines'
+import { readVisit } from './visit/read_visit'
+import { ANIMAL_WORD } from './vocabulary/documents'
+import { VACCINE_PRODUCT } from './vocabulary/vaccines'
+import { readWeight } from './weight/read_weight'
+
+const EMPTY_SCAN: ParsedScan = {
+  readable: true,
+  pet: { status: 'unmatched' },
+  vaccines: [],
+  visit: null,
+  weight: null,
+  medications: [],
+}
+
+/** Four Latin letters or digits, or two letters of another script. OCR noise is shorter. */
+const LEGIBLE_WORD = /[a-z\d]{4}|[\u0370-\u1fff\u3040-\ud7af]{2}/
+
+/** Reads the records in the OCR text of one document. It never throws on `pages`. */
+export function parseScan({ pages: ocrPages, pets, today, locale }: ScanInput): ParsedScan {
+  const pages = analyzePages(ocrPages, locale)
+  if (!containsText(pages, LEGIBLE_WORD)) return { ...EMPTY_SCAN, readable: false }
+
+  const pet = matchPet(pages, pets)
+  const isAboutAnimal = containsText(pages, ANIMAL_WORD) || containsText(pages, VACCINE_PRODUCT)
+  if (!isAboutAnimal && pet.status !== 'matched') return EMPTY_SCAN
+
+  const matchedPet = pets.find(({ id }) => pet.status === 'matched' && id === pet.petId)
+  const species = matchedPet?.species ?? findPrintedSpecies(pages)
+  const visit = readVisit(pages, today, locale)
+  const hasSeveralPets = pet.status === 'uncertain' && pet.petIds.length > 1
+  const context = { today, locale, species, visit, hasSeveralPets }
+  return {
+    readable: true,
+    pet,
+    vaccines: readVaccines(pages, context),
+    visit,
+    weight: readWeight(pages, context),
+    medications: readMedications(pages, context),
+  }
+}

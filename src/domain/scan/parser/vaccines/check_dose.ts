@@ -1,0 +1,28 @@
+import { countDays, type CalendarDate } from '../../../calendar/calendar_date'
+import { confirmLabel, flagIf } from '../fields'
+import { classifyInterval } from './booster_interval'
+import type { Dose } from './doses'
+
+const MAX_DOSE_AGE_DAYS = 20 * 365
+const MAX_DAYS_UNTIL_DUE = 3 * 365 + 31
+
+/** Tests the dates of `dose` against each other, `today` and the printed `birthDate`. */
+export function checkDose(dose: Dose, today: CalendarDate, birthDate: CalendarDate | null): Dose {
+  const interval = classifyInterval(dose.givenOn.value, dose.expiresOn.value)
+  const checkDate = (field: Dose['givenOn'], maxDaysAhead: number): Dose['givenOn'] => {
+    if (!field.value) return field
+    const daysAhead = countDays(today, field.value)
+    const isImplausible =
+      interval === 'unusual' ||
+      daysAhead > maxDaysAhead ||
+      daysAhead < -MAX_DOSE_AGE_DAYS ||
+      field.value <= (birthDate ?? '')
+    const checkedField = interval === 'exact' ? confirmLabel(field) : field
+    return flagIf(isImplausible, checkedField, 'implausibleValue')
+  }
+  return {
+    ...dose,
+    givenOn: checkDate(dose.givenOn, 0),
+    expiresOn: checkDate(dose.expiresOn, MAX_DAYS_UNTIL_DUE),
+  }
+}

@@ -1,0 +1,79 @@
+import type { CalendarDate } from '../../../calendar/calendar_date'
+import type { ParsedField } from '../../parsed_scan'
+import { ABSENT_FIELD, flagIf } from '../fields'
+import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
+import { isSentence } from '../layout/sentences'
+import { getClause, getSection, type Span } from '../layout/span'
+import type { RecordContext } from '../record_context'
+import type { ScanPage } from '../scan_document'
+import { AMOUNT_PATTERN } from '../values/value_patterns'
+import { DUE_TERMS } from '../vocabulary/date_labels'
+import { PROPOSED } from '../vocabulary/services'
+import { compileTerms } from '../vocabulary/term_pattern'
+import { VACCINE_TERM } from '../vocabulary/vaccines'
+import { findVisitDate } from '../visit/visit_date'
+import { classifyInterval } from './booster_interval'
+import type { VaccineEntry } from './vaccine_entries'
+
+const DUE_WORD = compileTerms(DUE_TERMS)
+const ADMINISTERED = compileTerms('given, gave, administered, received, vaccinated, today, sq, s c')
+const EARLIER = compileTerms(
+  'last, ago, previous*, prior, elsewhere, history, up to date, utd, current',
+)
+
+/** Whether the page shows that the dose was given: by a charge, a lot number or its wording. */
+export function hasAdministrationEvidence({ span, lots }: VaccineEntry): boolean {
+  const { foldedText } = span.row
+  if (lots.length > 0) return true
+  if (getSection(span) === 'due' || EARLIER.test(foldedText)) return false
+  if (AMOUNT_PATTERN.test(foldedText) || ADMINISTERED.test(getClause(span))) {
+    return !PROPOSED.test(getClause(span))
+  }
+  return !isPlanned(span) && (getSection(span) === 'given' || ADMINISTERED.test(foldedText))
+}
+
+/** Returns the date given of an entry that prints none: that of its group, or of the visit. */
+export function findImpliedGivenDate(
+  entry: VaccineEntry,
+  page: ScanPage,
+  { today, visit }: RecordContext,
+): ParsedField<CalendarDate> {
+  if (page.isEstimate) return ABSENT_FIELD
+  const groupDate = findGroupDate(entry.span, page, today)?.field
+  const pageDate = findVisitDate(page.dates, today)
+  const documentDate = pageDate.source ? pageDate : (visit?.date ?? ABSENT_FIELD)
+  const date = groupDate ?? flagIf(!visit || visit.date.flagged, documentDate, 'uncertainLabel')
+  if (hasAdministrationEvidence(entry)) return date
+  if (isPlanned(entry.span) || EARLIER.test(entry.span.row.foldedText)) return ABSENT_FIELD
+
+  const isListed = entry.kind === 'vaccine' && !isSentence(entry.span.cell)
+  const isLikely =
+    entry.dates.length > 0
+      ? entry.dates.some(({ field }) => classifyInterval(date.value, field.value) === 'exact')
+      : isListed && Boolean(groupDate ?? visit)
+  return isLikely ? flagIf(true, date, 'uncertainLabel') : ABSENT_FIELD
+}
+
+function isPlanned(span: Span): boolean {
+  const clause = getClause(span)
+  return getSection(span) === 'due' || DUE_WORD.test(clause) || PROPOSED.test(clause)
+}
+
+/** Returns the nearest date above `name` that is printed once for several items. */
+function findGroupDate(name: Span, page: ScanPage, today: CalendarDate): LabelledDate | undefined {
+  return filterByRole(page.dates, 'given', 'visit', 'generic', 'unlabelled')
+    .filter(({ span, field }) => span.row.index <= name.row.index && (field.value ?? '') <= today)
+    .filter(({ span, role, position }) => {
+      if (span.cell === name.cell) return role === 'given'
+      const startsRow = span.start === 0 && span.cell === span.row.cells[0]
+      const isInVaccineRow = VACCINE_TERM.test(span.row.foldedText)
+      if (startsRow) {
+        return (
+          span.row.headings === name.row.headings && (!isInVaccineRow || span.right < name.left)
+        )
+      }
+      const isFormField = position !== 'column' && !isInVaccineRow
+      return isFormField && (role === 'given' || role === 'visit')
+    })
+    .pop()
+}

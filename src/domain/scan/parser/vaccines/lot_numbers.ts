@@ -1,0 +1,61 @@
+import type { ParsedField } from '../../parsed_scan'
+import { createField, flagIf } from '../fields'
+import { findLabels } from '../labels/label_search'
+import { findSpans, getTextAfter, getTextBefore, spansIntersect, type Span } from '../layout/span'
+import type { ScanPage } from '../scan_document'
+import { FIELD_LABEL, LOT_LABEL } from '../vocabulary/field_labels'
+import { compileTerms, concatPatterns } from '../vocabulary/term_pattern'
+import { VACCINE_TERM } from '../vocabulary/vaccines'
+
+export interface LotNumber {
+  span: Span
+  field: ParsedField<string>
+}
+
+/** Letters and digits with at least two digits in a row, or two such groups, as in "A712 C01". */
+const CODE =
+  /(?:(?<=\blot)|(?<![a-z\d$£€]|\d[.,])(?!lot))(?:[a-z]{1,4}-)?[a-z\d]{0,8}\d\d[a-z\d]{0,10}(?:[/-][a-z\d]{1,8}){0,2}(?: [a-z]?\d{2,4}[a-z]?$| [a-z]$)?(?![a-z\d]|[.,]\d)/
+const ENDS_WITH_LOT_LABEL = concatPatterns(
+  LOT_LABEL,
+  /(?:\W{0,3}(?:number|nummer|num|no|nr|n|id|is|was)\b)?\W{0,4}$/,
+)
+/** A column that a lot number shares with another number. */
+const OTHER_NUMBER_LABEL = compileTerms('tag, licen*, certificate, microchip, chip')
+const STICKER_LABEL = compileTerms('sticker, label, vignette, etiquette, etiqueta')
+const MIN_LOT_LENGTH = 4
+
+export function findLotNumbers(page: ScanPage): LotNumber[] {
+  return findSpans(page.rows, CODE)
+    .filter((span) => span.text.length >= MIN_LOT_LENGTH && !isQuantity(span))
+    .filter((span) => !page.dates.some((date) => spansIntersect(date.span, span)))
+    .flatMap((span) => {
+      const label = findLotLabel(span, page)
+      return label ? [{ span, field: createLotField(span, label) }] : []
+    })
+}
+
+function isQuantity({ foldedText }: Span): boolean {
+  return /^\d{1,3}-?(?:ml|mg|mo|months?|wks?|weeks?|kg|lbs?)$/.test(foldedText)
+}
+
+function findLotLabel(span: Span, page: ScanPage): string | undefined {
+  const before = getTextBefore(span)
+  const inlineLabel = ENDS_WITH_LOT_LABEL.exec(before)?.[0]
+  if (inlineLabel) return inlineLabel
+  if (FIELD_LABEL.test(before) && !VACCINE_TERM.test(before)) return undefined
+  if (OTHER_NUMBER_LABEL.test(before)) return undefined
+
+  const label = findLabels(span, page).find(
+    ({ text, position }) => position !== 'left' || LOT_LABEL.test(text) || /:$|tag/.test(text),
+  )?.text
+  return label && (LOT_LABEL.test(label) || STICKER_LABEL.test(label)) ? label : undefined
+}
+
+function createLotField(span: Span, label: string): ParsedField<string> {
+  // Manufacturers avoid O and I, and print no lower case, so these are misread characters.
+  const hasLookalike = /[OIa-z]/.test(span.text)
+  const mayContinue = /^(?:[^ ,;.)]| [a-z]?\d{1,6}[a-z]?(?: |$))/.test(getTextAfter(span))
+  const isUncertain = !LOT_LABEL.test(label) || OTHER_NUMBER_LABEL.test(label)
+  const field = flagIf(hasLookalike || mayContinue, createField(span.text, span), 'unclearText')
+  return flagIf(isUncertain, field, 'uncertainLabel')
+}

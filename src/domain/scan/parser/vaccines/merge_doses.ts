@@ -1,0 +1,69 @@
+import { sortDescending } from '../../../common/collections'
+import type { ParsedField } from '../../parsed_scan'
+import { mergeFields } from '../fields'
+import type { Dose } from './doses'
+import { shareFamily } from './vaccine_names'
+
+/** Joins the printings of each dose, such as its invoice line, its reminder and its lot. */
+export function mergeDoses(doses: readonly Dose[]): Dose[] {
+  const merged: Dose[] = []
+  const givenDoses = doses.filter(({ givenOn }) => givenOn.source)
+  const otherDoses = doses.filter(({ givenOn }) => !givenOn.source)
+  for (const dose of [...givenDoses, ...otherDoses]) {
+    const match = findSameDose(dose, merged)
+    if (match) merged[merged.indexOf(match)] = joinDoses(match, dose)
+    else merged.push(dose)
+  }
+  return merged
+}
+
+function findSameDose(dose: Dose, others: readonly Dose[]): Dose | undefined {
+  const relatives = others.filter((other) => isSameVaccine(dose, other))
+  if (dose.givenOn.source) {
+    return relatives.find(
+      (other) =>
+        dose.givenOn.value !== null &&
+        other.givenOn.value === dose.givenOn.value &&
+        (areCompatible(other.lotNo, dose.lotNo) || shareName(other, dose)),
+    )
+  }
+
+  // A reminder is about the latest dose.
+  const sameDueDose = relatives.find(
+    ({ expiresOn }) => expiresOn.value && expiresOn.value === dose.expiresOn.value,
+  )
+  const [latest] = sortDescending(relatives, ({ givenOn }) => givenOn.value ?? '')
+  if (sameDueDose || !latest) return sameDueDose
+  return areCompatible(latest.expiresOn, dose.expiresOn) || shareName(latest, dose)
+    ? latest
+    : undefined
+}
+
+function isSameVaccine(first: Dose, second: Dose): boolean {
+  return shareFamily(first, second) || shareName(first, second)
+}
+
+function shareName(first: Dose, second: Dose): boolean {
+  return first.names[0]?.foldedText === second.names[0]?.foldedText
+}
+
+function areCompatible(first: ParsedField<string>, second: ParsedField<string>): boolean {
+  return first.value === null || second.value === null || first.value === second.value
+}
+
+function joinDoses(first: Dose, second: Dose): Dose {
+  const datedDoses = [first, second].filter(isDated)
+  return {
+    names: [...first.names, ...second.names],
+    families: first.families.length >= second.families.length ? first.families : second.families,
+    isDoubtful: datedDoses.length > 0 && datedDoses.every(({ isDoubtful }) => isDoubtful),
+    givenOn: mergeFields([first.givenOn, second.givenOn]),
+    expiresOn: mergeFields([first.expiresOn, second.expiresOn]),
+    lotNo: mergeFields([first.lotNo, second.lotNo]),
+  }
+}
+
+/** A vaccine that is named without any date is not a record. */
+export function isDated({ givenOn, expiresOn }: Dose): boolean {
+  return givenOn.source !== null || expiresOn.source !== null
+}

@@ -1,0 +1,49 @@
+import type { ParsedField, ParsedVaccine } from '../../parsed_scan'
+import { ABSENT_FIELD, createField, flagIf } from '../fields'
+import { filterByRole } from '../labels/labelled_dates'
+import type { Span } from '../layout/span'
+import type { RecordContext } from '../record_context'
+import type { ScanPage } from '../scan_document'
+import { VACCINE_PRODUCT } from '../vocabulary/vaccines'
+import { checkDose } from './check_dose'
+import { createDoses, type Dose } from './doses'
+import { isDated, mergeDoses } from './merge_doses'
+import { findVaccineEntries } from './vaccine_entries'
+
+const MAX_COMBINED_NAME_LENGTH = 100
+
+/** Returns one record for each dose and for each due-only row. */
+export function readVaccines(pages: readonly ScanPage[], context: RecordContext): ParsedVaccine[] {
+  const doses = pages.flatMap((page) =>
+    findVaccineEntries(page, context.species).flatMap((entry) => createDoses(entry, page, context)),
+  )
+  const birthDates = pages.flatMap(({ dates }) => filterByRole(dates, 'birth'))
+  const birthDate = birthDates.find(({ field }) => !field.flagged)?.field.value ?? null
+  return mergeDoses(doses)
+    .filter(isDated)
+    .map((dose) => checkDose(dose, context.today, birthDate))
+    .map((dose) => toVaccine(dose, dose.isDoubtful || context.hasSeveralPets))
+}
+
+function toVaccine({ names, givenOn, expiresOn, lotNo }: Dose, isDoubtful: boolean): ParsedVaccine {
+  return {
+    name: flagIf(isDoubtful, createNameField(names), 'uncertainLabel'),
+    givenOn: flagIf(isDoubtful, givenOn, 'uncertainLabel'),
+    expiresOn: flagIf(isDoubtful, expiresOn, 'uncertainLabel'),
+    lotNo: flagIf(isDoubtful, lotNo, 'uncertainLabel'),
+  }
+}
+
+/** Returns the first name, or "Rabies (Imrab 3 TF)" when disease and product are printed apart. */
+function createNameField(names: readonly Span[]): ParsedField<string> {
+  const [first] = names
+  if (!first) return ABSENT_FIELD
+  const product = names.find(({ foldedText }) => VACCINE_PRODUCT.test(foldedText))
+  const disease = names.find(({ foldedText }) => !VACCINE_PRODUCT.test(foldedText))
+  if (!product || !disease) return createField(first.text, first)
+
+  const combinedName = `${disease.text} (${product.text})`
+  const isRedundant = product.foldedText.includes(disease.foldedText)
+  const isTooLong = combinedName.length > MAX_COMBINED_NAME_LENGTH
+  return createField(isRedundant || isTooLong ? product.text : combinedName, product)
+}

@@ -1,0 +1,100 @@
+import type { Species } from '../../../pets/pet'
+import { findLabels } from '../labels/label_search'
+import { getOverlap } from '../layout/cell'
+import { isSentence } from '../layout/sentences'
+import {
+  compareSpans,
+  findSpans,
+  getClause,
+  getSection,
+  listCellSpans,
+  type Span,
+} from '../layout/span'
+import type { ScanPage } from '../scan_document'
+import { AMOUNT_PATTERN, containsValue } from '../values/value_patterns'
+import { DATE_ROLE_RULES } from '../vocabulary/date_labels'
+import { DRUG_NAME } from '../vocabulary/drugs'
+import { FIELD_LABEL } from '../vocabulary/field_labels'
+import { DECLINED, LABORATORY_TEST, OTHER_SERVICE, TEST_RESULT } from '../vocabulary/services'
+import { classifyText, compileTerms } from '../vocabulary/term_pattern'
+import { MANUFACTURER, VACCINATION_WORD } from '../vocabulary/vaccines'
+import { findVaccineNames, type VaccineName } from './vaccine_names'
+
+/** An item that the dates and lot numbers near it can belong to. */
+export interface Subject extends VaccineName {
+  /** A `title` names a vaccine without listing a dose. `other` is any item that is not a dose. */
+  kind: 'vaccine' | 'title' | 'other'
+  /** Whether the item may not be a dose at all. */
+  isDoubtful: boolean
+}
+
+const TITLE_WORD = compileTerms(
+  'certifica*, tag, information, details, record, proof, against, law',
+)
+const VACCINE_COLUMN =
+  /^(?:(?:name|type) of )?(?:vaccin|immuni|impfstoff|vacuna)(?![a-z]*\W(?:date|by))/
+
+/** Returns the subjects of `page` in reading order. */
+export function findSubjects(page: ScanPage, species?: Species): Subject[] {
+  const names = findVaccineNames(page.rows, species)
+  const bodyRows = page.rows.filter(({ headerCells }) => headerCells.length === 0)
+  const services = [...findSpans(bodyRows, OTHER_SERVICE), ...findSpans(bodyRows, DRUG_NAME)]
+  const knownRows = new Set([...names.map(({ span }) => span), ...services].map(({ row }) => row))
+  const otherCells = listCellSpans(bodyRows.filter((row) => !knownRows.has(row)))
+
+  return [
+    ...names.map((name) => classifyName(name, names)),
+    ...services.map((span) => createUnknownSubject(span, 'other')),
+    ...otherCells.flatMap((span) => readUnknownItem(span, names, page) ?? []),
+  ].sort((first, second) => compareSpans(first.span, second.span))
+}
+
+function classifyName(name: VaccineName, names: readonly VaccineName[]): Subject {
+  const { span } = name
+  const { row, cell } = span
+  const clause = getClause(span)
+  const isAlone = !names.some((other) => other !== name && other.span.row === row)
+  const statusText = isAlone && !isSentence(cell) ? row.foldedText : clause
+  const isTest = LABORATORY_TEST.test(clause) || TEST_RESULT.test(statusText)
+  const isCalledVaccine = VACCINATION_WORD.test(clause)
+
+  if (DECLINED.test(statusText) || (isTest && !isCalledVaccine)) {
+    return { ...name, kind: 'other', isDoubtful: true }
+  }
+  const isDoubtful =
+    getSection(span) === 'excluded' ||
+    [DECLINED, LABORATORY_TEST, TEST_RESULT].some((pattern) => pattern.test(row.foldedText))
+  const isTitle = TITLE_WORD.test(clause) && !isSentence(cell)
+  return { ...name, kind: isTitle ? 'title' : 'vaccine', isDoubtful }
+}
+
+/** Finds a dated or charged item that no vocabulary has, so that its dates go to no neighbor. */
+function readUnknownItem(
+  span: Span,
+  names: readonly VaccineName[],
+  page: ScanPage,
+): Subject | undefined {
+  const { foldedText, row, cell } = span
+  if (!containsValue(row.foldedText) || containsValue(foldedText)) return undefined
+  if (!/[a-z]{3}/.test(foldedText) || MANUFACTURER.test(foldedText)) return undefined
+  if (VACCINATION_WORD.test(foldedText) && AMOUNT_PATTERN.test(row.foldedText)) {
+    return createUnknownSubject(span, 'vaccine')
+  }
+
+  const tableDates = page.dates.filter(
+    (date) => date.span.row === row && (date.position !== 'inline' || date.role === 'unlabelled'),
+  )
+  if (tableDates.length === 0 || classifyText(foldedText, DATE_ROLE_RULES)) return undefined
+  if (VACCINE_COLUMN.test(findLabels(span, page)[0]?.text ?? '')) {
+    return createUnknownSubject(span, 'vaccine')
+  }
+  const isInNameColumn = names.some(
+    (name) => containsValue(name.span.row.foldedText) && getOverlap(name.span, cell) > 0,
+  )
+  const isItem = isInNameColumn && !FIELD_LABEL.test(foldedText)
+  return isItem ? createUnknownSubject(span, 'other') : undefined
+}
+
+function createUnknownSubject(span: Span, kind: Subject['kind']): Subject {
+  return { span, families: [], kind, isDoubtful: true }
+}

@@ -1,0 +1,82 @@
+import { parseCostCents } from '../../../visits/cost'
+import type { ParsedField } from '../../parsed_scan'
+import { ABSENT_FIELD, createField, flagIf } from '../fields'
+import { findNeighbor } from '../labels/captions'
+import { findSpans, getTextBefore, type Span } from '../layout/span'
+import { findBest } from '../layout/statistics'
+import type { ScanPage } from '../scan_document'
+import { AMOUNT_PATTERN, containsValue } from '../values/value_patterns'
+import { AMOUNT_ROLE_RULES, type AmountRole } from '../vocabulary/amount_labels'
+import { classifyText, unionPatterns } from '../vocabulary/term_pattern'
+
+interface Amount {
+  span: Span
+  cents: number
+  role: AmountRole | 'item'
+}
+
+/** A till's decimal point is faint, and OCR reads "78.99" as "78 99". */
+const AMOUNT_WITHOUT_POINT = /(?<=^[$£€]?)\d{1,4} \d\d$/
+const SPACE_GROUPED_AMOUNT = /(?<=^|[$£€:] ?)\d{1,2} \d{3},\d\d/
+const PRINTED_AMOUNT = unionPatterns(AMOUNT_WITHOUT_POINT, SPACE_GROUPED_AMOUNT, AMOUNT_PATTERN)
+
+/** The roles that can stand for the total, the most reliable first. */
+const TOTAL_ROLES: readonly AmountRole[] = ['grandTotal', 'total', 'due', 'subtotal', 'payment']
+
+/** Returns the total including tax, flagged unless the other amounts agree with it. */
+export function readTotalCost(pages: readonly ScanPage[], locale: string): ParsedField<number> {
+  const amounts = pages.flatMap((page) => findAmounts(page, locale))
+  const candidates =
+    TOTAL_ROLES.map((role) => filterAmounts(amounts, role)).find(({ length }) => length > 0) ?? []
+  const total = findBest(candidates, ({ cents }) => cents)
+  if (!total) return ABSENT_FIELD
+
+  const isSum = listExpectedTotals(amounts).includes(total.cents)
+  const isRepeated = amounts.some((other) => other !== total && other.cents === total.cents)
+  const isCalledTotal = total.role === 'grandTotal' || total.role === 'total'
+  const isSupported = isSum || (isCalledTotal && (isRepeated || amounts.length === 1))
+  const hasRival =
+    candidates.some(({ cents }) => cents !== total.cents) ||
+    (total.role !== 'grandTotal' && filterAmounts(amounts, 'previousBalance').length > 0)
+
+  let field = createField(total.cents, total.span)
+  field = flagIf(AMOUNT_WITHOUT_POINT.test(total.span.text), field, 'unclearText')
+  field = flagIf(hasRival && !isSum, field, 'conflictingValues')
+  return flagIf(!isSupported, field, 'uncertainLabel')
+}
+
+function findAmounts(page: ScanPage, locale: string): Amount[] {
+  const spans = findSpans(page.rows, PRINTED_AMOUNT)
+  return spans.flatMap((span, index): Amount[] => {
+    const cents = parseCostCents(span.text.replace(/[.,]? (?=\d\d$)/, '.'), locale)
+    const role = classifyText(getAmountLabel(span, page), AMOUNT_ROLE_RULES)
+    // An item's quantity and unit price precede its line total.
+    const isLastInRow = spans[index + 1]?.row !== span.row
+    return cents !== null && (role || isLastInRow) ? [{ span, cents, role: role ?? 'item' }] : []
+  })
+}
+
+/** Returns the nearest words to the left of `span`, or else the label stacked on it. */
+function getAmountLabel(span: Span, page: ScanPage): string {
+  const leftCells = span.row.cells.slice(0, span.row.cells.indexOf(span.cell))
+  const label = [...leftCells.map((cell) => cell.foldedText), getTextBefore(span)]
+    .flatMap((text) => text.split(AMOUNT_PATTERN))
+    .filter((text) => /[a-z]{3}/.test(text.replace(/\b(?:eur|gbp|usd|cad|aud|nzd|chf)\b/, '')))
+    .pop()
+  if (label) return label
+  const stackedLabel = findNeighbor(span, page, page.labelDirection)?.foldedText ?? ''
+  return containsValue(stackedLabel) ? '' : stackedLabel
+}
+
+function filterAmounts(amounts: readonly Amount[], role: Amount['role']): Amount[] {
+  return amounts.filter((amount) => amount.role === role && amount.cents > 0)
+}
+
+/** Returns what the items or subtotals add up to, with and without the printed discounts. */
+function listExpectedTotals(amounts: readonly Amount[]): number[] {
+  const sumCents = (role: Amount['role']): number =>
+    filterAmounts(amounts, role).reduce((sum, { cents }) => sum + cents, 0)
+  return [sumCents('item'), sumCents('subtotal')]
+    .map((netCents) => netCents + sumCents('tax'))
+    .flatMap((grossCents) => [grossCents, grossCents - sumCents('discount')])
+}

@@ -1,0 +1,43 @@
+import type { CalendarDate } from '../../../calendar/calendar_date'
+import { sortDescending } from '../../../common/collections'
+import type { ParsedField } from '../../parsed_scan'
+import { flagIf, mergeFields } from '../fields'
+import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
+import { isSentence } from '../layout/sentences'
+import { AMOUNT_PATTERN } from '../values/value_patterns'
+import { VACCINE_TERM } from '../vocabulary/vaccines'
+
+/** Returns the date of the visit among `dates`, flagged when several could be it. */
+export function findVisitDate(
+  dates: readonly LabelledDate[],
+  today: CalendarDate,
+): ParsedField<CalendarDate> {
+  const pastDates = dates.filter(({ field }) =>
+    (field.readings ?? [field.value]).some((value) => value === null || value <= today),
+  )
+  const formDates = pastDates.filter(({ span }) => !VACCINE_TERM.test(span.row.foldedText))
+  const openDates = filterByRole(pastDates, 'generic', 'unlabelled', 'visit')
+  const chargeDates = openDates.filter(({ span }) => AMOUNT_PATTERN.test(span.row.foldedText))
+  const bareDates = filterByRole(formDates, 'unlabelled')
+
+  const reliableDates = [
+    filterByRole(formDates, 'visit'),
+    [...filterByRole(formDates, 'invoice'), ...chargeDates],
+    filterByRole(formDates, 'generic').filter(({ position }) => position !== 'column'),
+    filterByRole(formDates, 'generic'),
+    bareDates.filter(({ span }) => !isSentence(span.cell)),
+  ].find(({ length }) => length > 0)
+  if (reliableDates) {
+    const rivals = filterByRole(formDates, 'generic').filter(
+      ({ position }) => position !== 'column',
+    )
+    const isChargeDate = chargeDates.some((date) => date === reliableDates[0])
+    return mergeFields(
+      [...reliableDates, ...(isChargeDate ? rivals : [])].map(({ field }) => field),
+    )
+  }
+
+  const weakDates = filterByRole(pastDates, 'issue', 'given', 'start', 'generic', 'unlabelled')
+  const latestFirst = sortDescending(weakDates, ({ field }) => field.value ?? '')
+  return flagIf(true, mergeFields(latestFirst.map(({ field }) => field)), 'uncertainLabel')
+}

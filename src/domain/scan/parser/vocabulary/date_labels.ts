@@ -1,0 +1,115 @@
+import { compileTerms, concatPatterns, type ClassificationRules } from './term_pattern'
+
+export type DateRole =
+  | 'given'
+  | 'due'
+  /** "Expires" alone, which is printed for both a dose and its vial. */
+  | 'expiry'
+  | 'visit'
+  | 'invoice'
+  | 'start'
+  | 'refill'
+  | 'birth'
+  /** The date of the paper itself: printed, issued or signed. */
+  | 'issue'
+  /** A known kind of date that no record stores. */
+  | 'unused'
+  /** A label such as "Date", which leaves the role to the context. */
+  | 'generic'
+
+const BIRTH = `
+  born, birth*, d o b, b day, whelp*, hatch*, geb, geboren, geburt*, geboorte*, naissance, nee? le,
+  nacimiento, nascita, nascimento, urodzenia, fodd`
+
+const UNUSED = `
+  valid from, valid as of, effective, gultig ab, a partir, valid* desde, valid* dal, geldig vanaf,
+  use by, use before, best before, discard*, do not use, beyond use, shelf life, manufactured,
+  manufacture, mfg date, mfd, verw* bis, haltbar*, peremption, cad, caducidad, payment, pay by,
+  payable, balance, terms, zahlbar, echeance, vervaldatum, appointment on, next appointment,
+  next appt, re check, follow up, sutures?, intake, adopt*, implant*, inserted, microchipped,
+  transponder, tattoo, check in, check out, arrival, departure, drop off, pick up, travel*, sampl*,
+  collected, collection, drawn, since, policy, rev, revised, end date, ends, stop date, stopped,
+  spay date, neuter date, desexed on, registered, registration`
+
+const ISSUE = `
+  print*, generated, created, issued?, signed, signature, as of, as at, report date, statement date,
+  certificate date, updated, exported, sent, ausgestellt, ausstellung*, gedruckt, fait a, fait le,
+  emision, expedicion, rilascio`
+
+export const DUE_TERMS = `
+  due, overdue, next, re vacc*, re vax, renew*, remind*, until, till, thru, through, valid to,
+  valid up to, validity, good to, booster date, booster by, booster on, booster required,
+  booster needed, repeat, return, needs?, upcoming, scheduled, lapses?, runs out, no later than,
+  gultig bis, fallig*, nachste*, wiederhol*, auffrisch*, nachimpf*, rappel*, prochain*, jusqu*,
+  proxim*, hasta, revacun*, revacin*, valid* ate, prossim*, richiamo, fino al, geldig tot,
+  volgende, herhal*, wazne do, nastepn*, nasta`
+
+const EXPIRY = 'exp, expir*, expn, ablauf*, verfall*, vence, vencimiento, scad*, validade'
+
+export const GIVEN_TERMS = `
+  given, gave, administered, administration, admin, vaccinated, immuni?z?s?ed, inoculated, injected,
+  received, done, performed, completed, applied, boosted, last, most recent, geimpft, impfdatum,
+  verabreicht, vaccinee? le, administre*, vacunad*, aplica*, vaccinat?o, somministra*, gevaccineerd,
+  vaccinatiedatum, entdatum, toegediend`
+
+export const VACCINATION_TERMS = `
+  vacc*, vax, vacs?, immuni*, inoculation*, shots?, jabs?, boosters?, impf*, vacun*, vacin*,
+  inenting*, enting*, szczepi*`
+
+const DOSE_NUMBER =
+  'first, second, third, 1st, ist, 2nd, 3rd, 4th, dose, primary, initial, w?ks, weeks'
+
+const REFILL = `
+  refills?, re order*, next fill, next supply, next dispens*, next ship*, next deliver*, next order,
+  next auto ship*, repeat prescription, repeat rx, next repeat, resupply, herhaalrecept,
+  renouvel*, folgerezept`
+
+const START = `
+  filled, fill date, dispensed, disp, prescribed, start*, begin*, written, rx date, shipped`
+
+const VISIT = `
+  visit*, service, dos, consult*, exam*, seen, attended, presented, admitted, admission, discharge*,
+  encounter, appointment, appt, surgery date, procedure date, date of surgery, date of procedure,
+  treatment date, date of treatment, behandlung*, behandeldatum`
+
+const INVOICE = `
+  invoice*, inv, receipt, transaction, bill date, billing date, sale, tax point, order date,
+  purchase*, rechnung*, factu*, fattura, fatura`
+
+const DATE = 'dates?, dated, datum, fecha, data, dato'
+
+const PRODUCT = `
+  lot, batch, serial, ser, vial, product, drug, rx, prescription, script, refills?, tag, licen*,
+  permit, card, plan, estimate, quote, offer, coupon, invoice, charge, lote, lotto`
+
+export const DATE_LABEL_TERMS = [
+  ...[BIRTH, UNUSED, ISSUE, DUE_TERMS, EXPIRY, GIVEN_TERMS, VACCINATION_TERMS, DOSE_NUMBER],
+  ...[REFILL, START, VISIT, INVOICE, DATE],
+].join(',')
+
+/** Matches a term of `firstTerms` followed by one of `secondTerms`, at most two words later. */
+function compileSequence(firstTerms: string, secondTerms: string): RegExp {
+  const gap = /\W{1,4}(?:[a-z]{1,12}\W{1,4}){0,2}/
+  return concatPatterns(compileTerms(firstTerms), gap, compileTerms(secondTerms))
+}
+
+export const DATE_ROLE_RULES: ClassificationRules<DateRole> = [
+  ['birth', compileTerms(BIRTH)],
+  ['unused', compileSequence(PRODUCT, `${EXPIRY}, until, thru, through, before, valid, renew*`)],
+  ['unused', compileSequence('last, previous, prior', `${VISIT}, weigh*`)],
+  ['start', compileSequence('last, previous, original', `${REFILL}, refilled, fill*, dispensed`)],
+  ['refill', compileTerms(REFILL)],
+  ['unused', compileTerms(UNUSED)],
+  ['due', compileTerms(DUE_TERMS)],
+  ['due', compileSequence('immunity, vaccination, immuni?z?s?ation, protection, cover', EXPIRY)],
+  ['expiry', compileTerms(EXPIRY)],
+  ['start', compileTerms(START)],
+  ['given', compileTerms(GIVEN_TERMS)],
+  ['issue', compileTerms(ISSUE)],
+  ['given', compileSequence(`${VACCINATION_TERMS}, dose, injection`, `${DATE}, on`)],
+  ['given', compileSequence(DATE, `${VACCINATION_TERMS}, dose, injection`)],
+  ['visit', compileTerms(VISIT)],
+  ['invoice', compileTerms(INVOICE)],
+  ['given', compileTerms(DOSE_NUMBER)],
+  ['generic', compileTerms(DATE)],
+]

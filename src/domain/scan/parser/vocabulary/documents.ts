@@ -1,0 +1,66 @@
+import type { Species } from '../../../pets/pet'
+import { compileTerms, type ClassificationRules } from './term_pattern'
+
+const DOG =
+  'dog, canine, k9, puppy, bitch, hund, hundin, chien, chienne, perro, canin?a?o?, hond, cane'
+const CAT = 'cat, feline, kitten, dsh, dlh, katze, kater, chat, gato, felin?a?o?, kat, gatto'
+const RABBIT = 'rabbit, bunny, lagomorph, lapine?, kaninchen, conejo, konijn, coniglio'
+const BIRD = 'bird, avian, parrot, budgie, cockatiel'
+const REPTILE = 'reptile, lizard, gecko, snake, tortoise, turtle'
+
+export const SPECIES_RULES: ClassificationRules<Species> = [
+  ['dog', compileTerms(DOG)],
+  ['cat', compileTerms(CAT)],
+  ['rabbit', compileTerms(RABBIT)],
+  ['bird', compileTerms(BIRD)],
+  ['reptile', compileTerms(REPTILE)],
+]
+
+const SIGNALMENT_TERMS = `${DOG}, ${CAT}, ${RABBIT}, ${BIRD}, ${REPTILE}, ferret, guinea pig,
+  spayed, neutered, desexed, shorthair, longhair, terrier, retriever, labrador, spaniel, collie,
+  shepherd, beagle, poodle, bulldog, dachshund, siamese, lop`
+
+/** Describes an animal: its species, breed or neuter status. */
+export const SIGNALMENT = compileTerms(SIGNALMENT_TERMS)
+
+const PRACTICE_TERMS = `
+  vets?, veterin*, dvm, vmd, mrcvs, bvsc, bvms, mvb, animal hospital, animal clinic, animal medical,
+  animal emergency, pet hospital, pet clinic, cat clinic, cat hospital, vaccine clinic, spay,
+  tierarzt*, tierklinik, kleintier*, dierenarts*, dierenkliniek, weteryn*`
+
+export const VETERINARY_PRACTICE = compileTerms(PRACTICE_TERMS)
+
+/** Separates an animal's paperwork from a person's prescription or a garage's invoice. */
+export const ANIMAL_WORD = compileTerms(
+  PRACTICE_TERMS,
+  SIGNALMENT_TERMS,
+  `animals?, pets?, dogs, cats, species, breed, microchip, transponder, kennels?, cattery, humane,
+  r?spca, rabies, distemper, parvo*, bordetella, lepto*, dhpp?i?, da2pp, dapp, fvrcp, felv, myxo*,
+  heartworm, tollwut*, tierart`,
+)
+
+export const VISIT_DOCUMENT = compileTerms(`
+  invoice, receipt, visit summary, visit report, visit record, visit notes?, summary of visit,
+  appointment summary, discharge summary, discharge instructions, discharge notes?, discharge sheet,
+  discharge report, discharged, surgery discharge, consultation report, consultation summary,
+  consultation notes?, consultation record, exam* report, exam* summary, report card, soap,
+  reason for visit, presenting complaint, chief complaint, go home instructions, post operative,
+  rechnung, quittung, facture, factura, factuur, fattura, fatura, recibo, ricevuta`)
+
+/** The title of a document that prices work which has not been done. */
+export const ESTIMATE_TITLE = compileTerms(`
+  estimate, quote, quotation, pro forma, kostenvoranschlag, devis, presupuesto, preventivo, offerte`)
+
+/** Documents that have a date and a total, and may not record a visit to a vet. */
+export const NON_VISIT_DOCUMENT = compileTerms(`
+  statement, licen?s?c?e fee, licen?s?c?ing, dog licen*, pet licen*, registration fee, adoption,
+  premium, claim, boarding, grooming, day care, pharmacy, shipping, packing slip, order, membership`)
+
+export const CLINICAL_SERVICE = compileTerms(`
+  exam*, consult*, check up, health check, office visit, office call, recheck, dental, surgery fee,
+  spay, neuter, castrat*, emergency fee, untersuchung, allgemeine untersuchung, visita`)
+
+export const REASON_LABEL = compileTerms(`
+  reason for visit, reason for consultation, reason for appointment, visit reason, reason,
+  presenting complaint, presenting problem, chief complaint, complaint, presented for, seen for,
+  visit type, appointment type, procedure, diagnosis, vorstellungsgrund, motif, motivo, reden`)

@@ -1,0 +1,115 @@
+import type { CalendarDate } from '../../../calendar/calendar_date'
+import { sortDescending } from '../../../common/collections'
+import type { Species } from '../../../pets/pet'
+import { parseWeightGrams } from '../../../weight/weight_input'
+import type { ParsedField, ParsedWeight } from '../../parsed_scan'
+import { ABSENT_FIELD, createField, flagIf } from '../fields'
+import { getNextCell } from '../labels/captions'
+import { findLabels } from '../labels/label_search'
+import { filterByRole } from '../labels/labelled_dates'
+import { findSpans, getTextAfter, getTextBefore, type Span } from '../layout/span'
+import type { RecordContext } from '../record_context'
+import type { ScanPage } from '../scan_document'
+import { AMOUNT_PATTERN } from '../values/value_patterns'
+import { DRUG_NAME } from '../vocabulary/drugs'
+import { WEIGHT_LABEL } from '../vocabulary/field_labels'
+import { compileTerms, concatPatterns, unionPatterns } from '../vocabulary/term_pattern'
+
+interface Weighing {
+  span: Span
+  grams: number
+  isLabelled: boolean
+  date: ParsedField<CalendarDate> | undefined
+}
+
+/** OCR reads the "l" of "lb" as "I", "1" or a bar. */
+const POUND = /[il|1]bs?/
+const UNIT = concatPatterns(
+  unionPatterns(POUND, /kgs?|kilo[a-z]*|pounds?|grams?|g|oz|#/),
+  /(?![a-z/])/,
+)
+const UNIT_IN_LABEL = concatPatterns(/(?<![a-z])/, UNIT)
+const NUMBER = /(?<![a-z\d.,/-])\d{1,5}(?:[.,]\d{1,3})?/
+const WEIGHT = unionPatterns(
+  concatPatterns(NUMBER, / ?/, UNIT, /(?:\.?,? \d{1,2}(?:\.\d)? ?oz)?/),
+  concatPatterns(/(?<=^|[:)] )/, NUMBER, /$/),
+)
+
+const NOT_CURRENT = compileTerms(`
+  previous*, prev, prior, last, was, from, target, ideal, goal, optimal, healthy, birth, adult,
+  expected, gain*, lost, loss, lose, change, up, down, over, under, to, max*, min, limit, intake,
+  net, shipping, zielgewicht, idealgewicht`)
+const RANGE_BEFORE = /(?:\d ?-|[<>+]) ?$/
+const RANGE_OR_PACK_AFTER =
+  /^ ?(?:- ?\d+(?:\.\d)? ?[a-z]|to \d|or |and (?:over|under|up)|bag|sack|tub|tin|can\b)/
+
+const PLAUSIBLE_GRAMS: Record<Species, readonly [number, number]> = {
+  dog: [500, 90_000],
+  cat: [200, 13_000],
+  rabbit: [200, 10_000],
+  bird: [10, 10_000],
+  reptile: [10, 100_000],
+  other: [10, 100_000],
+}
+
+/** One weight printed in both kg and lb differs by rounding. */
+const ROUNDING_TOLERANCE = 0.03
+
+/** Returns the current weight: the latest of a history, and never a target or a size range. */
+export function readWeight(
+  pages: readonly ScanPage[],
+  { species, visit, locale, hasSeveralPets }: RecordContext,
+): ParsedWeight | null {
+  const weighings = pages.flatMap((page) =>
+    findSpans(page.rows, WEIGHT).flatMap((span) => readWeighing(span, page, locale) ?? []),
+  )
+  const labelled = weighings.filter(({ isLabelled }) => isLabelled)
+  const candidates = sortDescending(labelled.length > 0 ? labelled : weighings, getRecency)
+  const [current] = candidates
+  if (!current) return null
+
+  const { grams, span, isLabelled, date } = current
+  const [minGrams, maxGrams] = PLAUSIBLE_GRAMS[species ?? 'other']
+  const hasRival = candidates
+    .filter((other) => getRecency(other) === getRecency(current) || other.date?.flagged)
+    .some((other) => Math.abs(other.grams - grams) > grams * ROUNDING_TOLERANCE)
+
+  let field = createField(grams, span)
+  field = flagIf(grams < minGrams || grams > maxGrams, field, 'implausibleValue')
+  field = flagIf(hasRival, field, 'conflictingValues')
+  field = flagIf(!isLabelled || hasSeveralPets, field, 'uncertainLabel')
+  return { grams: field, date: date ?? visit?.date ?? ABSENT_FIELD }
+}
+
+/** An undated weight is the current one, so it sorts after every date. */
+function getRecency({ date }: Weighing): string {
+  return date?.value ?? 'current'
+}
+
+function readWeighing(span: Span, page: ScanPage, locale: string): Weighing | undefined {
+  const before = getTextBefore(span)
+  const inlineLabel = before.split(/[,;] /).pop()?.split(' ').slice(-6).join(' ') ?? ''
+  const label = /[a-z]{2}/.test(before) ? inlineLabel : (findLabels(span, page)[0]?.text ?? '')
+  const isLabelled = WEIGHT_LABEL.test(label)
+  const hasUnit = UNIT.test(span.foldedText)
+  if (!isLabelled && (!hasUnit || isProductRow(span))) return undefined
+  if (NOT_CURRENT.test(label.replace(/weight (?:today )?was|last (?=weight|recorded)/, ''))) {
+    return undefined
+  }
+  if (RANGE_BEFORE.test(before) || RANGE_OR_PACK_AFTER.test(getTextAfter(span))) return undefined
+
+  const unitText = `${label} ${getNextCell(span)?.foldedText.slice(0, 6)}`
+  const unit = hasUnit ? '' : UNIT_IN_LABEL.exec(unitText)?.[0]
+  if (unit === undefined) return undefined
+  const grams = parseWeightGrams(`${span.foldedText} ${unit}`.replace(POUND, 'lb'), 'kg', locale)
+  return grams ? { span, grams, isLabelled, date: findWeighingDate(span, page) } : undefined
+}
+
+function isProductRow({ row }: Span): boolean {
+  return DRUG_NAME.test(row.foldedText) || AMOUNT_PATTERN.test(row.foldedText)
+}
+
+function findWeighingDate(span: Span, page: ScanPage): ParsedField<CalendarDate> | undefined {
+  const dates = filterByRole(page.dates, 'generic', 'unlabelled', 'visit', 'given')
+  return dates.find((date) => date.span.row === span.row)?.field
+}
