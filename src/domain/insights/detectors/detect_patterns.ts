@@ -1,0 +1,19 @@
+import type { CalendarDate } from '../../calendar/calendar_date'
+import type { PetHistory } from '../pet_history'
+import type { Pattern } from './pattern'
+import { detectVaccineGaps } from './vaccine_gaps'
+import { detectVisitPatterns } from './visit_patterns'
+import { detectWeightTrend } from './weight_trend'
+
+/** Returns what the on-device detectors find, the easiest to miss first. */
+export function detectPatterns(
+  { pet, weights, visits, vaccines }: PetHistory,
+  today: CalendarDate,
+): Pattern[] {
+  const weightTrend = detectWeightTrend(pet, weights, today)
+  return [
+    ...(weightTrend ? [weightTrend] : []),
+    ...detectVisitPatterns(visits, today),
+    ...detectVaccineGaps(vaccines, pet.species, today),
+  ]
+}
