@@ -3,7 +3,7 @@ import type { Ports } from '@/ports/ports'
 import { createBillingStandIns } from '../billing/billing_stand_ins'
 import { createDocumentBrowserStandIns } from '../documents/document_browser_stand_ins'
 import { createExportBrowserStandIns } from '../export/export_browser_stand_ins'
-import { createInsightsBrowserStandIns } from '../insights/insights_browser_stand_ins'
+import { createInsightsStandIns } from '../insights/insights_stand_ins'
 import { createScanBrowserStandIns } from '../scan/scan_browser_stand_ins'
 import { createSyncBrowserStandIns } from '../sync/sync_browser_stand_ins'
 import { createWalletBrowserStandIns } from '../wallet/wallet_browser_stand_ins'
@@ -23,7 +23,7 @@ export async function createStandIns(): Promise<StandIns<Ports>> {
   const printing = createExportBrowserStandIns(device.ports)
   const wallet = createWalletBrowserStandIns(device.ports)
   const sync = createSyncBrowserStandIns(device.ports)
-  const insights = createInsightsBrowserStandIns(device.ports)
+  const insights = createInsightsStandIns()
   return {
     ports: {
       ...device.ports,

@@ -2,7 +2,7 @@ import { createDeviceAdapters } from '@/adapters/device/device_adapters'
 import { createProductionPorts } from '@/adapters/production_ports'
 import type { Ports } from '@/ports/ports'
 import { createBillingStandIns } from '../billing/billing_stand_ins'
-import { createInsightsPhoneStandIns } from '../insights/insights_phone_stand_ins'
+import { createInsightsStandIns } from '../insights/insights_stand_ins'
 import { createSyncPhoneStandIns } from '../sync/sync_phone_stand_ins'
 import { createWalletPhoneStandIns } from '../wallet/wallet_phone_stand_ins'
 import { createClockStandIn } from '../fakes/adjustable_clock'
@@ -16,7 +16,7 @@ export async function createStandIns(): Promise<StandIns<Ports>> {
   const billing = createBillingStandIns(device)
   const wallet = createWalletPhoneStandIns(device)
   const sync = createSyncPhoneStandIns(device)
-  const insights = createInsightsPhoneStandIns(device)
+  const insights = createInsightsStandIns()
   return {
     ports: {
       ...createProductionPorts(device),

@@ -22,6 +22,6 @@ export function createProductionPorts(device: DevicePorts = createDeviceAdapters
     ...createExportAdapters(),
     ...createWalletAdapters(device, config),
     ...createSyncAdapters(device, config),
-    ...createInsightsAdapters(device, config),
+    ...createInsightsAdapters(device),
   }
 }

@@ -1,3 +1,7 @@
+import { FakeInsightsClient } from '../../dev/insights/fake_insights_client'
+
 export function createInsightsFakes() {
-  return {}
+  const insightsClient = new FakeInsightsClient()
+  insightsClient.generate = jest.fn(insightsClient.generate)
+  return { insightsClient, createInsightsClient: jest.fn(() => insightsClient) }
 }

@@ -1,8 +1,18 @@
 import type { DevicePorts } from '@/ports/device/device_ports'
 import type { InsightsPorts } from '@/ports/insights/insights_ports'
-import type { BuildConfig } from '../build_config'
+import { requestChatCompletion } from './chat_completions'
 
-export const createInsightsAdapters: (
-  device: DevicePorts,
-  config: BuildConfig,
-) => InsightsPorts = () => ({})
+export function createInsightsAdapters({ clock }: Pick<DevicePorts, 'clock'>): InsightsPorts {
+  return {
+    createInsightsClient: (connection) => ({
+      async generate(payload, signal) {
+        // LangChain is large, so it is evaluated on the first request and never at launch.
+        const { invokeInsightsChain } = await import('./insights_chain')
+        // `signal` bypasses LangChain, which calls `throwIfAborted`; React Native lacks that method.
+        return invokeInsightsChain(payload, (messages) =>
+          requestChatCompletion(connection, messages, { clock, signal }),
+        )
+      },
+    }),
+  }
+}

@@ -1,3 +1,4 @@
 export type InsightsRoutes = {
   InsightsSettings: undefined
+  InsightRecords: { petId: string; insightId: string }
 }

@@ -10,6 +10,7 @@ import { getVets } from '@/domain/vault/household'
 import { useDisplayContext } from '@/hooks/use_display_context'
 import { useVaultIndex } from '@/hooks/use_vault'
 import type { ListSection } from '../../components/screen/card_list'
+import { PatternsCard } from '../../insights/components/patterns_card'
 import { PetRecordList, type PetTabProps } from '../../pets/components/pet_record_list'
 import { AddRecordSheet } from '../components/add_record_sheet'
 import { TimelineFilters } from '../components/timeline_filters'
@@ -44,7 +45,12 @@ export function TimelinePage({ pet }: PetTabProps): ReactElement {
     <>
       <PetRecordList
         pet={pet}
-        header={entries.length > 0 && <TimelineFilters filter={filter} onChange={setFilter} />}
+        header={
+          <>
+            {!pet.deceasedOn && <PatternsCard pet={pet} />}
+            {entries.length > 0 && <TimelineFilters filter={filter} onChange={setFilter} />}
+          </>
+        }
         sections={sections}
         getKey={getTimelineEntryKey}
         renderItem={(entry) => <TimelineRow entry={entry} />}

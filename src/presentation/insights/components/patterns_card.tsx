@@ -1,0 +1,87 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useState, type ReactElement } from 'react'
+import { findApprovedEndpoint } from '@/domain/insights/insights_state'
+import type { PetInsights } from '@/domain/insights/pet_insights'
+import type { Pet } from '@/domain/pets/pet'
+import { useServices } from '@/hooks/app_context'
+import { useDisplayContext } from '@/hooks/use_display_context'
+import { useInsightsState, usePetInsights } from '@/hooks/use_insights'
+import { useVaultIndex } from '@/hooks/use_vault'
+import { SPACING } from '@/theme/geometry'
+import { Card } from '../../components/card'
+import { useRunTask } from '../../components/feedback/use_run_task'
+import { Text } from '../../components/text'
+import { CardFooter, CardHeader } from './card_parts'
+import { InsightPager } from './insight_pager'
+import { ModelStatus } from './model_status'
+import { OptInSheet } from './opt_in_sheet'
+
+const EMPTY_MESSAGES: Record<PetInsights['emptyReason'], string> = {
+  tooFewRecords: 'Too few records to compare yet. Add a few weights or visits to get started.',
+  nothingNotable: 'Nothing stands out in these records. Tailkeep looks again as you add more.',
+  allDismissed: 'No new patterns. Tailkeep looks again as you add records.',
+}
+
+export function PatternsCard({ pet }: { pet: Pet }): ReactElement {
+  const { insights } = useServices()
+  const runTask = useRunTask()
+  const petInsights = usePetInsights(pet)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  useModelRefresh(pet.id)
+  return (
+    <>
+      <Card tone="info" style={{ gap: 0, paddingVertical: SPACING.xs }}>
+        {petInsights ? (
+          <>
+            <Findings {...petInsights} />
+            <ModelStatus
+              model={petInsights.model}
+              onReview={() => setIsSheetOpen(true)}
+              onRetry={() => runTask(() => insights.retryRequest(pet.id))}
+            />
+          </>
+        ) : (
+          <Offer onAccept={() => setIsSheetOpen(true)} />
+        )}
+      </Card>
+      {isSheetOpen && <OptInSheet petId={pet.id} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  )
+}
+
+function Offer({ onAccept }: { onAccept(): void }): ReactElement {
+  return (
+    <>
+      <CardHeader />
+      <Text>Spot what is easy to miss, like slow weight loss or a problem that comes back.</Text>
+      <CardFooter
+        note="Off until you choose"
+        action={{ label: 'Try Patterns', onPress: onAccept }}
+      />
+    </>
+  )
+}
+
+function Findings({ insights, emptyReason, model }: PetInsights): ReactElement {
+  if (insights.length > 0) return <InsightPager insights={insights} />
+  return (
+    <>
+      <CardHeader />
+      {model.status !== 'loading' && (
+        <Text style={{ paddingBottom: SPACING.md }}>{EMPTY_MESSAGES[emptyReason]}</Text>
+      )}
+    </>
+  )
+}
+
+/** Only the pet on screen is sent, so edits elsewhere in the app cost no requests. */
+function useModelRefresh(petId: string): void {
+  const { insights, reportError } = useServices()
+  const isFocused = useIsFocused()
+  const endpoint = findApprovedEndpoint(useInsightsState())
+  const index = useVaultIndex()
+  const { today } = useDisplayContext()
+  useEffect(() => {
+    if (isFocused && endpoint) insights.refreshInsights(petId).catch(reportError)
+  }, [insights, reportError, petId, isFocused, endpoint, index, today])
+}
