@@ -6,18 +6,18 @@ import { useShowToast } from './feedback/toast'
 import { useRunTask } from './feedback/use_run_task'
 import { ConfirmDialog } from './overlays/confirm_dialog'
 
-export interface Deletion {
-  recordId: string
+/** Deletes the record `recordId`, or calls `onDelete` for something that is not in the vault. */
+export type Deletion = ({ recordId: string } | { onDelete(): Promise<void> }) & {
   /** Such as "Delete vaccine". The confirmation repeats it as a question. */
   label: string
   message: string
 }
 
 export function DeleteButton({
-  recordId,
   label,
   message,
   onDeleted,
+  ...target
 }: Deletion & { onDeleted(): void }): ReactElement {
   const { haptics } = usePorts()
   const { records } = useServices()
@@ -25,9 +25,9 @@ export function DeleteButton({
   const showToast = useShowToast()
   const [isConfirming, setIsConfirming] = useState(false)
 
-  async function deleteRecord(): Promise<void> {
+  async function deleteTarget(): Promise<void> {
     setIsConfirming(false)
-    await records.deleteRecord(recordId)
+    await ('recordId' in target ? records.deleteRecord(target.recordId) : target.onDelete())
     haptics.playFeedback('warning')
     showToast('Deleted')
     onDeleted()
@@ -48,7 +48,7 @@ export function DeleteButton({
           title={`${label}?`}
           message={message}
           confirmLabel="Delete"
-          onConfirm={() => runTask(deleteRecord, "Couldn't delete it. Please try again.")}
+          onConfirm={() => runTask(deleteTarget, "Couldn't delete it. Please try again.")}
           onCancel={() => setIsConfirming(false)}
         />
       )}
