@@ -1,7 +1,1 @@
-import type { DevicePorts } from '@/ports/device/device_ports'
-import type { SyncPorts } from '@/ports/sync/sync_ports'
-import type { StandIns } from '../panel/dev_controls'
-
-export const createSyncPhoneStandIns: (device: DevicePorts) => StandIns<SyncPorts> = () => ({
-  ports: {},
-})
+export { createSyncStandIns as createSyncPhoneStandIns } from './sync_stand_ins'

@@ -1,0 +1,169 @@
+import { getPets } from '@/domain/vault/household'
+import { TEST_PASSWORD } from '../../../dev/sync/test_logins'
+import { buildCat, buildPet } from '../../../test/support/builders'
+import {
+  flushPromises,
+  launchServices,
+  relaunchServices,
+} from '../../../test/support/launch_services'
+import {
+  advanceClock,
+  connectDevice,
+  getProblem,
+  launchConnected,
+  launchPeer,
+  listServerIds,
+  syncDevices,
+} from '../../../test/support/sync_devices'
+
+describe('connecting', () => {
+  it('uploads the records that the device already has', async () => {
+    const device = await launchConnected({ records: [buildPet()] })
+
+    expect(listServerIds(device)).toEqual(['biscuit'])
+  })
+
+  it('accepts a login with pasted whitespace', async () => {
+    const login = {
+      address: ' Cloud.Example.com/ ',
+      username: 'jordan ',
+      password: `${TEST_PASSWORD}\n`,
+    }
+
+    const device = await launchConnected({ records: [buildPet()], login })
+
+    expect(listServerIds(device)).toEqual(['biscuit'])
+  })
+
+  it('sends nothing to an http address', async () => {
+    const device = await launchServices()
+
+    await expect(connectDevice(device, { address: 'http://cloud.example.com' })).rejects.toThrow()
+
+    expect(device.ports.cloud.requests).toEqual([])
+  })
+
+  it('does not store a rejected password', async () => {
+    const device = await launchServices()
+
+    await expect(connectDevice(device, { password: 'wrong' })).rejects.toThrow()
+
+    expect(device.ports.secureStorage.values.size).toBe(0)
+  })
+
+  it('keeps the password out of ordinary storage', async () => {
+    const { ports } = await launchConnected()
+
+    expect([...ports.storage.values.values()].join()).not.toContain(TEST_PASSWORD)
+  })
+})
+
+describe('browser sign-in', () => {
+  it('connects nothing when it is cancelled', async () => {
+    const { sync, ports } = await launchServices()
+    jest.spyOn(ports.authorizer, 'signIn').mockResolvedValue(null)
+
+    await sync.connectInBrowser()
+
+    expect(sync.connectionStore.getState().account).toBeUndefined()
+  })
+
+  it('refreshes an expired token once for all requests', async () => {
+    const device = await launchServices()
+    const refreshTokens = jest.spyOn(device.ports.authorizer, 'refreshTokens')
+    await device.sync.connectInBrowser()
+    await flushPromises()
+
+    await Promise.all([advanceClock(device, 3_600_000), device.sync.listInvitations()])
+
+    expect(refreshTokens).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe('a cloud that holds a different vault', () => {
+  let peer
+
+  beforeEach(async () => {
+    const device = await launchConnected({ records: [buildPet()] })
+    peer = await launchPeer(device, { records: [buildCat()] })
+  })
+
+  it('asks the user', () => {
+    expect(getProblem(peer)).toBe('differentVault')
+  })
+
+  it('receives nothing before the user agrees', () => {
+    expect(listServerIds(peer)).toEqual(['biscuit'])
+  })
+
+  it('is combined once the user agrees', async () => {
+    await peer.sync.confirmUpload()
+    await flushPromises()
+
+    expect(listServerIds(peer)).toEqual(['biscuit', 'moss'])
+  })
+})
+
+describe('a deleted vault directory', () => {
+  let device
+  let peer
+
+  beforeEach(async () => {
+    device = await launchConnected({ records: [buildPet()] })
+    peer = await launchPeer(device)
+    device.ports.cloud.server.eraseFiles()
+    await syncDevices(device)
+  })
+
+  it('deletes nothing locally', () => {
+    expect(getPets(device.vault.index)).toHaveLength(1)
+  })
+
+  it('is not recreated by sync', () => {
+    expect(device.ports.cloud.server.directories.size).toBe(0)
+  })
+
+  it('is filled again when the user asks', async () => {
+    await device.sync.confirmUpload()
+    await flushPromises()
+
+    expect(listServerIds(device)).toEqual(['biscuit'])
+  })
+
+  it('is accepted by other devices once it is recreated', async () => {
+    await device.sync.confirmUpload()
+
+    await syncDevices(peer)
+
+    expect(getProblem(peer)).toBeUndefined()
+  })
+})
+
+describe('signing out', () => {
+  let device
+
+  beforeEach(async () => {
+    device = await launchConnected({ records: [buildPet()] })
+    await device.sync.signOut()
+  })
+
+  it('keeps local records', () => {
+    expect(getPets(device.vault.index)).toHaveLength(1)
+  })
+
+  it('erases the credentials', () => {
+    expect(device.ports.secureStorage.values.size).toBe(0)
+  })
+
+  it('is still reported after a restart', async () => {
+    expect(getProblem(await relaunchServices(device))).toBe('signedOut')
+  })
+
+  it('queues changes for the next sign-in', async () => {
+    await device.records.saveRecord(buildCat())
+
+    await connectDevice(device)
+
+    expect(listServerIds(device)).toEqual(['biscuit', 'moss'])
+  })
+})

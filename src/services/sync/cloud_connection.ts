@@ -1,0 +1,86 @@
+import type { Tier } from '@/domain/access/entitlement'
+import type { Timestamp } from '@/domain/calendar/calendar_date'
+import type { Invitation } from '@/domain/family/share'
+import { getOwnVaultPath, type CloudAccount } from '@/domain/sync/cloud_account'
+import { isSyncError, SyncError } from '@/domain/sync/sync_error'
+import type { Ports } from '@/ports/ports'
+import type { CloudSession } from '@/ports/sync/sync_ports'
+import type { SyncStore } from '@/ports/sync/sync_store'
+import { createDeviceStore, type DeviceStore } from '../common/device_store'
+import { createTaskQueue } from '../common/task_queue'
+import { createCredentialStore, type CredentialStore } from './credential_store'
+import { INITIAL_PROGRESS, type SyncProgress } from './sync_progress'
+
+export interface ConnectionState {
+  /** Stays set while the user is signed out. */
+  account?: CloudAccount
+  /** What the user signed in with, to fill in the form next time. */
+  login?: { address: string; username: string }
+  /** The remote vault that the personal vault may be uploaded to. */
+  personalVaultId?: string
+  /** The invitation that this device has accepted. */
+  family?: Invitation
+  lastSyncedAt?: Timestamp
+  /** This device's tier at its last sync of the personal vault. */
+  previousTier?: Tier
+}
+
+export interface AccountSession extends CloudSession {
+  account: CloudAccount
+  /** The store of the account's own vault. */
+  ownStore: SyncStore
+}
+
+/** Runs `task` through `CloudConnection.runChange`, then starts a sync. */
+export type ApplyChange = (task: () => Promise<void>) => Promise<void>
+
+/** This device's cloud account, and the lock that keeps transfers apart from changes to it. */
+export class CloudConnection {
+  readonly store: DeviceStore<ConnectionState>
+  readonly progress: DeviceStore<SyncProgress>
+  readonly credentials: CredentialStore
+  private readonly enqueue = createTaskQueue()
+  private transferController = new AbortController()
+
+  constructor(private readonly ports: Ports) {
+    this.store = createDeviceStore<ConnectionState>(ports.storage, 'cloud', {})
+    this.progress = createDeviceStore(ports.storage, 'sync-progress', INITIAL_PROGRESS)
+    this.credentials = createCredentialStore(ports)
+  }
+
+  /** Runs `task` while the account and the open vault stay the same. `signal` asks it to end. */
+  runTransfer<Result>(task: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+    return this.enqueue(() => task(this.transferController.signal))
+  }
+
+  /**
+   * Aborts the transfers in progress, waits for them to end, then runs `task`. Every change of the
+   * account or the open vault goes through here, so no pull or push can land in another vault.
+   */
+  runChange(task: () => Promise<void>): Promise<void> {
+    this.transferController.abort()
+    return this.enqueue(() => {
+      this.transferController = new AbortController()
+      return task()
+    })
+  }
+
+  /** Erases credentials that the server rejects, because repeated failures lock the account. */
+  async runInSession<Result>(
+    task: (session: AccountSession) => Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
+    const { account } = this.store.getState()
+    if (!account) throw new SyncError('signedOut', 'no account is connected')
+    const { getCredentials, clearCredentials } = this.credentials
+    const session = this.ports.cloud.openSession(account, { getCredentials, signal })
+    const ownStore = session.openStore(getOwnVaultPath(account))
+    try {
+      return await task({ ...session, account, ownStore })
+    } catch (error) {
+      const isCurrentAccount = account === this.store.getState().account
+      if (isSyncError(error, 'signedOut') && isCurrentAccount) await clearCredentials()
+      throw error
+    }
+  }
+}

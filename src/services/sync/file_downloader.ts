@@ -1,0 +1,62 @@
+import { createStore } from 'zustand/vanilla'
+import { getReferencedFilePaths } from '@/domain/sync/referenced_files'
+import type { FileStore } from '@/ports/device/file_store'
+import type { RemoteFile, SyncStore } from '@/ports/sync/sync_store'
+import type { ReadonlyStore } from '../common/readonly_store'
+import type { Vault } from '../vault/vault'
+
+/** Fetches the photos and documents that records refer to and this device lacks. */
+export class FileDownloader {
+  private readonly writableStore = createStore<readonly string[]>(() => [])
+  /** The paths that are not downloaded yet. It changes after each download. */
+  readonly store: ReadonlyStore<readonly string[]> = this.writableStore
+  /** The listed size of each file that failed its hash. It is skipped until that size changes. */
+  private readonly damagedSizesByPath = new Map<string, number>()
+
+  constructor(
+    private readonly documentFiles: FileStore,
+    private readonly vault: Vault,
+  ) {}
+
+  updateMissingPaths(): void {
+    const paths = getReferencedFilePaths(this.vault.index)
+    this.publishPaths(paths.filter((path) => !this.documentFiles.exists(path)))
+  }
+
+  resetDamagedFiles(): void {
+    this.damagedSizesByPath.clear()
+  }
+
+  /** Downloads one file at a time, until none is left or `shouldYield` returns true. */
+  async downloadMissingFiles(store: SyncStore, shouldYield: () => boolean): Promise<void> {
+    this.updateMissingPaths()
+    const missingPaths = this.store.getState()
+    if (missingPaths.length === 0) return
+
+    const filesByPath = new Map((await store.listFiles()).map((file) => [file.path, file]))
+    for (const path of missingPaths) {
+      if (shouldYield()) return
+      const file = filesByPath.get(path)
+      if (file) await this.downloadFile(store, file)
+    }
+  }
+
+  private async downloadFile(store: SyncStore, file: RemoteFile): Promise<void> {
+    const { path, size = 0 } = file
+    if (this.damagedSizesByPath.get(path) === size) return
+    const content = await store.downloadFile(file)
+    if (!content) {
+      this.damagedSizesByPath.set(path, size)
+      return
+    }
+    // The user may have deleted the record during the download.
+    if (getReferencedFilePaths(this.vault.index).includes(path)) {
+      await this.documentFiles.write(path, content)
+    }
+    this.publishPaths(this.store.getState().filter((missingPath) => missingPath !== path))
+  }
+
+  private publishPaths(paths: readonly string[]): void {
+    this.writableStore.setState(paths, true)
+  }
+}
