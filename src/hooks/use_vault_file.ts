@@ -1,7 +1,10 @@
-import { usePorts } from './app_context'
+import { useStore } from 'zustand'
+import { usePorts, useServices } from './app_context'
 
-/** Returns the URI of a record's file, or undefined when the file is not on this device. */
+/** Returns the URI of a record's file, or undefined until sync has downloaded the file. */
 export function useVaultFileUri(path: string | undefined): string | undefined {
   const { documentFiles } = usePorts()
-  return path && documentFiles.exists(path) ? documentFiles.getUri(path) : undefined
+  return useStore(useServices().sync.missingFilesStore, () =>
+    path && documentFiles.exists(path) ? documentFiles.getUri(path) : undefined,
+  )
 }

@@ -1,3 +1,6 @@
 export type SyncRoutes = {
   Cloud: undefined
+  ConnectForm: undefined
+  Family: undefined
+  InviteForm: undefined
 }

@@ -13,6 +13,7 @@ import { Screen } from '../../components/screen/screen'
 import { Column } from '../../components/stack'
 import { Text } from '../../components/text'
 import type { PageProps } from '../../navigation/routes'
+import { CloudOnboardingRow } from '../../sync/components/cloud_onboarding_row'
 import { NotificationPermissionRow } from '../components/notification_permission_row'
 
 export function OnboardingPage({ navigation }: PageProps<'Onboarding'>): ReactElement {
@@ -47,6 +48,7 @@ export function OnboardingPage({ navigation }: PageProps<'Onboarding'>): ReactEl
         </Text>
         <RowCard>
           <NotificationPermissionRow />
+          <CloudOnboardingRow />
         </RowCard>
       </Column>
     </Screen>

@@ -6,11 +6,12 @@ import { useVault } from '@/hooks/use_vault'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
 import { HouseholdArtwork } from '../../components/household_artwork'
-import { ReadOnlyNotice } from '../../components/read_only_notice'
 import { CardList } from '../../components/screen/card_list'
 import { Screen } from '../../components/screen/screen'
 import { useRootNavigation } from '../../navigation/routes'
 import { EditablePetNotice } from '../../paywall/components/editable_pet_notice'
+import { SyncNotice } from '../../sync/components/sync_notice'
+import { SyncStatusButton } from '../../sync/components/sync_status_button'
 import { PetCard } from '../components/pet_card'
 
 export function PetsPage(): ReactElement {
@@ -25,14 +26,13 @@ export function PetsPage(): ReactElement {
   }
 
   return (
-    <Screen title="Pets" leading={null} isScrollable={false}>
+    <Screen title="Pets" leading={<SyncStatusButton />} isScrollable={false}>
       <CardList
         header={
           <>
+            <SyncNotice />
             <EditablePetNotice />
-            {denial === 'readOnlyVault' ? (
-              <ReadOnlyNotice />
-            ) : (
+            {denial !== 'readOnlyVault' && (
               <Button variant="dashed" icon={Plus} label="Add pet" onPress={addPet} />
             )}
           </>

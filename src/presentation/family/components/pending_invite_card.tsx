@@ -1,0 +1,45 @@
+import MailClock from 'lucide-react-native/icons/mail-clock'
+import MailX from 'lucide-react-native/icons/mail-x'
+import type { ReactElement } from 'react'
+import { Card } from '../../components/card'
+import { IconCircle } from '../../components/icon_circle'
+import { RowContent } from '../../components/list_row'
+import { Notice } from '../../components/notice'
+import { ConfirmedTaskButton } from '../../sync/components/confirmed_task_button'
+
+interface PendingInviteCardProps {
+  name: string
+  hostName: string
+  onWithdraw(): Promise<void>
+}
+
+export function PendingInviteCard({
+  name,
+  hostName,
+  onWithdraw,
+}: PendingInviteCardProps): ReactElement {
+  return (
+    <Card>
+      <RowContent
+        leading={<IconCircle icon={MailClock} tone="warning" />}
+        title={name}
+        subtitle="Hasn't joined yet"
+        trailing={
+          <ConfirmedTaskButton
+            isCompact
+            label="Withdraw"
+            accessibilityLabel={`Withdraw the invite to ${name}`}
+            dialog={{
+              icon: MailX,
+              title: 'Withdraw this invite?',
+              message: `${name} will lose access to the Tailkeep folder in your cloud.`,
+              confirmLabel: 'Withdraw',
+            }}
+            onConfirm={onWithdraw}
+          />
+        }
+      />
+      <Notice message={`To join, they open Tailkeep and sign in to ${hostName}.`} />
+    </Card>
+  )
+}

@@ -1,0 +1,67 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import type { ReactElement } from 'react'
+import type { SyncState } from '@/domain/sync/sync_status'
+import { useServices } from '@/hooks/app_context'
+import { useDeviceSettings } from '@/hooks/use_device_settings'
+import { useSyncStatus } from '@/hooks/use_sync_status'
+import { SPACING } from '@/theme/geometry'
+import { Button } from '../../components/button'
+import { Card } from '../../components/card'
+import { IconCircle } from '../../components/icon_circle'
+import { Column } from '../../components/stack'
+import { Text } from '../../components/text'
+import { SYNC_STATES } from '../sync_states'
+import { useCloudTask } from '../use_cloud_task'
+import { SignInButtons } from './sign_in_buttons'
+
+const UPLOAD_LABELS: Partial<Record<SyncState, string>> = {
+  differentVault: 'Combine records',
+  vaultMissing: 'Upload everything again',
+}
+
+export function SyncStatusCard(): ReactElement {
+  const { title, message, ...iconStyle } = SYNC_STATES[useSyncStatus().state]
+  return (
+    <Card>
+      <Column gap="sm" align="center" aria-live="polite" style={{ paddingVertical: SPACING.sm }}>
+        <IconCircle {...iconStyle} size={64} />
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="muted" align="center">
+          {message}
+        </Text>
+      </Column>
+      <StatusAction />
+    </Card>
+  )
+}
+
+function StatusAction(): ReactElement | null {
+  const { sync } = useServices()
+  const { state, isSyncing } = useSyncStatus()
+  const { role } = useDeviceSettings().openVault
+  const { isBusy, runCloudTask } = useCloudTask()
+  if (state === 'removed') return null
+  if (state === 'signedOut') return <SignInButtons />
+
+  const uploadLabel = UPLOAD_LABELS[state]
+  if (uploadLabel && role === 'owner') {
+    return (
+      <Button
+        label={uploadLabel}
+        isBusy={isBusy}
+        onPress={() => runCloudTask(sync.confirmUpload)}
+      />
+    )
+  }
+  return (
+    <Button
+      variant="tinted"
+      icon={RefreshCw}
+      label="Sync now"
+      isBusy={isSyncing}
+      onPress={sync.syncNow}
+    />
+  )
+}
