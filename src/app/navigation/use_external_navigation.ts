@@ -1,6 +1,7 @@
 import { useBottomSheetModal } from '@gorhom/bottom-sheet'
 import { useEffect, useEffectEvent } from 'react'
 import { parseDeepLink } from '@/domain/links/deep_link'
+import type { Reminder } from '@/domain/reminders/reminder'
 import { usePorts, useServices } from '@/hooks/app_context'
 import type { NotificationResponse } from '@/ports/device/push_gateway'
 import { useShowToast } from '@/presentation/components/feedback/toast'
@@ -17,10 +18,17 @@ export function useExternalNavigation(): void {
   const showToast = useShowToast()
   const { markDone, snoozeReminder } = useReminderActions()
 
+  function openReminder(reminder: Reminder): void {
+    const { params = {} } = navigation.getState().routes.at(-1) ?? {}
+    // A second form for the same record would hide the first one's unsaved edits.
+    if ('recordId' in params && params.recordId === reminder.refId) return
+    navigation.push(...getReminderDestination(reminder))
+  }
+
   function handleReminder({ reminderId, action }: NotificationResponse): void {
     sheets.dismissAll()
     const reminder = reminders.findReminder(reminderId)
-    if (reminder && action === 'open') return navigation.push(...getReminderDestination(reminder))
+    if (reminder && action === 'open') return openReminder(reminder)
 
     navigation.popTo('Home', { screen: 'Reminders' })
     if (!reminder) showToast('That reminder was completed, changed or deleted.')
