@@ -1,5 +1,10 @@
 import { registerRootComponent } from 'expo'
 import { createElement, lazy, Suspense } from 'react'
+import { readBuildConfig } from '@/adapters/build_config'
+import { asyncKeyValueStorage } from '@/adapters/device/async_key_value_storage'
+import { readDeviceLocale } from '@/adapters/device/device_locale'
+import { systemClock } from '@/adapters/device/system_clock'
+import { registerAndroidWidgetTask } from '@/adapters/widget/android_widget_task'
 
 // Both imports are dynamic: the phone's adapters throw in a browser, and Skia must be loaded there
 // before any module of the app is.
@@ -13,4 +18,8 @@ const DevRoot = lazy(async () => {
   return { default: await createDevApp(standIns) }
 })
 
+registerAndroidWidgetTask(
+  { clock: systemClock, locale: readDeviceLocale(), storage: asyncKeyValueStorage },
+  readBuildConfig().scheme,
+)
 registerRootComponent(() => createElement(Suspense, null, createElement(DevRoot)))
