@@ -13,6 +13,7 @@ export class AppDriver {
     await this.page.goto('/')
     await this.page.waitForFunction(() => globalThis.devController)
     await this.runDevAction('Set date', TODAY)
+    await this.waitForText('Accept and continue')
   }
 
   async launchEmpty() {
