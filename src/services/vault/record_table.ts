@@ -1,11 +1,17 @@
-import { serializeBatch, splitIntoBatches } from '@/domain/vault/batch'
+import { groupBy } from '@/domain/common/collections'
+import { splitIntoBatches } from '@/domain/vault/batch'
 import { compareRevisions, selectWinningRevisions } from '@/domain/vault/merge'
 import type { StoredRecord } from '@/domain/vault/vault_record'
+import type { BatchContent } from './batch_log'
 
 /** The winning revision of every record, tombstones included, with its pending-sync marker. */
 export class RecordTable {
   private readonly recordsById = new Map<string, StoredRecord>()
   private readonly syncedIds = new Set<string>()
+
+  get recordCount(): number {
+    return this.recordsById.size
+  }
 
   getRecord(id: string): StoredRecord | undefined {
     return this.recordsById.get(id)
@@ -43,12 +49,12 @@ export class RecordTable {
     return !current || compareRevisions(record, current) > 0
   }
 
-  *serializeBatches(): Generator<string> {
-    for (const isPendingSync of [false, true]) {
-      const records = this.getAllRecords().filter(
-        ({ id }) => this.isPendingSync(id) === isPendingSync,
-      )
-      for (const group of splitIntoBatches(records)) yield serializeBatch(group, { isPendingSync })
+  *createBatches(ids: readonly string[]): Generator<BatchContent> {
+    const currentRecords = ids.flatMap((id) => this.getRecord(id) ?? [])
+    for (const [isPendingSync, group] of groupBy(currentRecords, ({ id }) =>
+      this.isPendingSync(id),
+    )) {
+      for (const records of splitIntoBatches(group)) yield { records, isPendingSync }
     }
   }
 }

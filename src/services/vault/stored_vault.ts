@@ -7,7 +7,8 @@ import {
 import type { LoadFailure } from '@/domain/vault/load_failure'
 import type { StoredRecord } from '@/domain/vault/vault_record'
 import type { DevicePorts } from '@/ports/device/device_ports'
-import { BatchLog } from './batch_log'
+import { BatchLog, type StoredBatch } from './batch_log'
+import { selectCompactionInputs } from './compaction_policy'
 import { RecordTable } from './record_table'
 
 export type VaultPorts = Pick<DevicePorts, 'storage' | 'documentFiles' | 'clock' | 'cryptography'>
@@ -25,7 +26,7 @@ export class StoredVault {
   private readonly keyPrefix: string
   private readonly snapshotPath: string
   private readonly log: BatchLog
-  private unreadableKeys: string[] = []
+  private hasCompactionFailed = false
 
   constructor(
     private readonly ports: VaultPorts,
@@ -36,17 +37,13 @@ export class StoredVault {
     this.log = new BatchLog(ports.storage, `${this.keyPrefix}batches/`)
   }
 
-  get needsCompaction(): boolean {
-    return this.log.needsCompaction
-  }
-
   /** Fills `table` with every readable batch. Returns the failure that blocks writes, if any. */
   async load(): Promise<LoadFailure | undefined> {
     try {
-      const { batches, unreadableKeys } = await this.log.read()
-      for (const batch of batches) this.table.applyBatch(batch.records, batch.isPendingSync ?? true)
-      this.unreadableKeys = unreadableKeys
-      return await this.findDataLoss(batches.length)
+      await this.log.read()
+      for (const batch of this.log.batches)
+        this.table.applyBatch(batch.records, batch.isPendingSync)
+      return await this.findDataLoss()
     } catch (error) {
       const reason = error instanceof NewerFormatError ? 'newerFormat' : 'storageError'
       return { reason, hasSnapshot: false }
@@ -54,12 +51,26 @@ export class StoredVault {
   }
 
   async writeBatch(records: readonly StoredRecord[], isPendingSync: boolean): Promise<void> {
-    await this.log.append(serializeBatch(records, { isPendingSync }))
+    await this.log.append({ records, isPendingSync })
     this.table.applyBatch(records, isPendingSync)
   }
 
-  compact(): Promise<void> {
-    return this.log.compact(this.table.serializeBatches())
+  /** Replaces `inputs` with the current revision of each record in them. */
+  compact(inputs: readonly StoredBatch[] = this.log.batches): Promise<void> {
+    const ids = new Set(inputs.flatMap(({ records }) => records.map(({ id }) => id)))
+    return this.log.replace(inputs, this.table.createBatches(Array.from(ids)))
+  }
+
+  /** After a failure it waits for the next launch, because each retry would fill a full disk further. */
+  async compactIfNeeded(): Promise<void> {
+    const inputs = selectCompactionInputs(this.log.batches, this.table.recordCount)
+    if (inputs.length === 0 || this.hasCompactionFailed) return
+    try {
+      await this.compact(inputs)
+    } catch (error) {
+      this.hasCompactionFailed = true
+      throw error
+    }
   }
 
   async writeSnapshot(): Promise<void> {
@@ -84,7 +95,7 @@ export class StoredVault {
 
     await this.writeRecoveryState({ acknowledgedKeys: [], isRestoring: true })
     for (const group of splitIntoBatches(missingRecords)) await this.writeBatch(group, true)
-    await this.writeRecoveryState({ acknowledgedKeys: this.unreadableKeys, isRestoring: false })
+    await this.writeRecoveryState({ acknowledgedKeys: this.log.unreadableKeys, isRestoring: false })
   }
 
   /** Continues with what is readable. The snapshot is renamed, so that it is never overwritten. */
@@ -94,7 +105,7 @@ export class StoredVault {
       const preservedPath = `snapshots/${this.name}.${clock.now()}.json`
       await documentFiles.importFile(documentFiles.getUri(this.snapshotPath), preservedPath)
     }
-    await this.writeRecoveryState({ acknowledgedKeys: this.unreadableKeys, isRestoring: false })
+    await this.writeRecoveryState({ acknowledgedKeys: this.log.unreadableKeys, isRestoring: false })
   }
 
   /** Removes the snapshot first: an empty store beside a snapshot would be a failed load. */
@@ -104,13 +115,13 @@ export class StoredVault {
     await this.ports.storage.multiRemove(keys.filter((key) => key.startsWith(this.keyPrefix)))
   }
 
-  private async findDataLoss(batchCount: number): Promise<LoadFailure | undefined> {
+  private async findDataLoss(): Promise<LoadFailure | undefined> {
     const hasSnapshot = this.ports.documentFiles.exists(this.snapshotPath)
     const { acknowledgedKeys, isRestoring } = await this.readRecoveryState()
-    if (this.unreadableKeys.some((key) => !acknowledgedKeys.includes(key))) {
+    if (this.log.unreadableKeys.some((key) => !acknowledgedKeys.includes(key))) {
       return { reason: 'unreadableBatch', hasSnapshot }
     }
-    if (isRestoring || (hasSnapshot && batchCount === 0))
+    if (isRestoring || (hasSnapshot && this.log.batches.length === 0))
       return { reason: 'emptyStore', hasSnapshot }
     return undefined
   }

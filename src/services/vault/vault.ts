@@ -145,7 +145,7 @@ export class Vault {
 
     // The batch is durable now, so nothing below may turn this write into a reported failure.
     await this.publishChange(replaced, added).catch(this.reportError)
-    if (stored.needsCompaction) this.compactIfNeeded().catch(this.reportError)
+    this.enqueueWrite((current) => current.compactIfNeeded()).catch(this.reportError)
   }
 
   private async publishChange(replaced: StoredRecord[], added: StoredRecord[]): Promise<void> {
@@ -155,11 +155,5 @@ export class Vault {
     const keptPaths = new Set(added.flatMap(getFilePaths))
     const orphanPaths = replaced.flatMap(getFilePaths).filter((path) => !keptPaths.has(path))
     for (const path of orphanPaths) await this.ports.documentFiles.removeFile(path)
-  }
-
-  private compactIfNeeded(): Promise<void> {
-    return this.enqueueWrite(async (stored) => {
-      if (stored.needsCompaction) await stored.compact()
-    })
   }
 }
