@@ -104,7 +104,12 @@ export class AppDriver {
     await expect
       .poll(
         async () => {
-          const frame = await this.page.screenshot({ type: 'jpeg', scale: 'css' })
+          // Without `animations`, a spinner would make every frame differ.
+          const frame = await this.page.screenshot({
+            type: 'jpeg',
+            scale: 'css',
+            animations: 'disabled',
+          })
           const isStable = previousFrame?.equals(frame)
           previousFrame = frame
           return isStable
