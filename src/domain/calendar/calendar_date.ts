@@ -1,3 +1,4 @@
+// dayjs does only the month arithmetic: on Hermes it is too slow for what runs on every save.
 import dayjs from 'dayjs'
 
 /** A day without a time zone, as `YYYY-MM-DD`. Dates compare correctly as strings. */
@@ -13,6 +14,7 @@ export interface LocalDateTime {
 }
 
 export const DAY_MS = 86_400_000
+const MINUTE_MS = 60_000
 const DATE_FORMAT = 'YYYY-MM-DD'
 
 export function isCalendarDate(value: unknown): value is CalendarDate {
@@ -22,7 +24,7 @@ export function isCalendarDate(value: unknown): value is CalendarDate {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, DATE_FORMAT.length)
+  return toUtcDate(Date.parse(date) + dayCount * DAY_MS)
 }
 
 /** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */
@@ -42,10 +44,15 @@ export function countMonths(from: CalendarDate, to: CalendarDate): number {
 
 /** Returns the date of `timestamp` in the device's time zone. */
 export function toCalendarDate(timestamp: Timestamp): CalendarDate {
-  return dayjs(timestamp).format(DATE_FORMAT)
+  return toUtcDate(timestamp - new Date(timestamp).getTimezoneOffset() * MINUTE_MS)
 }
 
 /** Returns the instant at which the device's time zone reaches `hour` on `date`. */
 export function toTimestamp({ date, hour }: LocalDateTime): Timestamp {
-  return dayjs(date).hour(hour).valueOf()
+  const day = new Date(date)
+  return new Date(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), hour).getTime()
+}
+
+function toUtcDate(timestamp: Timestamp): CalendarDate {
+  return new Date(timestamp).toISOString().slice(0, DATE_FORMAT.length)
 }

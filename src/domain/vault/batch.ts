@@ -1,4 +1,3 @@
-import { strToU8 } from 'fflate'
 import type { StoredRecord } from './vault_record'
 
 export const FORMAT_VERSION = 1
@@ -43,7 +42,7 @@ export function* splitIntoBatches(records: readonly StoredRecord[]): Generator<S
   let group: StoredRecord[] = []
   let groupBytes = envelopeBytes
   for (const record of records) {
-    const recordBytes = strToU8(`${JSON.stringify(record)},`).length
+    const recordBytes = getMaxByteLength(`${JSON.stringify(record)},`)
     if (group.length > 0 && groupBytes + recordBytes > MAX_BATCH_BYTES) {
       yield group
       group = []
@@ -53,4 +52,9 @@ export function* splitIntoBatches(records: readonly StoredRecord[]): Generator<S
     groupBytes += recordBytes
   }
   if (group.length > 0) yield group
+}
+
+/** A code unit outside ASCII takes at most three bytes in UTF-8. */
+function getMaxByteLength(json: string): number {
+  return json.length + 2 * (json.match(/[^ -~]/g)?.length ?? 0)
 }
