@@ -8,7 +8,8 @@ import { DetailRow } from '../../components/detail_row'
 export function WalletCardBack({ history }: { history: PetHistory }): ReactElement {
   const { backFields } = getVaccineCardContent(history, useDisplayContext())
   return (
-    <Card>
+    // Focusable, so that a keyboard can scroll a page that has no other control.
+    <Card tabIndex={0}>
       {backFields.map((field, index) => (
         <DetailRow key={index} {...field} />
       ))}
