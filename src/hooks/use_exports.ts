@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
+import { memoizeByKey } from '@/domain/common/memoize'
 import type { ExportJob } from '@/domain/export/export_job'
 import type { ExportRequest } from '@/domain/export/export_request'
 import { getPetHistory, type PetHistory } from '@/domain/export/pet_history'
@@ -24,10 +25,13 @@ export function useExportJob(request: ExportRequest): ExportJob | undefined {
   const { documentFiles } = usePorts()
   const history = usePetHistory(request.petId)
   const context = useDisplayContext()
-  return useMemo(
-    () => history && createExportJob(documentFiles, { request, history, context }),
+  const getJob = useMemo(
+    () =>
+      memoizeByKey(() => history && createExportJob(documentFiles, { request, history, context })),
     [documentFiles, request, history, context],
   )
+  // A job lists the files that are not downloaded, so it is created again when one arrives.
+  return useStore(useServices().sync.missingFilesStore, (paths) => getJob(String(paths.length)))
 }
 
 export function useWalletCardStatus(petId: string): CardStatus | undefined {
