@@ -5,7 +5,7 @@ import { findPrintedSpecies } from './pet/printed_species'
 import { analyzePages, containsText } from './scan_document'
 import { readVaccines } from './vaccines/read_vaccines'
 import { readVisit } from './visit/read_visit'
-import { ANIMAL_WORD } from './vocabulary/documents'
+import { ANIMAL_WORD, HUMAN_MEDICINE_WORD } from './vocabulary/documents'
 import { VACCINE_PRODUCT } from './vocabulary/vaccines'
 import { readWeight } from './weight/read_weight'
 
@@ -28,7 +28,8 @@ export function parseScan({ pages: ocrPages, pets, today, locale }: ScanInput): 
 
   const pet = matchPet(pages, pets)
   const isAboutAnimal = containsText(pages, ANIMAL_WORD) || containsText(pages, VACCINE_PRODUCT)
-  if (!isAboutAnimal && pet.status !== 'matched') return EMPTY_SCAN
+  const isAboutPet = pet.status === 'matched' && !containsText(pages, HUMAN_MEDICINE_WORD)
+  if (!isAboutAnimal && !isAboutPet) return EMPTY_SCAN
 
   const matchedPet = pets.find(({ id }) => pet.status === 'matched' && id === pet.petId)
   const species = matchedPet?.species ?? findPrintedSpecies(pages)

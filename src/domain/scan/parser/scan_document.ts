@@ -6,7 +6,9 @@ import { buildPageLayout } from './layout/page_layout'
 import { isSentence } from './layout/sentences'
 import { findSpans } from './layout/span'
 import { findDateOrder } from './values/date_order'
-import { ESTIMATE_TITLE } from './vocabulary/documents'
+import { AMOUNT_PATTERN } from './values/value_patterns'
+import { ESTIMATE_TITLE, VISIT_DOCUMENT } from './vocabulary/documents'
+import { unionPatterns } from './vocabulary/term_pattern'
 
 /** A page after the layout and label stages, which is what the record stages read. */
 export interface ScanPage extends FormLayout {
@@ -15,15 +17,23 @@ export interface ScanPage extends FormLayout {
   isEstimate: boolean
 }
 
+const DOCUMENT_TITLE = unionPatterns(ESTIMATE_TITLE, VISIT_DOCUMENT)
+
 export function analyzePages(ocrPages: readonly OcrPage[], locale: string): ScanPage[] {
   const layouts = ocrPages.map(buildPageLayout)
   const rows = layouts.flatMap((layout) => layout.rows)
   const dateOrder = findDateOrder(rows, locale)
   return layouts.map((layout) => {
     const form = { ...layout, labelDirection: findLabelDirection(layout) }
-    const isEstimate = hasTitle([form], ESTIMATE_TITLE)
-    return { ...form, dates: findLabelledDates(form, dateOrder), isEstimate }
+    return { ...form, dates: findLabelledDates(form, dateOrder), isEstimate: isEstimate(form) }
   })
+}
+
+/** The first title decides: a visit summary can quote an estimate, and an estimate an invoice. */
+function isEstimate({ rows }: FormLayout): boolean {
+  const title = findSpans(rows, DOCUMENT_TITLE).find(({ cell }) => !isSentence(cell))
+  const hasPrices = rows.some(({ foldedText }) => AMOUNT_PATTERN.test(foldedText))
+  return hasPrices && ESTIMATE_TITLE.test(title?.cell.foldedText ?? '')
 }
 
 export function containsText(pages: readonly FormLayout[], pattern: RegExp): boolean {

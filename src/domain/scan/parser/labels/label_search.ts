@@ -1,7 +1,7 @@
 import type { Cell } from '../layout/cell'
 import type { PageLayout } from '../layout/page_layout'
 import { isLabelCell } from '../layout/rows'
-import type { Span } from '../layout/span'
+import { isInHeader, type Span } from '../layout/span'
 import { containsValue } from '../values/value_patterns'
 import { ABOVE, findNeighbor, getNextCell, type Direction } from './captions'
 import { findColumnHeader } from './column_header'
@@ -50,7 +50,7 @@ function isBareValue({ foldedText, words }: Cell): boolean {
 function findStackedLabel(span: Span, page: FormLayout): string {
   const label = findNeighbor(span, page, page.labelDirection)
   if (!label || !isLabelCell(label.cell)) return ''
-  if (page.labelDirection === ABOVE && label.row.headerCells.length > 0) return ''
+  if (page.labelDirection === ABOVE && isInHeader(label)) return ''
   const hasOwnValue = containsValue(getNextCell(label)?.foldedText ?? '') && /:$/.test(label.text)
   return hasOwnValue ? '' : label.foldedText
 }

@@ -4,12 +4,12 @@ import { flagIf } from '../fields'
 import { findSpans, getSection, getTextAfter, type Span } from '../layout/span'
 import { createDateField, type DocumentDateOrder } from '../values/date_order'
 import { DATE_PATTERN } from '../values/value_patterns'
-import { DATE_ROLE_RULES, type DateRole } from '../vocabulary/date_labels'
-import { classifyText } from '../vocabulary/term_pattern'
+import { DATE_ROLE_RULES, EQUIVOCAL_WORDS, type DateRole } from '../vocabulary/date_labels'
+import { classifyText, findMatches } from '../vocabulary/term_pattern'
 import { findLabels, type FormLayout, type Label } from './label_search'
 
 interface DateLabel {
-  role: DateRole | 'unlabelled'
+  role: DateRole
   labelText: string
   position: Label['position'] | 'inline' | 'section'
   isUncertain: boolean
@@ -45,7 +45,7 @@ export function findLabelledDates(page: FormLayout, order: DocumentDateOrder): L
 
 export function filterByRole<Dated extends Pick<LabelledDate, 'role'>>(
   dates: readonly Dated[],
-  ...roles: LabelledDate['role'][]
+  ...roles: DateRole[]
 ): Dated[] {
   return dates.filter(({ role }) => roles.includes(role))
 }
@@ -69,7 +69,15 @@ function findDateLabel(
   if (isOpen && getSection(span) === 'due' && !hasOtherDate(span)) {
     return { ...label, role: 'due', position: 'section' }
   }
-  return label
+  const roles = [label, ...outerLabels].map(({ role }) => role)
+  const hasRivalLabel =
+    label.position !== 'inline' && roles.includes('given') && roles.includes('due')
+  return { ...label, isUncertain: label.isUncertain || hasRivalLabel || isEquivocal(label) }
+}
+
+/** Finds wording such as "overdue booster given on", "previous vaccination" or "3 refills by". */
+function isEquivocal({ role, labelText }: DateLabel): boolean {
+  return EQUIVOCAL_WORDS[role]?.test(labelText) ?? false
 }
 
 /** Returns a label for each clause of `text` that has one, the nearest to the date first. */
@@ -105,5 +113,9 @@ function readTrailingLabel(span: Span): DateLabel[] {
 
 /** A reminder list can print the last dose beside the due date. */
 function hasOtherDate({ row }: Span): boolean {
-  return row.headings.length === 1 && findSpans([row], DATE_PATTERN).length > 1
+  const dateCount = findMatches(row.foldedText, DATE_PATTERN).length
+  const itemCount = row.foldedText
+    .split(DATE_PATTERN)
+    .filter((text) => /[a-z]{2}/.test(text)).length
+  return row.headings.length === 1 && dateCount > Math.max(itemCount, 1)
 }

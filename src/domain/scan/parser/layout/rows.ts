@@ -1,11 +1,11 @@
 import { containsValue } from '../values/value_patterns'
 import { FIELD_LABEL } from '../vocabulary/field_labels'
+import { SENTENCE_WORD } from '../vocabulary/grammar'
 import { SECTION_RULES, type Section } from '../vocabulary/sections'
 import { classifyText } from '../vocabulary/term_pattern'
 import { VACCINE_TERM } from '../vocabulary/vaccines'
 import { getBounds, type Bounds, type Cell } from './cell'
 import type { CellGrid } from './cell_grid'
-import { isSentence } from './sentences'
 
 interface Heading {
   section: Section
@@ -48,7 +48,7 @@ export function buildRows(grid: CellGrid, lineHeight: number): Row[] {
 
 /** Whether `cell` names a field and holds no value. */
 export function isLabelCell({ words, foldedText }: Cell): boolean {
-  if (words.length > MAX_LABEL_WORD_COUNT || /: ?[a-z\d]{2}/.test(foldedText)) return false
+  if (words.length > MAX_LABEL_WORD_COUNT || /: ?[a-z\d]./.test(foldedText)) return false
   return FIELD_LABEL.test(foldedText) && !containsValue(foldedText)
 }
 
@@ -68,10 +68,16 @@ function findHeaders(grid: CellGrid, lineHeight: number): CellGrid[] {
 
 function isLabelRow(cells: readonly Cell[]): boolean {
   if (cells.some(({ foldedText }) => containsValue(foldedText))) return false
-  const labels = cells.filter(
-    (cell) => isLabelCell(cell) && !isSentence(cell) && !VACCINE_TERM.test(cell.foldedText),
+  const otherCells = cells.filter((cell) => !isVaccineName(cell))
+  const labels = otherCells.filter(
+    (cell) => isLabelCell(cell) && !SENTENCE_WORD.test(cell.foldedText),
   )
-  return labels.length > cells.length / 2
+  const hasVaccineColumns = cells.length - otherCells.length > 2
+  return labels.length > (hasVaccineColumns ? otherCells : cells).length / 2
+}
+
+function isVaccineName({ foldedText }: Cell): boolean {
+  return VACCINE_TERM.test(foldedText) && !/\b(?:date|due|tag|exp)/.test(foldedText)
 }
 
 function isWrappedHeaderLine(cells: readonly Cell[], header: CellGrid): boolean {

@@ -1,4 +1,6 @@
+import { DATE_PATTERN } from '../values/value_patterns'
 import { ABBREVIATION, CONNECTIVE_ENDING, SENTENCE_WORD } from '../vocabulary/grammar'
+import { findMatches } from '../vocabulary/term_pattern'
 import { createCell, getOverlap, type Cell, type Word } from './cell'
 import type { CellGrid } from './cell_grid'
 
@@ -50,6 +52,7 @@ function takeParagraph(cell: Cell, rows: Cell[][], startIndex: number, lineHeigh
 function isContinuation(paragraph: Cell, next: Cell, nextRowCellCount: number): boolean {
   if (paragraph.words.length < MIN_SENTENCE_WORD_COUNT) return false
   if (endsSentence(paragraph.text) || paragraph.text.endsWith(':')) return false
+  if (isDateWrapped(paragraph, next)) return true
   if (!isSentence(paragraph) && nextRowCellCount > 1) return false
   if (CONNECTIVE_ENDING.test(paragraph.foldedText) || startsLowerCase(next)) return true
 
@@ -57,6 +60,12 @@ function isContinuation(paragraph: Cell, next: Cell, nextRowCellCount: number): 
   const fillsLine = paragraph.right - paragraph.left > (next.right - next.left) * 0.8
   const isProse = isSentence(next) || /\.( |$)/.test(next.text)
   return isSentence(paragraph) && fillsLine && isProse && !isField
+}
+
+function isDateWrapped({ foldedText }: Cell, next: Cell): boolean {
+  return findMatches(`${foldedText} ${next.foldedText}`, DATE_PATTERN).some(
+    (match) => match.index < foldedText.length && match.index + match[0].length > foldedText.length,
+  )
 }
 
 /** One letter is not enough: OCR reads a bullet as "e" or "o". */

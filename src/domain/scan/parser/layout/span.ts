@@ -74,6 +74,10 @@ export function getSection({ row, cell }: Span): Section | undefined {
   return heading?.section
 }
 
+export function isInHeader({ row }: Span): boolean {
+  return row.headerCells.length > 0
+}
+
 export function spansIntersect(first: Span, second: Span): boolean {
   return first.cell === second.cell && first.start < second.end && second.start < first.end
 }

@@ -2,7 +2,7 @@ import type { Frequency } from '../../../medications/medication'
 import type { ParsedField, ParsedMedication } from '../../parsed_scan'
 import { ABSENT_FIELD, createField, flagIf } from '../fields'
 import { createSpan, type Span } from '../layout/span'
-import { DIRECTION_VERB, FREQUENCY_RULES } from '../vocabulary/drugs'
+import { DIRECTION_VERB, FREQUENCY_RULES } from '../vocabulary/directions'
 import {
   classifyText,
   concatPatterns,

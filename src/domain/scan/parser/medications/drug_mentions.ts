@@ -10,13 +10,8 @@ import {
   type Span,
 } from '../layout/span'
 import type { ScanPage } from '../scan_document'
-import {
-  DIRECTION_VERB,
-  DRUG_NAME,
-  IN_CLINIC_TREATMENT,
-  STOPPED,
-  TAKE_HOME,
-} from '../vocabulary/drugs'
+import { DIRECTION_VERB, IN_CLINIC_TREATMENT, STOPPED, TAKE_HOME } from '../vocabulary/directions'
+import { DRUG_NAME } from '../vocabulary/drugs'
 import { FIELD_LABEL } from '../vocabulary/field_labels'
 import { DECLINED, LABORATORY_TEST } from '../vocabulary/services'
 import { compileTerms, concatPatterns } from '../vocabulary/term_pattern'
@@ -38,7 +33,7 @@ const SYNONYM_INTRODUCTION = compileTerms(
   'generic, equivalent, same as, substitut*, brand, active, contains',
 )
 const HOME_INJECTION = compileTerms('insulin, vetsulin, caninsulin, prozinc, lantus')
-const BLOOD_LEVEL = compileTerms('levels?, mg dl')
+const BLOOD_LEVEL = compileTerms('levels?, mg dl, ug ml, ng ml')
 
 /** Returns the drugs on `page`, whether or not the pet takes them. */
 export function findDrugMentions(page: ScanPage): DrugMention[] {

@@ -14,7 +14,8 @@ import {
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
 import { AMOUNT_PATTERN } from '../values/value_patterns'
-import { TAKE_HOME } from '../vocabulary/drugs'
+import { TAKE_HOME } from '../vocabulary/directions'
+import { INGREDIENT_PATTERNS } from '../vocabulary/drugs'
 import { PROPOSED } from '../vocabulary/services'
 import { VACCINE_TERM } from '../vocabulary/vaccines'
 import { readDosage } from './dosage'
@@ -27,7 +28,7 @@ interface DrugEntry extends DrugMention {
 }
 
 const MAX_ENTRY_ROW_COUNT = 6
-const MAX_REFILL_INTERVAL_DAYS = 400
+const MAX_REFILL_INTERVAL_DAYS = 200
 
 /** Returns the medications that are prescribed, current or sold to take home. */
 export function readMedications(
@@ -35,13 +36,18 @@ export function readMedications(
   context: RecordContext,
 ): ParsedMedication[] {
   const entries = pages.filter(({ isEstimate }) => !isEstimate).flatMap(findEntries)
-  const entriesByDrug = groupBy(entries, ({ span }) => span.foldedText.split(' ')[0])
+  const entriesByDrug = groupBy(entries, getDrugKey)
   return [...entriesByDrug.values()].map((drugEntries) => toMedication(drugEntries, context))
+}
+
+/** A brand and its generic name have the same key. */
+function getDrugKey({ span: { foldedText } }: DrugMention): string {
+  return INGREDIENT_PATTERNS.find((pattern) => pattern.test(foldedText))?.source ?? foldedText
 }
 
 function findEntries(page: ScanPage): DrugEntry[] {
   const mentions = findDrugMentions(page)
-  const isOnlyDrug = new Set(mentions.map(({ span }) => span.foldedText)).size === 1
+  const isOnlyDrug = new Set(mentions.map(getDrugKey)).size === 1
   const entries = mentions.map((mention, index) => {
     const next = mentions[index + 1]?.span
     const isInEntry = (span: Span): boolean =>
@@ -81,11 +87,11 @@ function toMedication(entries: readonly DrugEntry[], context: RecordContext): Pa
   const startOn = mergeFields(filterByRole(dates, 'start').map(({ field }) => field))
   const refillOn = readRefillDate(entries, startOn.value ?? context.visit?.date.value ?? null)
 
-  const hasSchedule = [dosage.frequency, startOn, refillOn].some(
+  const hasSchedule = [dosage.frequency, refillOn].some(
     ({ source, flagReason }) => source && flagReason !== 'uncertainLabel',
   )
   const isDoubtful =
-    context.hasSeveralPets || !entries.some((entry) => isTakenAtHome(entry, hasSchedule))
+    context.hasSeveralPets || !entries.some((entry) => isTakenAtHome(entry, hasSchedule, context))
   const names = entries.map(({ span }) => createField(span.text, span))
   const name = names.find(({ flagged }) => !flagged) ?? names[0] ?? ABSENT_FIELD
   const visitDate = flagIf(true, context.visit?.date ?? ABSENT_FIELD, 'uncertainLabel')
@@ -97,11 +103,16 @@ function toMedication(entries: readonly DrugEntry[], context: RecordContext): Pa
   }
 }
 
-function isTakenAtHome({ span, isKnown }: DrugEntry, hasSchedule: boolean): boolean {
+function isTakenAtHome(
+  { span, isKnown }: DrugEntry,
+  hasSchedule: boolean,
+  { visit }: RecordContext,
+): boolean {
   const section = getSection(span)
   if (!isKnown || section === 'due' || PROPOSED.test(getClause(span))) return false
   const { foldedText } = span.row
-  const isSold = AMOUNT_PATTERN.test(foldedText) && TAKE_HOME.test(foldedText)
+  const isInvoiced = visit !== null && !visit.date.flagged
+  const isSold = isInvoiced && AMOUNT_PATTERN.test(foldedText) && TAKE_HOME.test(foldedText)
   return isSold || (hasSchedule && section !== 'history')
 }
 

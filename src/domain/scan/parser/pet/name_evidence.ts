@@ -24,7 +24,7 @@ const ENDS_WITH_TITLE = concatPatterns(
   /\.? $/,
 )
 const ENDS_WITH_INTRODUCTION = concatPatterns(
-  compileTerms('that, give, bring*, keep, of, about, saw, seeing, examined, vaccinated, meet'),
+  compileTerms('that, give, bring*, keep, of, about, saw, seeing, examined, vaccinated, meet, and'),
   /\W{1,2}$/,
 )
 const STARTS_WITH_PROPER_NOUN = concatPatterns(
@@ -56,10 +56,14 @@ export function findNameEvidence(name: string, page: ScanPage): NameEvidence[] {
 function classifyName(span: Span, page: ScanPage): NameEvidence | undefined {
   const before = getTextBefore(span)
   const after = getTextAfter(span)
-  if (ENDS_WITH_TITLE.test(before)) return undefined
+  if (ENDS_WITH_TITLE.test(before) || /(?:\bby|belong[a-z]{1,3} to) $/.test(before))
+    return undefined
 
-  const label = /[a-z]{2}/.test(before) ? getInlineLabel(before) : getOuterLabel(span, page)
+  const label = /[a-z]{2}/.test(before)
+    ? getInlineLabel(before.replace(/: [a-z]+, $/, ':'))
+    : getOuterLabel(span, page)
   if (OTHER_PARTY_LABEL.test(label)) return undefined
+  if (isSurnameFirst(span)) return 'bare'
   if (PATIENT_LABEL.test(label)) return 'labelled'
   if (STARTS_WITH_PROPER_NOUN.test(after) || followsGivenName(span)) return undefined
   if (NAME_LABEL.test(label)) return classifyNameField(span, page)
@@ -86,7 +90,7 @@ function getOuterLabel(span: Span, page: ScanPage): string {
 function followsGivenName(span: Span): boolean {
   const before = getTextBefore(span)
   if (ENDS_WITH_PATIENT_LABEL.test(before) || ENDS_WITH_INTRODUCTION.test(before)) return false
-  return /\b[A-Z][A-Za-z]{1,20}[ -]$/.test(span.cell.text.slice(0, span.start))
+  return /\b[A-Z][A-Za-z]{1,20}["”']?[ -]$/.test(span.cell.text.slice(0, span.start))
 }
 
 /** A field called "Name" is the owner's or the animal's, according to the heading above it. */
@@ -99,14 +103,13 @@ function classifyNameField(span: Span, page: ScanPage): NameEvidence | undefined
     .filter(({ cells }) => cells.every(isLabelCell))
     .flatMap(({ cells }) => cells.filter((cell) => getOverlap(cell, field) > 0))
     .pop()
-  if (/owner|client|customer|adopter/.test(heading?.foldedText ?? '')) return undefined
-  return isSurnameFirst(span) ? 'bare' : 'described'
+  return /owner|client|customer|adopter/.test(heading?.foldedText ?? '') ? undefined : 'described'
 }
 
 /** "Moss, Gordon" */
 function isSurnameFirst(span: Span): boolean {
-  const after = getTextAfter(span)
-  return /^, [a-z]/.test(after) && !SIGNALMENT.test(after)
+  const nextWords = /^, [a-z]+(?: [a-z]+)?/.exec(getTextAfter(span))?.[0] ?? ''
+  return /^, [A-Z][A-Za-z]{2}/.test(span.cell.text.slice(span.end)) && !SIGNALMENT.test(nextWords)
 }
 
 /** Whether a species or breed follows, as under a name that is printed as a title. */

@@ -17,12 +17,17 @@ export function checkDose(dose: Dose, today: CalendarDate, birthDate: CalendarDa
       daysAhead > maxDaysAhead ||
       daysAhead < -MAX_DOSE_AGE_DAYS ||
       field.value <= (birthDate ?? '')
-    const checkedField = interval === 'exact' ? confirmLabel(field) : field
+    // Two past dates a year apart can also be two doses.
+    const mayBeNextDose = field === dose.expiresOn && daysAhead <= 0
+    const checkedField = interval === 'exact' && !mayBeNextDose ? confirmLabel(field) : field
     return flagIf(isImplausible, checkedField, 'implausibleValue')
   }
-  return {
-    ...dose,
-    givenOn: checkDate(dose.givenOn, 0),
-    expiresOn: checkDate(dose.expiresOn, MAX_DAYS_UNTIL_DUE),
-  }
+  const givenOn = checkDate(dose.givenOn, 0)
+  const expiresOn = checkDate(dose.expiresOn, MAX_DAYS_UNTIL_DUE)
+
+  // Without one reliable value, the record itself may be a misreading.
+  const isSupported =
+    interval === 'exact' ||
+    [givenOn, expiresOn, dose.lotNo].some(({ value, flagged }) => value && !flagged)
+  return { ...dose, givenOn, expiresOn, isDoubtful: dose.isDoubtful || !isSupported }
 }

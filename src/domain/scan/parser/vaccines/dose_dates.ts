@@ -3,11 +3,14 @@ import { sortAscending } from '../../../common/collections'
 import { flagIf } from '../fields'
 import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
 import { getSection } from '../layout/span'
+import { compileTerms } from '../vocabulary/term_pattern'
 import { classifyInterval } from './booster_interval'
 import { hasAdministrationEvidence } from './implied_dates'
 import type { VaccineEntry } from './vaccine_entries'
 
-export interface DoseDates {
+const DUE_STATUS = compileTerms('due, overdue, expired, lapsed, scheduled, reminder')
+
+interface DoseDates {
   givenDates: LabelledDate[]
   dueDates: LabelledDate[]
 }
@@ -20,7 +23,10 @@ export function resolveDoseDates(entry: VaccineEntry, today: CalendarDate): Dose
   const isFuture = ({ field }: LabelledDate): boolean => (field.value ?? '') > today
 
   if (givenDates.length > 0) {
-    const laterDates = dueDates.length > 0 ? [] : openDates.filter(isFuture)
+    const isAnniversary = ({ field }: LabelledDate): boolean =>
+      givenDates.some((given) => classifyInterval(given.field.value, field.value) === 'exact')
+    const laterDates =
+      dueDates.length > 0 ? [] : openDates.filter((date) => isFuture(date) || isAnniversary(date))
     // A schedule prints its planned doses like the given ones.
     const plannedDates = givenDates.filter((date) => isFuture(date) && !date.field.readings)
     if (dueDates.length > 0 || plannedDates.length === 0) {
@@ -38,6 +44,11 @@ export function resolveDoseDates(entry: VaccineEntry, today: CalendarDate): Dose
   if (others.length > 0 && !isDateColumn && filterByRole(dueDates, 'due').length === 0) {
     const inferred = inferFromOrder(openDates.map(markUncertain), today)
     return { ...inferred, dueDates: [...dueDates, ...inferred.dueDates] }
+  }
+
+  const hasDueStatus = dueDates.length === 0 && DUE_STATUS.test(entry.span.row.foldedText)
+  if (hasDueStatus && !hasAdministrationEvidence(entry)) {
+    return { givenDates, dueDates: openDates.map(markUncertain) }
   }
 
   const isGiven =

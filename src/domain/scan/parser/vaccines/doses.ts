@@ -45,7 +45,7 @@ function createDose(
   dueDates: readonly LabelledDate[],
   lots: readonly LotNumber[],
 ): Dose {
-  const expiresOn = selectDueDate(givenOn.value, dueDates, lots.length > 0)
+  const expiresOn = selectDueDate(givenOn.value, dueDates, lots)
   const lotNo = mergeFields(lots.map(({ field }) => field))
   return { names, families, isDoubtful, givenOn, expiresOn, lotNo }
 }
@@ -64,19 +64,27 @@ function findAligned(value: Span, dates: readonly LabelledDate[]): LabelledDate 
   return findBest(dates, ({ span }) => getOverlap(span, value))
 }
 
-/** Beside a lot number, a bare "Expires" is the vial's unless it is a booster interval away. */
+/** After a lot number, a bare "Expires" is the vial's unless it is a booster interval away. */
 function selectDueDate(
   givenOn: CalendarDate | null,
   dates: readonly LabelledDate[],
-  hasLot: boolean,
+  lots: readonly LotNumber[],
 ): ParsedField<CalendarDate> {
   const isExact = ({ field }: LabelledDate): boolean =>
     classifyInterval(givenOn, field.value) === 'exact'
   const dueDates = dates.filter(({ role }) => role !== 'expiry')
-  const expiryDates = dates.filter((date) => isExact(date) || !hasLot)
+  const expiryDates = dates.filter((date) => isExact(date) || !followsLot(date.span, lots))
   const candidates = dueDates.length > 0 ? dueDates : expiryDates
 
   const certainDates = candidates.filter(({ field }) => field.flagReason !== 'uncertainLabel')
   const rivals = certainDates.some(isExact) ? certainDates : candidates
   return mergeFields([...rivals.filter(isExact), ...rivals].map(({ field }) => field))
+}
+
+/** Whether `date` is on a sticker with a lot number, or in the next column. */
+function followsLot({ row, cell }: Span, lots: readonly LotNumber[]): boolean {
+  return lots.some(({ span }) => {
+    const columnDistance = row.cells.indexOf(cell) - row.cells.indexOf(span.cell)
+    return span.row !== row || columnDistance === 0 || columnDistance === 1
+  })
 }

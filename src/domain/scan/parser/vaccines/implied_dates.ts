@@ -3,7 +3,7 @@ import type { ParsedField } from '../../parsed_scan'
 import { ABSENT_FIELD, flagIf } from '../fields'
 import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
 import { isSentence } from '../layout/sentences'
-import { getClause, getSection, type Span } from '../layout/span'
+import { getClause, getSection, isInHeader, type Span } from '../layout/span'
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
 import { AMOUNT_PATTERN } from '../values/value_patterns'
@@ -27,9 +27,9 @@ export function hasAdministrationEvidence({ span, lots }: VaccineEntry): boolean
   if (lots.length > 0) return true
   if (getSection(span) === 'due' || EARLIER.test(foldedText)) return false
   if (AMOUNT_PATTERN.test(foldedText) || ADMINISTERED.test(getClause(span))) {
-    return !PROPOSED.test(getClause(span))
+    return !isPlanned(span)
   }
-  return !isPlanned(span) && (getSection(span) === 'given' || ADMINISTERED.test(foldedText))
+  return !isPlanned(span) && ADMINISTERED.test(foldedText)
 }
 
 /** Returns the date given of an entry that prints none: that of its group, or of the visit. */
@@ -38,12 +38,17 @@ export function findImpliedGivenDate(
   page: ScanPage,
   { today, visit }: RecordContext,
 ): ParsedField<CalendarDate> {
-  if (page.isEstimate) return ABSENT_FIELD
+  if (page.isEstimate || isInHeader(entry.span)) return ABSENT_FIELD
   const groupDate = findGroupDate(entry.span, page, today)?.field
   const pageDate = findVisitDate(page.dates, today)
-  const documentDate = pageDate.source ? pageDate : (visit?.date ?? ABSENT_FIELD)
-  const date = groupDate ?? flagIf(!visit || visit.date.flagged, documentDate, 'uncertainLabel')
-  if (hasAdministrationEvidence(entry)) return date
+  const date = groupDate ?? (pageDate.source ? pageDate : (visit?.date ?? ABSENT_FIELD))
+  if (hasAdministrationEvidence(entry)) {
+    const isVisitDate = visit?.date.value === date.value && !visit.date.flagged
+    // Prices that do not add up to the total may be a preprinted price list.
+    const mayBeOption = entry.lots.length === 0 && visit?.costCents.flagged === true
+    return flagIf(!isVisitDate || mayBeOption, date, 'uncertainLabel')
+  }
+  if (getSection(entry.span) === 'given') return flagIf(true, date, 'uncertainLabel')
   if (isPlanned(entry.span) || EARLIER.test(entry.span.row.foldedText)) return ABSENT_FIELD
 
   const isListed = entry.kind === 'vaccine' && !isSentence(entry.span.cell)
@@ -65,6 +70,7 @@ function findGroupDate(name: Span, page: ScanPage, today: CalendarDate): Labelle
     .filter(({ span, field }) => span.row.index <= name.row.index && (field.value ?? '') <= today)
     .filter(({ span, role, position }) => {
       if (span.cell === name.cell) return role === 'given'
+      if (span.foldedText === span.row.foldedText) return true
       const startsRow = span.start === 0 && span.cell === span.row.cells[0]
       const isInVaccineRow = VACCINE_TERM.test(span.row.foldedText)
       if (startsRow) {

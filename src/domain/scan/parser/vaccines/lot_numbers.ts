@@ -1,11 +1,13 @@
 import type { ParsedField } from '../../parsed_scan'
 import { createField, flagIf } from '../fields'
+import { ABOVE, BELOW, findNeighbor } from '../labels/captions'
 import { findLabels } from '../labels/label_search'
+import { isLabelCell } from '../layout/rows'
 import { findSpans, getTextAfter, getTextBefore, spansIntersect, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
 import { FIELD_LABEL, LOT_LABEL } from '../vocabulary/field_labels'
 import { compileTerms, concatPatterns } from '../vocabulary/term_pattern'
-import { VACCINE_TERM } from '../vocabulary/vaccines'
+import { VACCINE_PRODUCT, VACCINE_TERM } from '../vocabulary/vaccines'
 
 export interface LotNumber {
   span: Span
@@ -19,6 +21,7 @@ const ENDS_WITH_LOT_LABEL = concatPatterns(
   LOT_LABEL,
   /(?:\W{0,3}(?:number|nummer|num|no|nr|n|id|is|was)\b)?\W{0,4}$/,
 )
+const ENDS_WITH_VACCINE = concatPatterns(VACCINE_TERM, /\W{1,3}$/)
 /** A column that a lot number shares with another number. */
 const OTHER_NUMBER_LABEL = compileTerms('tag, licen*, certificate, microchip, chip')
 const STICKER_LABEL = compileTerms('sticker, label, vignette, etiquette, etiqueta')
@@ -30,7 +33,10 @@ export function findLotNumbers(page: ScanPage): LotNumber[] {
     .filter((span) => !page.dates.some((date) => spansIntersect(date.span, span)))
     .flatMap((span) => {
       const label = findLotLabel(span, page)
-      return label ? [{ span, field: createLotField(span, label) }] : []
+      if (label) return [{ span, field: createLotField(span, label) }]
+      return isBesideLotLabelOrProduct(span, page)
+        ? [{ span, field: createLotField(span, '') }]
+        : []
     })
 }
 
@@ -41,7 +47,7 @@ function isQuantity({ foldedText }: Span): boolean {
 function findLotLabel(span: Span, page: ScanPage): string | undefined {
   const before = getTextBefore(span)
   const inlineLabel = ENDS_WITH_LOT_LABEL.exec(before)?.[0]
-  if (inlineLabel) return inlineLabel
+  if (inlineLabel) return before.slice(-inlineLabel.length - 'certificate '.length)
   if (FIELD_LABEL.test(before) && !VACCINE_TERM.test(before)) return undefined
   if (OTHER_NUMBER_LABEL.test(before)) return undefined
 
@@ -49,6 +55,25 @@ function findLotLabel(span: Span, page: ScanPage): string | undefined {
     ({ text, position }) => position !== 'left' || LOT_LABEL.test(text) || /:$|tag/.test(text),
   )?.text
   return label && (LOT_LABEL.test(label) || STICKER_LABEL.test(label)) ? label : undefined
+}
+
+/** Finds a caption on a form that otherwise has labels above, or a sticker without the word "Lot". */
+function isBesideLotLabelOrProduct(span: Span, page: ScanPage): boolean {
+  const before = getTextBefore(span)
+  if (before !== '')
+    return ENDS_WITH_VACCINE.test(before) && /\d{3}.{2}|[a-z]\d{3}/.test(span.foldedText)
+  if (span.text !== span.cell.text) return false
+  const above = findNeighbor(span, page, ABOVE)?.foldedText ?? ''
+  const below = findNeighbor(span, page, BELOW)?.cell
+  return (
+    VACCINE_PRODUCT.test(above) ||
+    Boolean(
+      below &&
+      isLabelCell(below) &&
+      LOT_LABEL.test(below.foldedText) &&
+      findLabels(span, page).every(({ text }) => !OTHER_NUMBER_LABEL.test(text)),
+    )
+  )
 }
 
 function createLotField(span: Span, label: string): ParsedField<string> {

@@ -1,6 +1,8 @@
 import { sortDescending } from '../../../common/collections'
 import type { ParsedField } from '../../parsed_scan'
 import { mergeFields } from '../fields'
+import { DATE_PATTERN } from '../values/value_patterns'
+import { SINGLE_DISEASE } from '../vocabulary/vaccines'
 import type { Dose } from './doses'
 import { shareFamily } from './vaccine_names'
 
@@ -11,8 +13,9 @@ export function mergeDoses(doses: readonly Dose[]): Dose[] {
   const otherDoses = doses.filter(({ givenOn }) => !givenOn.source)
   for (const dose of [...givenDoses, ...otherDoses]) {
     const match = findSameDose(dose, merged)
-    if (match) merged[merged.indexOf(match)] = joinDoses(match, dose)
-    else merged.push(dose)
+    if (!match) merged.push(dose)
+    else if (areSeparateRows(match, dose)) merged.push({ ...dose, isDoubtful: true })
+    else merged[merged.indexOf(match)] = joinDoses(match, dose)
   }
   return merged
 }
@@ -37,6 +40,16 @@ function findSameDose(dose: Dose, others: readonly Dose[]): Dose | undefined {
   return areCompatible(latest.expiresOn, dose.expiresOn) || shareName(latest, dose)
     ? latest
     : undefined
+}
+
+/** "Distemper" and "Parvovirus" in one table may be two doses or one combination product. */
+function areSeparateRows(first: Dose, second: Dose): boolean {
+  const [upper] = first.names
+  const [lower] = second.names
+  if (!upper || !lower || upper.row.headings !== lower.row.headings) return false
+  const haveOwnDates = [upper, lower].every(({ row }) => DATE_PATTERN.test(row.foldedText))
+  const areDiseases = [upper, lower].every(({ foldedText }) => SINGLE_DISEASE.test(foldedText))
+  return haveOwnDates && areDiseases && upper.row !== lower.row && !shareName(first, second)
 }
 
 function isSameVaccine(first: Dose, second: Dose): boolean {

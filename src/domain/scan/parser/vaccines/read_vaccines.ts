@@ -4,10 +4,11 @@ import { filterByRole } from '../labels/labelled_dates'
 import type { Span } from '../layout/span'
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
-import { VACCINE_PRODUCT } from '../vocabulary/vaccines'
+import { VACCINE_PRODUCT, VACCINE_TERM } from '../vocabulary/vaccines'
 import { checkDose } from './check_dose'
 import { createDoses, type Dose } from './doses'
 import { isDated, mergeDoses } from './merge_doses'
+import { shareDueDate } from './shared_due_date'
 import { findVaccineEntries } from './vaccine_entries'
 
 const MAX_COMBINED_NAME_LENGTH = 100
@@ -17,12 +18,14 @@ export function readVaccines(pages: readonly ScanPage[], context: RecordContext)
   const doses = pages.flatMap((page) =>
     findVaccineEntries(page, context.species).flatMap((entry) => createDoses(entry, page, context)),
   )
-  const birthDates = pages.flatMap(({ dates }) => filterByRole(dates, 'birth'))
-  const birthDate = birthDates.find(({ field }) => !field.flagged)?.field.value ?? null
-  return mergeDoses(doses)
+  const dates = pages.flatMap((page) => page.dates)
+  const birthDate = filterByRole(dates, 'birth').find(({ field }) => !field.flagged)?.field.value
+  const checkedDoses = mergeDoses(doses)
     .filter(isDated)
-    .map((dose) => checkDose(dose, context.today, birthDate))
-    .map((dose) => toVaccine(dose, dose.isDoubtful || context.hasSeveralPets))
+    .map((dose) => checkDose(dose, context.today, birthDate ?? null))
+  return shareDueDate(checkedDoses, dates).map((dose) =>
+    toVaccine(dose, dose.isDoubtful || context.hasSeveralPets),
+  )
 }
 
 function toVaccine({ names, givenOn, expiresOn, lotNo }: Dose, isDoubtful: boolean): ParsedVaccine {
@@ -43,7 +46,9 @@ function createNameField(names: readonly Span[]): ParsedField<string> {
   if (!product || !disease) return createField(first.text, first)
 
   const combinedName = `${disease.text} (${product.text})`
-  const isRedundant = product.foldedText.includes(disease.foldedText)
+  const namesDisease = VACCINE_TERM.test(product.foldedText.replace(VACCINE_PRODUCT, ''))
+  const isRedundant =
+    product.foldedText.includes(disease.foldedText) || (namesDisease && disease.row !== product.row)
   const isTooLong = combinedName.length > MAX_COMBINED_NAME_LENGTH
   return createField(isRedundant || isTooLong ? product.text : combinedName, product)
 }

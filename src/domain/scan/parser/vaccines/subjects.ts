@@ -1,4 +1,5 @@
 import type { Species } from '../../../pets/pet'
+import { findColumnHeader } from '../labels/column_header'
 import { findLabels } from '../labels/label_search'
 import { getOverlap } from '../layout/cell'
 import { isSentence } from '../layout/sentences'
@@ -7,6 +8,7 @@ import {
   findSpans,
   getClause,
   getSection,
+  getTextBefore,
   listCellSpans,
   type Span,
 } from '../layout/span'
@@ -31,6 +33,8 @@ export interface Subject extends VaccineName {
 const TITLE_WORD = compileTerms(
   'certifica*, tag, information, details, record, proof, against, law',
 )
+const FEE_WORD = /^[a-z]+$|fee|admin|consult|exam|certifica/
+const EMPTY_CHECK_BOX = /(?:[☐□]|\[ ?\]|\( ?\)) ?$/
 const VACCINE_COLUMN =
   /^(?:(?:name|type) of )?(?:vaccin|immuni|impfstoff|vacuna)(?![a-z]*\W(?:date|by))/
 
@@ -43,27 +47,35 @@ export function findSubjects(page: ScanPage, species?: Species): Subject[] {
   const otherCells = listCellSpans(bodyRows.filter((row) => !knownRows.has(row)))
 
   return [
-    ...names.map((name) => classifyName(name, names)),
+    ...names.map((name) => classifyName(name, names, page)),
     ...services.map((span) => createUnknownSubject(span, 'other')),
     ...otherCells.flatMap((span) => readUnknownItem(span, names, page) ?? []),
   ].sort((first, second) => compareSpans(first.span, second.span))
 }
 
-function classifyName(name: VaccineName, names: readonly VaccineName[]): Subject {
+function classifyName(name: VaccineName, names: readonly VaccineName[], page: ScanPage): Subject {
   const { span } = name
   const { row, cell } = span
   const clause = getClause(span)
   const isAlone = !names.some((other) => other !== name && other.span.row === row)
   const statusText = isAlone && !isSentence(cell) ? row.foldedText : clause
-  const isTest = LABORATORY_TEST.test(clause) || TEST_RESULT.test(statusText)
-  const isCalledVaccine = VACCINATION_WORD.test(clause)
+  const labelledText = [...findColumnHeader(span, page), clause].join(' | ')
+  const isTest = LABORATORY_TEST.test(labelledText) || TEST_RESULT.test(statusText)
+  const isCalledVaccine = VACCINATION_WORD.test(
+    LABORATORY_TEST.test(clause) ? clause : labelledText,
+  )
+  const isDeclined = DECLINED.test(statusText) || EMPTY_CHECK_BOX.test(getTextBefore(span))
 
-  if (DECLINED.test(statusText) || (isTest && !isCalledVaccine)) {
+  if (isDeclined || (isTest && !isCalledVaccine)) {
     return { ...name, kind: 'other', isDoubtful: true }
   }
   const isDoubtful =
     getSection(span) === 'excluded' ||
-    [DECLINED, LABORATORY_TEST, TEST_RESULT].some((pattern) => pattern.test(row.foldedText))
+    [DECLINED, TEST_RESULT].some((pattern) => pattern.test(row.foldedText)) ||
+    row.cells.some(
+      (other) =>
+        (other === cell || other.words.length === 1) && LABORATORY_TEST.test(other.foldedText),
+    )
   const isTitle = TITLE_WORD.test(clause) && !isSentence(cell)
   return { ...name, kind: isTitle ? 'title' : 'vaccine', isDoubtful }
 }
@@ -78,7 +90,11 @@ function readUnknownItem(
   if (!containsValue(row.foldedText) || containsValue(foldedText)) return undefined
   if (!/[a-z]{3}/.test(foldedText) || MANUFACTURER.test(foldedText)) return undefined
   if (VACCINATION_WORD.test(foldedText) && AMOUNT_PATTERN.test(row.foldedText)) {
-    return createUnknownSubject(span, 'vaccine')
+    // Beside a charged vaccine, a line such as "Vaccination" is the fee for giving it.
+    const isFee =
+      FEE_WORD.test(foldedText) &&
+      names.some((name) => AMOUNT_PATTERN.test(name.span.row.foldedText))
+    return createUnknownSubject(span, isFee ? 'other' : 'vaccine')
   }
 
   const tableDates = page.dates.filter(

@@ -1,9 +1,10 @@
 import type { Species } from '../../../pets/pet'
 import { flagIf } from '../fields'
 import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
-import type { Span } from '../layout/span'
-import type { ScanPage } from '../scan_document'
-import { VACCINATION_WORD } from '../vocabulary/vaccines'
+import { getSection, type Span } from '../layout/span'
+import { AMOUNT_PATTERN } from '../values/value_patterns'
+import { containsText, type ScanPage } from '../scan_document'
+import { VACCINATION_WORD, VACCINE_PRODUCT } from '../vocabulary/vaccines'
 import { findLotNumbers, type LotNumber } from './lot_numbers'
 import { findSubjects, type Subject } from './subjects'
 import { shareFamily } from './vaccine_names'
@@ -19,50 +20,81 @@ export interface VaccineEntry extends Subject {
 
 /** A value further from its vaccine is flagged, or ignored if it has no specific label. */
 const MAX_ROW_DISTANCE = 4
+const DOSE_DATE_ROLES = ['given', 'due', 'expiry', 'generic', 'unlabelled', 'visit'] as const
 
 export function findVaccineEntries(page: ScanPage, species?: Species): VaccineEntry[] {
   const entries = createEntries(findSubjects(page, species))
-  const vaccines = entries.filter(({ kind }) => kind !== 'other')
+  const vaccines = entries.filter(isVaccine)
   const [first] = vaccines
   if (!first) return []
+
   const isOnlyVaccine = vaccines.every((entry) => entry === first || canBeSameVaccine(entry, first))
+  assignLots(entries, page, isOnlyVaccine)
+  assignDates(entries, page, isOnlyVaccine)
+  return vaccines
+}
 
-  const dates = filterByRole(page.dates, 'given', 'due', 'expiry', 'generic', 'unlabelled', 'visit')
-  const dateSpans = dates.map(({ span }) => span)
-  for (const date of dates) {
-    const namesVaccination = date.position !== 'column' && VACCINATION_WORD.test(date.labelText)
-    const subjects = namesVaccination ? vaccines : listCandidates(date.span, entries, isOnlyVaccine)
-    for (const owner of findOwners(date.span, dateSpans, subjects, page)) {
-      if (!canOwnDate(owner, date)) continue
-      const isUncertain = owner.span.row !== date.span.row && !isOnlyVaccine
-      owner.dates.push({ ...date, field: flagIf(isUncertain, date.field, 'uncertainLabel') })
-    }
-  }
+function isVaccine({ kind }: Subject): boolean {
+  return kind !== 'other'
+}
 
+function assignLots(
+  entries: readonly VaccineEntry[],
+  page: ScanPage,
+  isOnlyVaccine: boolean,
+): void {
   const lots = findLotNumbers(page)
   const lotSpans = lots.map(({ span }) => span)
   for (const { span, field } of lots) {
     const owners = findOwners(span, lotSpans, listCandidates(span, entries, isOnlyVaccine), page)
-    const isShared = owners.filter(({ kind }) => kind !== 'other').length > 1
+    const nearest = findOwners(span, lotSpans, entries, page)
+    const isShared = owners.filter(isVaccine).length > 1
     for (const owner of owners) {
-      const isDistant = getRowDistance(owner.span, span) > MAX_ROW_DISTANCE && !isOnlyVaccine
-      owner.lots.push({ span, field: flagIf(isShared || isDistant, field, 'uncertainLabel') })
+      const isUncertain = isShared || !followsClosely(span, owner.span) || !nearest.includes(owner)
+      owner.lots.push({ span, field: flagIf(isUncertain, field, 'uncertainLabel') })
     }
   }
-  return vaccines
+}
+
+function assignDates(
+  entries: readonly VaccineEntry[],
+  page: ScanPage,
+  isOnlyVaccine: boolean,
+): void {
+  const dates = filterByRole(page.dates, ...DOSE_DATE_ROLES)
+  const dateSpans = dates.map(({ span }) => span)
+  const hasPrices = containsText([page], AMOUNT_PATTERN)
+  for (const date of dates) {
+    const namesVaccination = date.position !== 'column' && VACCINATION_WORD.test(date.labelText)
+    const candidates = namesVaccination
+      ? entries.filter(isVaccine)
+      : listCandidates(date.span, entries, isOnlyVaccine)
+    // A due date ends its block, whatever the gaps around it.
+    const earlier = candidates.filter(({ span }) => span.top < date.span.bottom)
+    const endsBlock =
+      date.role === 'due' &&
+      date.position !== 'column' &&
+      earlier.some(({ kind }) => kind === 'vaccine')
+    const owners = findOwners(date.span, dateSpans, endsBlock ? earlier : candidates, page).filter(
+      (owner) => isVaccine(owner) && (namesVaccination || canOwnDate(owner, date, hasPrices)),
+    )
+    for (const owner of owners) {
+      const isInRow = owner.span.row === date.span.row
+      const isCertain = isInRow || (isOnlyVaccine && date.role === 'given' && namesVaccination)
+      owner.dates.push({ ...date, field: flagIf(!isCertain, date.field, 'uncertainLabel') })
+
+      // Names in several cells with one date and no lots may be a preprinted list of options.
+      const isShared = owners.some(({ span }) => span.cell !== owner.span.cell)
+      if (isShared && owner.lots.length === 0) owner.isDoubtful = true
+    }
+  }
 }
 
 /** Joins a row's disease and product columns into one entry. */
 function createEntries(subjects: readonly Subject[]): VaccineEntry[] {
   const entries: VaccineEntry[] = []
   for (const subject of subjects) {
-    const entry = entries.find(
-      (other) =>
-        other.span.row === subject.span.row &&
-        other.span.foldedText !== subject.span.foldedText &&
-        [other.kind, subject.kind].every((kind) => kind === 'vaccine') &&
-        canBeSameVaccine(other, subject),
-    )
+    const entry = entries.find((other) => nameSameDose(other, subject))
     if (entry) {
       entry.names.push(subject.span)
       entry.families = [...new Set([...entry.families, ...subject.families])]
@@ -71,6 +103,17 @@ function createEntries(subjects: readonly Subject[]): VaccineEntry[] {
     }
   }
   return entries
+}
+
+function nameSameDose(first: Subject, second: Subject): boolean {
+  if (first.span.row !== second.span.row || first.span.text === second.span.text) return false
+  const subjects = [first, second]
+  return (
+    subjects.every(({ kind }) => kind === 'vaccine') &&
+    !subjects.every(({ span }) => VACCINE_PRODUCT.test(span.foldedText)) &&
+    getSection(first.span) === getSection(second.span) &&
+    canBeSameVaccine(first, second)
+  )
 }
 
 function canBeSameVaccine(first: Subject, second: Subject): boolean {
@@ -92,14 +135,25 @@ function listCandidates(
   )
 }
 
-function canOwnDate({ span, kind }: Subject, date: LabelledDate): boolean {
-  const rowDistance = getRowDistance(span, date.span)
-  if (['given', 'due', 'expiry'].includes(date.role)) return true
-  if (date.role === 'visit') return rowDistance === 0
-  if (kind === 'title') return date.position === 'column' || date.span.cell === span.cell
-  return rowDistance <= MAX_ROW_DISTANCE || date.position === 'column'
+function canOwnDate({ span, kind }: Subject, date: LabelledDate, hasPrices: boolean): boolean {
+  if (span.row === date.span.row) return true
+  if (date.position === 'column') {
+    const isInSection = span.row.headings === date.span.row.headings
+    return ['given', 'due'].includes(date.role) || (isInSection && date.role !== 'visit')
+  }
+  if (date.role === 'given') return true
+  // On an invoice, a due date that is apart from the vaccine is the payment's.
+  if (date.role === 'due' || date.role === 'expiry') {
+    return !hasPrices || followsClosely(date.span, span)
+  }
+  const isNear =
+    date.role === 'unlabelled'
+      ? Math.abs(date.span.row.index - span.row.index) === 1
+      : followsClosely(date.span, span) || followsClosely(span, date.span)
+  return isNear && kind !== 'title' && date.role !== 'visit'
 }
 
-function getRowDistance(first: Span, second: Span): number {
-  return Math.abs(first.row.index - second.row.index)
+function followsClosely(later: Span, earlier: Span): boolean {
+  const rowDistance = later.row.index - earlier.row.index
+  return rowDistance >= 0 && rowDistance <= MAX_ROW_DISTANCE
 }

@@ -16,7 +16,7 @@ export interface VaccineName {
   families: readonly string[]
 }
 
-const TERM_WITH_NUMBER = concatPatterns(VACCINE_TERM, /\d?(?!\d)/)
+const TERM_WITH_NUMBER = concatPatterns(VACCINE_TERM, /(?: ?\d(?![\d.,/-]| ?(?:y|m|dose|way|x)))?/)
 const LEADING_QUALIFIER = concatPatterns(NAME_QUALIFIER, / $/)
 const TRAILING_QUALIFIER = concatPatterns(/^[ ,(-]{1,3}/, NAME_QUALIFIER)
 const LIST_SEPARATOR = /[,;&]|\b(?:and|und|et|y|en)\b/

@@ -1,12 +1,13 @@
 import { getOverlap } from '../layout/cell'
 import type { PageLayout } from '../layout/page_layout'
 import type { Row } from '../layout/rows'
-import { compareSpans, type Span } from '../layout/span'
+import { compareSpans, getSection, isInHeader, type Span } from '../layout/span'
 import { findBest } from '../layout/statistics'
 import type { Subject } from './subjects'
 
 /** A value belongs to the item above it, unless the gap to the item below is this much smaller. */
 const GAP_MARGIN_IN_LINE_HEIGHTS = 0.6
+const TICK = /^(?:[xv✓✔☑☒]|\[x\]|yes)$/
 
 /**
  * Returns the subjects that `value` describes. `values` are all the values of its kind on the
@@ -19,12 +20,29 @@ export function findOwners<Owner extends Subject>(
   page: PageLayout,
 ): Owner[] {
   const rowSubjects = subjects.filter(({ span }) => span.row === value.row)
+  // Two sections can be side by side.
+  const sectionSubjects = rowSubjects.filter(({ span }) => getSection(span) === getSection(value))
   const rowValues = values.filter(({ row }) => row === value.row)
+  if (sectionSubjects.length > 0) return findOwnersInRow(value, rowValues, sectionSubjects)
   if (rowSubjects.length > 0) return findOwnersInRow(value, rowValues, rowSubjects)
 
   const ownerRow = findOwnerRow(value.row, subjects, page)
   const candidates = subjects.filter(({ span }) => span.row === ownerRow)
-  return findOwnersInColumn(value, rowValues, candidates)
+  return [
+    ...findOwnersInColumn(value, rowValues, candidates),
+    ...findTickedColumns(value, subjects),
+  ]
+}
+
+/** Returns the subjects in a table's header that have a tick in the row of `value`. */
+function findTickedColumns<Owner extends Subject>(
+  value: Span,
+  subjects: readonly Owner[],
+): Owner[] {
+  const ticks = value.row.cells.filter(({ foldedText }) => TICK.test(foldedText))
+  return subjects.filter(
+    ({ span }) => isInHeader(span) && ticks.some((tick) => getOverlap(tick, span) > 0),
+  )
 }
 
 function findOwnersInRow<Owner extends Subject>(
@@ -75,7 +93,9 @@ function findOwnersInColumn<Owner extends Subject>(
   const isBetweenSubjects = (span: Span): boolean =>
     subjects.some((subject) => subject.span.cell.left < span.right) &&
     subjects.some((subject) => subject.span.cell.left > span.right)
-  if (!isAligned && !rowValues.some(isBetweenSubjects)) return [...subjects]
+  if (!isAligned && !rowValues.some(isBetweenSubjects)) {
+    return subjects.filter(({ span }) => !isInHeader(span))
+  }
 
   const owner = isAligned ? nearest : subjects.filter(({ span }) => span.left < value.right).pop()
   return subjects.filter(({ span }) => span.cell === owner?.span.cell)

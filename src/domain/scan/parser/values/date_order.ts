@@ -9,8 +9,8 @@ import { DATE_PATTERN } from './value_patterns'
 
 export interface DocumentDateOrder {
   order: DateOrder
-  /** False when `order` is only the more likely one. */
-  isSettled: boolean
+  /** The dates with these separators are in `order`. For other dates it is only more likely. */
+  settledSeparators: ReadonlySet<string>
   /** Whether the document has evidence for both orders. */
   isContradicted: boolean
 }
@@ -23,33 +23,43 @@ const FORMAT_CAPTION_RULES: ClassificationRules<DateOrder> = [
 
 const MONTH_FIRST_LOCALE = /^(en$|ja|ko|zh|hu)|-(US|PH|PR|GU)\b|^en-CA/
 
-/** Only a clearly read day above 12 or a format caption settles the order. `locale` never does. */
+const YEAR_FIRST_CAPTION = compileTerms('yy mm dd, aa mm jj')
+const BANK_CODE_LABEL = compileTerms('sort code, bsb')
+
+/**
+ * Only a format caption or a clearly read day above 12 settles the order; `locale` never does. A
+ * date settles those with its own separator, because a sticker or a browser's footer has its own.
+ */
 export function findDateOrder(rows: readonly Row[], locale: string): DocumentDateOrder {
-  const dates = findSpans(rows, DATE_PATTERN)
+  const dateRows = rows.filter(({ foldedText }) => !BANK_CODE_LABEL.test(foldedText))
+  const dates = findSpans(dateRows, DATE_PATTERN)
+  const settlingDates = dates.filter((date) => isClearDate(date) && getForcedOrder(date).length > 0)
   const captionOrders = rows.flatMap(
     ({ foldedText }) => classifyText(foldedText.replace(/ \|/g, ''), FORMAT_CAPTION_RULES) ?? [],
   )
-  const orders = new Set([...captionOrders, ...dates.flatMap(getForcedOrder)])
-  const clearOrders = [...captionOrders, ...dates.filter(isClearDate).flatMap(getForcedOrder)]
+  const orders = new Set([
+    ...captionOrders,
+    ...[...settlingDates, ...dates].flatMap(getForcedOrder),
+  ])
+  const [order = MONTH_FIRST_LOCALE.test(locale) ? 'monthFirst' : 'dayFirst'] = orders
 
-  const localeOrder = MONTH_FIRST_LOCALE.test(locale) ? 'monthFirst' : 'dayFirst'
-  const [order = localeOrder, otherOrder] = clearOrders.length > 0 ? new Set(clearOrders) : orders
-  return {
-    order: otherOrder ? localeOrder : order,
-    isSettled: orders.size === 1 && clearOrders.length > 0,
-    isContradicted: orders.size > 1,
-  }
+  const isContradicted =
+    orders.size > 1 || rows.some(({ foldedText }) => YEAR_FIRST_CAPTION.test(foldedText))
+  const settledDates = captionOrders.length > 0 ? dates : settlingDates
+  const settledSeparators = new Set(isContradicted ? [] : settledDates.map(getSeparator))
+  return { order, settledSeparators, isContradicted }
 }
 
 export function createDateField(
   span: Span,
-  { order, isSettled, isContradicted }: DocumentDateOrder,
+  { order, settledSeparators, isContradicted }: DocumentDateOrder,
 ): ParsedField<CalendarDate> {
   const readings = readDate(span.foldedText)
   const value = readings[order]
   const otherValue = readings[order === 'dayFirst' ? 'monthFirst' : 'dayFirst']
   const field = createField(value ?? otherValue, span)
 
+  const isSettled = settledSeparators.has(getSeparator(span))
   if (value && otherValue && value !== otherValue && !isSettled) {
     return { ...field, flagged: true, flagReason: 'ambiguousDate', readings: [value, otherValue] }
   }
@@ -66,4 +76,8 @@ function getForcedOrder({ foldedText }: Span): DateOrder[] {
   const { dayFirst, monthFirst } = readDate(foldedText)
   if (dayFirst && !monthFirst) return ['dayFirst']
   return monthFirst && !dayFirst ? ['monthFirst'] : []
+}
+
+function getSeparator({ foldedText }: Span): string {
+  return /[/.-]/.exec(foldedText)?.[0] ?? ''
 }

@@ -26,7 +26,7 @@ const INCOMPLETE_DATE = unionPatterns(
 export const DATE_PATTERN = concatPatterns(
   /(?<!\d|\d[/.])/,
   unionPatterns(NUMERIC_DATE, NAMED_MONTH_DATE, INCOMPLETE_DATE),
-  /(?![\da-z])/,
+  /(?![\da-z]|[./]\d)/,
 )
 
 /** An amount of money with cents, or a whole amount after a currency sign. */

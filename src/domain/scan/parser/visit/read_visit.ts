@@ -7,6 +7,7 @@ import { CURRENCY_RULES } from '../vocabulary/amount_labels'
 import {
   CLINICAL_SERVICE,
   NON_VISIT_DOCUMENT,
+  SUMMARY_TITLE,
   VETERINARY_PRACTICE,
   VISIT_DOCUMENT,
 } from '../vocabulary/documents'
@@ -18,6 +19,8 @@ import { readVisitReason } from './visit_reason'
 
 /** These print the date of an examination without being its summary. */
 const RECORD_TITLE = compileTerms('certifica*, passport, history, vaccination record, reminder')
+
+const HISTORY_TITLE = compileTerms('medical history, clinical history, patient history, chart')
 
 /** Returns the visit of an invoice, a receipt or a visit summary, and null for other documents. */
 export function readVisit(
@@ -37,7 +40,8 @@ export function readVisit(
   const isClinical = [VETERINARY_PRACTICE, CLINICAL_SERVICE, VACCINE_TERM].some((pattern) =>
     containsText(pages, pattern),
   )
-  const isVisitDocument = hasVisitTitle || (hasTotal && !hasRecordTitle)
+  const isSummary = hasTitle(pages, SUMMARY_TITLE) && !hasTitle(pages, HISTORY_TITLE)
+  const isVisitDocument = isSummary || (hasVisitTitle && hasTotal)
   const isDoubtful = !isVisitDocument || !isClinical || hasTitle(pages, NON_VISIT_DOCUMENT)
   return {
     date: flagIf(isDoubtful, findVisitDate(dates, today), 'uncertainLabel'),

@@ -20,21 +20,28 @@ const AMOUNT_WITHOUT_POINT = /(?<=^[$£€]?)\d{1,4} \d\d$/
 const SPACE_GROUPED_AMOUNT = /(?<=^|[$£€:] ?)\d{1,2} \d{3},\d\d/
 const PRINTED_AMOUNT = unionPatterns(AMOUNT_WITHOUT_POINT, SPACE_GROUPED_AMOUNT, AMOUNT_PATTERN)
 
-/** The roles that can stand for the total, the most reliable first. */
-const TOTAL_ROLES: readonly AmountRole[] = ['grandTotal', 'total', 'due', 'subtotal', 'payment']
-
 /** Returns the total including tax, flagged unless the other amounts agree with it. */
 export function readTotalCost(pages: readonly ScanPage[], locale: string): ParsedField<number> {
   const amounts = pages.flatMap((page) => findAmounts(page, locale))
+  const expectedTotals = listExpectedTotals(amounts)
+  const settlements = [...filterAmounts(amounts, 'due'), ...filterAmounts(amounts, 'payment')]
   const candidates =
-    TOTAL_ROLES.map((role) => filterAmounts(amounts, role)).find(({ length }) => length > 0) ?? []
+    [
+      filterAmounts(amounts, 'grandTotal'),
+      filterAmounts(amounts, 'total'),
+      settlements.filter(({ cents }) => expectedTotals.includes(cents)),
+      filterAmounts(amounts, 'subtotal'),
+      settlements,
+    ].find(({ length }) => length > 0) ?? []
   const total = findBest(candidates, ({ cents }) => cents)
   if (!total) return ABSENT_FIELD
 
-  const isSum = listExpectedTotals(amounts).includes(total.cents)
+  const isSum = expectedTotals.includes(total.cents)
+  const coversItems = sumCents(amounts, 'item') <= total.cents + sumCents(amounts, 'discount')
   const isRepeated = amounts.some((other) => other !== total && other.cents === total.cents)
   const isCalledTotal = total.role === 'grandTotal' || total.role === 'total'
-  const isSupported = isSum || (isCalledTotal && (isRepeated || amounts.length === 1))
+  const isSupported =
+    isSum || (isCalledTotal && coversItems && (isRepeated || amounts.length === 1))
   const hasRival =
     candidates.some(({ cents }) => cents !== total.cents) ||
     (total.role !== 'grandTotal' && filterAmounts(amounts, 'previousBalance').length > 0)
@@ -42,7 +49,9 @@ export function readTotalCost(pages: readonly ScanPage[], locale: string): Parse
   let field = createField(total.cents, total.span)
   field = flagIf(AMOUNT_WITHOUT_POINT.test(total.span.text), field, 'unclearText')
   field = flagIf(hasRival && !isSum, field, 'conflictingValues')
-  return flagIf(!isSupported, field, 'uncertainLabel')
+  const grossCents = total.cents + sumCents(amounts, 'tax') - sumCents(amounts, 'discount')
+  const mayBeNet = grossCents !== total.cents && amounts.some(({ cents }) => cents === grossCents)
+  return flagIf(!isSupported || mayBeNet, field, 'uncertainLabel')
 }
 
 function findAmounts(page: ScanPage, locale: string): Amount[] {
@@ -72,11 +81,13 @@ function filterAmounts(amounts: readonly Amount[], role: Amount['role']): Amount
   return amounts.filter((amount) => amount.role === role && amount.cents > 0)
 }
 
+function sumCents(amounts: readonly Amount[], role: Amount['role']): number {
+  return filterAmounts(amounts, role).reduce((sum, { cents }) => sum + cents, 0)
+}
+
 /** Returns what the items or subtotals add up to, with and without the printed discounts. */
 function listExpectedTotals(amounts: readonly Amount[]): number[] {
-  const sumCents = (role: Amount['role']): number =>
-    filterAmounts(amounts, role).reduce((sum, { cents }) => sum + cents, 0)
-  return [sumCents('item'), sumCents('subtotal')]
-    .map((netCents) => netCents + sumCents('tax'))
-    .flatMap((grossCents) => [grossCents, grossCents - sumCents('discount')])
+  return [sumCents(amounts, 'item'), sumCents(amounts, 'subtotal')]
+    .map((netCents) => netCents + sumCents(amounts, 'tax'))
+    .flatMap((grossCents) => [grossCents, grossCents - sumCents(amounts, 'discount')])
 }

@@ -20,22 +20,17 @@ export function findVisitDate(
   const chargeDates = openDates.filter(({ span }) => AMOUNT_PATTERN.test(span.row.foldedText))
   const bareDates = filterByRole(formDates, 'unlabelled')
 
+  const genericDates = filterByRole(formDates, 'generic')
   const reliableDates = [
-    filterByRole(formDates, 'visit'),
-    [...filterByRole(formDates, 'invoice'), ...chargeDates],
-    filterByRole(formDates, 'generic').filter(({ position }) => position !== 'column'),
-    filterByRole(formDates, 'generic'),
+    [
+      ...filterByRole(formDates, 'visit'),
+      ...filterByRole(formDates, 'invoice'),
+      ...genericDates.filter(({ position }) => position !== 'column'),
+      ...chargeDates,
+    ],
     bareDates.filter(({ span }) => !isSentence(span.cell)),
   ].find(({ length }) => length > 0)
-  if (reliableDates) {
-    const rivals = filterByRole(formDates, 'generic').filter(
-      ({ position }) => position !== 'column',
-    )
-    const isChargeDate = chargeDates.some((date) => date === reliableDates[0])
-    return mergeFields(
-      [...reliableDates, ...(isChargeDate ? rivals : [])].map(({ field }) => field),
-    )
-  }
+  if (reliableDates) return mergeFields(reliableDates.map(({ field }) => field))
 
   const weakDates = filterByRole(pastDates, 'issue', 'given', 'start', 'generic', 'unlabelled')
   const latestFirst = sortDescending(weakDates, ({ field }) => field.value ?? '')

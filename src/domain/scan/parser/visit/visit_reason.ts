@@ -1,7 +1,7 @@
 import type { ParsedField } from '../../parsed_scan'
 import { ABSENT_FIELD, createField, flagIf } from '../fields'
 import { BELOW, findNeighbor, getNextCell } from '../labels/captions'
-import { createSpan, findSpans, listCellSpans, type Span } from '../layout/span'
+import { createSpan, findSpans, isInHeader, listCellSpans, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
 import { AMOUNT_PATTERN, DATE_PATTERN } from '../values/value_patterns'
 import { AMOUNT_ROLE_RULES } from '../vocabulary/amount_labels'
@@ -28,7 +28,7 @@ function findValue(label: Span, page: ScanPage): Span | undefined {
   const { row, cell, end } = label
   if (end < cell.text.length) return createSpan(row, cell, end)
   const nextCell = getNextCell(label)
-  const isColumnHeader = row.headerCells.length > 0 && !label.text.endsWith(':')
+  const isColumnHeader = isInHeader(label) && !label.text.endsWith(':')
   return nextCell && !isColumnHeader ? createSpan(row, nextCell) : findNeighbor(label, page, BELOW)
 }
 

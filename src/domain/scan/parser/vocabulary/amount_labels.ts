@@ -10,7 +10,7 @@ export type AmountRole =
   | 'due'
   | 'payment'
   | 'previousBalance'
-  | 'change'
+  | 'unrelated'
 
 const TOTAL = compileTerms(
   'totals?, tota1, totaal, totale, summe, gesamt*, amount, montant, importe',
@@ -36,7 +36,7 @@ const PAYMENT = `
 
 export const AMOUNT_ROLE_RULES: ClassificationRules<AmountRole> = [
   ['previousBalance', compileTerms('previous, prior, forward, old balance, opening balance, b f')],
-  ['change', compileTerms('change, refund*, deposit, reimburs*, deductible, excess')],
+  ['unrelated', compileTerms('change, refund*, deposit, reimburs*, deductible, excess, estimat*')],
   ['includedTax', concatPatterns(compileTerms('includes, of which, dont, davon'), /.{0,12}/, TAX)],
   ['includedTax', concatPatterns(TAX, /.{0,8}/, compileTerms('included, content, component'))],
   ['grandTotal', concatPatterns(TOTAL, /.{0,12}/, INCLUDING)],

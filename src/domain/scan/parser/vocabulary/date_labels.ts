@@ -16,6 +16,8 @@ export type DateRole =
   | 'unused'
   /** A label such as "Date", which leaves the role to the context. */
   | 'generic'
+  /** Only the order and the value of the dates can tell the role. */
+  | 'unlabelled'
 
 const BIRTH = `
   born, birth*, d o b, b day, whelp*, hatch*, geb, geboren, geburt*, geboorte*, naissance, nee? le,
@@ -28,7 +30,7 @@ const UNUSED = `
   payable, balance, terms, zahlbar, echeance, vervaldatum, appointment on, next appointment,
   next appt, re check, follow up, sutures?, intake, adopt*, implant*, inserted, microchipped,
   transponder, tattoo, check in, check out, arrival, departure, drop off, pick up, travel*, sampl*,
-  collected, collection, drawn, since, policy, rev, revised, end date, ends, stop date, stopped,
+  collected, collection, drawn, since, policy, rev, revised, end date, ends, ended, discontinued, stop date, stopped,
   spay date, neuter date, desexed on, registered, registration`
 
 const ISSUE = `
@@ -38,8 +40,8 @@ const ISSUE = `
 
 export const DUE_TERMS = `
   due, overdue, next, re vacc*, re vax, renew*, remind*, until, till, thru, through, valid to,
-  valid up to, validity, good to, booster date, booster by, booster on, booster required,
-  booster needed, repeat, return, needs?, upcoming, scheduled, lapses?, runs out, no later than,
+  valid up to, validity, good to, booster by, booster required,
+  booster needed, repeat, return, needs?, upcoming, scheduled, laps*, runs out, no later than,
   gultig bis, fallig*, nachste*, wiederhol*, auffrisch*, nachimpf*, rappel*, prochain*, jusqu*,
   proxim*, hasta, revacun*, revacin*, valid* ate, prossim*, richiamo, fino al, geldig tot,
   volgende, herhal*, wazne do, nastepn*, nasta`
@@ -68,7 +70,8 @@ const START = `
   filled, fill date, dispensed, disp, prescribed, start*, begin*, written, rx date, shipped`
 
 const VISIT = `
-  visit*, service, dos, consult*, exam*, seen, attended, presented, admitted, admission, discharge*,
+  visit*, service, dos, consult*, exam*, seen, saw, bringing, brought, came in, attended,
+  presented, admitted, admission, discharge*,
   encounter, appointment, appt, surgery date, procedure date, date of surgery, date of procedure,
   treatment date, date of treatment, behandlung*, behandeldatum`
 
@@ -89,7 +92,7 @@ export const DATE_LABEL_TERMS = [
 
 /** Matches a term of `firstTerms` followed by one of `secondTerms`, at most two words later. */
 function compileSequence(firstTerms: string, secondTerms: string): RegExp {
-  const gap = /\W{1,4}(?:[a-z]{1,12}\W{1,4}){0,2}/
+  const gap = /\W{1,4}(?:\w{1,12}\W{1,4}){0,2}/
   return concatPatterns(compileTerms(firstTerms), gap, compileTerms(secondTerms))
 }
 
@@ -98,18 +101,29 @@ export const DATE_ROLE_RULES: ClassificationRules<DateRole> = [
   ['unused', compileSequence(PRODUCT, `${EXPIRY}, until, thru, through, before, valid, renew*`)],
   ['unused', compileSequence('last, previous, prior', `${VISIT}, weigh*`)],
   ['start', compileSequence('last, previous, original', `${REFILL}, refilled, fill*, dispensed`)],
-  ['refill', compileTerms(REFILL)],
   ['unused', compileTerms(UNUSED)],
+  ['refill', compileTerms(REFILL)],
+  ['unused', /(?:^|\n)from:?$/],
+  ['due', /(?:^ ?|\n)to:? ?$/],
   ['due', compileTerms(DUE_TERMS)],
   ['due', compileSequence('immunity, vaccination, immuni?z?s?ation, protection, cover', EXPIRY)],
   ['expiry', compileTerms(EXPIRY)],
   ['start', compileTerms(START)],
   ['given', compileTerms(GIVEN_TERMS)],
   ['issue', compileTerms(ISSUE)],
-  ['given', compileSequence(`${VACCINATION_TERMS}, dose, injection`, `${DATE}, on`)],
+  ['given', compileSequence('previous, prior', VACCINATION_TERMS)],
+  ['unlabelled', compileTerms('booster date, date of booster')],
+  ['given', compileSequence(`${VACCINATION_TERMS}, dose, injection`, DATE)],
   ['given', compileSequence(DATE, `${VACCINATION_TERMS}, dose, injection`)],
   ['visit', compileTerms(VISIT)],
   ['invoice', compileTerms(INVOICE)],
   ['given', compileTerms(DOSE_NUMBER)],
   ['generic', compileTerms(DATE)],
 ]
+
+/** Words that cast doubt on a role, when its label also has one of them. */
+export const EQUIVOCAL_WORDS: Partial<Record<DateRole, RegExp>> = {
+  given: compileTerms('previous*, prior, should, will, must, to be, by, before, after'),
+  due: compileTerms(GIVEN_TERMS, 'previous*, prior, sent'),
+  refill: compileTerms(EXPIRY, 'refills, no, until, thru, through, before'),
+}

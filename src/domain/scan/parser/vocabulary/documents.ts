@@ -39,22 +39,35 @@ export const ANIMAL_WORD = compileTerms(
   heartworm, tollwut*, tierart`,
 )
 
-export const VISIT_DOCUMENT = compileTerms(`
-  invoice, receipt, visit summary, visit report, visit record, visit notes?, summary of visit,
-  appointment summary, discharge summary, discharge instructions, discharge notes?, discharge sheet,
-  discharge report, discharged, surgery discharge, consultation report, consultation summary,
-  consultation notes?, consultation record, exam* report, exam* summary, report card, soap,
-  reason for visit, presenting complaint, chief complaint, go home instructions, post operative,
-  rechnung, quittung, facture, factura, factuur, fattura, fatura, recibo, ricevuta`)
+export const HUMAN_MEDICINE_WORD = compileTerms(`
+  tdap, dtap, mmr, covid, hpv, varicella, polio, hepatitis b, mrn, nhs, medicare, physician,
+  pa?ediatric*, family medicine, dds`)
+
+const SUMMARY_TERMS = `
+  visit summary, visit report, visit record, visit notes?, summary of visit, appointment summary,
+  discharge summary, discharge instructions, discharge notes?, discharge sheet, discharge report,
+  surgery discharge, consultation report, consultation summary, consultation notes?,
+  consultation record, exam* report, exam* summary, report card, go home instructions`
+
+export const SUMMARY_TITLE = compileTerms(SUMMARY_TERMS)
+
+export const VISIT_DOCUMENT = compileTerms(
+  SUMMARY_TERMS,
+  `invoice, receipt, discharged, soap, reason for visit, presenting complaint, chief complaint,
+  post operative, surgery report, dental report, aftercare, rechnung, quittung, facture, factura,
+  factuur, fattura, fatura, recibo, ricevuta`,
+)
 
 /** The title of a document that prices work which has not been done. */
 export const ESTIMATE_TITLE = compileTerms(`
-  estimate, quote, quotation, pro forma, kostenvoranschlag, devis, presupuesto, preventivo, offerte`)
+  estimate, quote, quotation, treatment plan, pro forma,
+  kostenvoranschlag, devis, presupuesto, preventivo, offerte`)
 
 /** Documents that have a date and a total, and may not record a visit to a vet. */
 export const NON_VISIT_DOCUMENT = compileTerms(`
   statement, licen?s?c?e fee, licen?s?c?ing, dog licen*, pet licen*, registration fee, adoption,
-  premium, claim, boarding, grooming, day care, pharmacy, shipping, packing slip, order, membership`)
+  premium, claim, boarding, grooming, day care, pharmacy, shipping, packing slip, order, membership,
+  reservation, booking`)
 
 export const CLINICAL_SERVICE = compileTerms(`
   exam*, consult*, check up, health check, office visit, office call, recheck, dental, surgery fee,

@@ -10,7 +10,8 @@ const WEIGHT = `
 
 const PATIENT = `
   patients?, pets?, animals?, dogs?, cats?, rabbits?, puppy, kitten, pt, guest, call name,
-  known as, tier, tiername, tieres, dier, mascota, paciente, paziente, animale`
+  known as, tier, tiername, tieres, dier, mascota, paciente, paziente, animale, hund, katze, chien,
+  chat, perro, gato, hond, kat`
 
 const NAME = 'name, named, for, re, regarding, subject, nom, naam, nombre, nome, imie'
 
@@ -33,6 +34,7 @@ const OTHER_FIELD = `
   location, duration, interval, frequency, qty, quantity, price, amount, total, cost, fee, code,
   notes?, comments?, remarks, reason, diseases?, against, protect*, medications?, medicines?, drugs?,
   strength, dosage, directions, instructions, licen*, temp*, pulse, rate, condition, valid*, time,
+  from, to, dd mm, mm dd,
   hersteller, unterschrift, stempel, fabrica*, firma, cachet, handtekening, rasse, race, raza`
 
 export const LOT_LABEL = compileTerms(LOT)

@@ -10,7 +10,8 @@ const EXCLUDED = `
 
 const DUE = `
   due, reminders?, upcoming, coming up, next, future, recommend*, expirations, expiration dates,
-  expiry dates, time for, to book, rappels, fallig*, nachste*, proxim*, prossim*, volgende`
+  expiry dates, expires, through, thru, until, time for,
+  to book, rappels, fallig*, nachste*, proxim*, prossim*, volgende`
 
 const IN_CLINIC = `
   in hospital, in clinic, in house, medications administered, medications given, drugs administered,
@@ -20,7 +21,8 @@ const MEDICATIONS = `
   medications?, medicines?, meds, prescriptions?, prescribed, dispensed, pharmacy, rx, take home,
   go home, preventi?a?t?ives, medikament*, ordonnance, medicament*, medicatie, receta, terapia`
 
-const GIVEN = 'given, administered, performed, received, completed, done, today*, this visit'
+const GIVEN =
+  'given, administered, performed, received, completed, done, provided, today*, this visit'
 
 const HISTORY = 'history, records?, card, certificate, passport, log, impfpass, carnet, cartilla'
 
@@ -28,10 +30,11 @@ const OTHER = `
   vaccinations, vaccines, immuni?z?s?ations, impfungen, vacunas, vaccins, vaccinazioni, vaccinaties,
   notes, comments, assessment, findings, plan, vitals, charges, services, procedures, surgeries,
   treatments, follow up, instructions, information, details, summary, invoice, receipt, diagnosis,
-  subjective, objective, parasite control, home care`
+  subjective, objective, parasite control, home care, trend`
 
 export const SECTION_RULES: ClassificationRules<Section> = [
   ['excluded', compileTerms(EXCLUDED)],
+  ['excluded', /^(?:past|previous|discontinued|stopped|declined)(?: prescriptions)?:?$/],
   ['due', compileTerms(DUE)],
   ['inClinic', compileTerms(IN_CLINIC)],
   ['medications', compileTerms(MEDICATIONS)],

@@ -2,12 +2,13 @@ import { compileTerms } from './term_pattern'
 
 const TEST_TERMS = `
   tests?, tested, testing, titers?, titres?, antigen, ag, antibod*, snap, elisa, pcr, favn, rffit,
-  serolog*, screen*, panel, vaccicheck, felv fiv, fiv felv`
+  serolog*, screen*, panel, vaccicheck, labs?, felv fiv, fiv felv`
 
 export const LABORATORY_TEST = compileTerms(TEST_TERMS)
 
 export const TEST_RESULT = compileTerms(`
-  negative, positive, neg, not detected, iu ml, 4dx, accuplex, ehrlichi*, anaplasm*, negati?f?v?o?`)
+  negative, positive, neg, not detected, iu ml, 4dx, accuplex, ehrlichi*, anaplasm*, negati?f?v?o?,
+  protective, adequate`)
 
 /** Says that an item was offered or considered, and not given. */
 export const DECLINED = compileTerms(`

@@ -70,6 +70,11 @@ export const VACCINE_TERM = compileTerms(
   ...new Set(VACCINE_FAMILIES.map(({ terms }) => terms)),
 )
 
+/** The diseases that a core vaccine combines. */
+export const SINGLE_DISEASE = compileTerms(`
+  distemper, parvo*, adeno*, hepatitis, panleu*, calici*, rhinotrach*, herpes*, enteritis, flu,
+  chlamyd*`)
+
 export const VACCINATION_WORD = compileTerms(VACCINATION_TERMS)
 
 /** Words that belong to a vaccine's name when they are next to a `VACCINE_TERM`. */

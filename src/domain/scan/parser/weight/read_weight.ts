@@ -7,6 +7,7 @@ import { ABSENT_FIELD, createField, flagIf } from '../fields'
 import { getNextCell } from '../labels/captions'
 import { findLabels } from '../labels/label_search'
 import { filterByRole } from '../labels/labelled_dates'
+import { isSentence } from '../layout/sentences'
 import { findSpans, getTextAfter, getTextBefore, type Span } from '../layout/span'
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
@@ -20,6 +21,8 @@ interface Weighing {
   grams: number
   isLabelled: boolean
   date: ParsedField<CalendarDate> | undefined
+  /** The nearest date above, which ranks weights that have no `date` of their own. */
+  precedingDate: CalendarDate
 }
 
 /** OCR reads the "l" of "lb" as "I", "1" or a bar. */
@@ -31,17 +34,19 @@ const UNIT = concatPatterns(
 const UNIT_IN_LABEL = concatPatterns(/(?<![a-z])/, UNIT)
 const NUMBER = /(?<![a-z\d.,/-])\d{1,5}(?:[.,]\d{1,3})?/
 const WEIGHT = unionPatterns(
-  concatPatterns(NUMBER, / ?/, UNIT, /(?:\.?,? \d{1,2}(?:\.\d)? ?oz)?/),
-  concatPatterns(/(?<=^|[:)] )/, NUMBER, /$/),
+  concatPatterns(NUMBER, / ?/, UNIT, /(?:\.?,? ?\d{1,2}(?:\.\d)? ?[o0]z)?/),
+  concatPatterns(/(?<=^|[:)] |kg )/, NUMBER, /$/),
 )
 
 const NOT_CURRENT = compileTerms(`
-  previous*, prev, prior, last, was, from, target, ideal, goal, optimal, healthy, birth, adult,
-  expected, gain*, lost, loss, lose, change, up, down, over, under, to, max*, min, limit, intake,
-  net, shipping, zielgewicht, idealgewicht`)
+  previous*, prev, prior, last visit, last year, was, from, target, ideal, goal, optimal, healthy,
+  birth, adult, expected, gain*, lost, loss, lose, change, up, down, over, under, to, max*, min,
+  limit, net, shipping, zielgewicht, idealgewicht`)
+const POSSIBLY_EARLIER = compileTerms('last, intake, admi*, arrival, initial, start*')
+const PRESENT = compileTerms('today*, now, current*, weighs')
 const RANGE_BEFORE = /(?:\d ?-|[<>+]) ?$/
 const RANGE_OR_PACK_AFTER =
-  /^ ?(?:- ?\d+(?:\.\d)? ?[a-z]|to \d|or |and (?:over|under|up)|bag|sack|tub|tin|can\b)/
+  /^ ?(?:- ?\d+(?:\.\d)? ?[a-z]|to \d|or |and (?:over|under|up)|dose|bag|sack|tub|tin|can\b)/
 
 const PLAUSIBLE_GRAMS: Record<Species, readonly [number, number]> = {
   dog: [500, 90_000],
@@ -64,7 +69,10 @@ export function readWeight(
     findSpans(page.rows, WEIGHT).flatMap((span) => readWeighing(span, page, locale) ?? []),
   )
   const labelled = weighings.filter(({ isLabelled }) => isLabelled)
-  const candidates = sortDescending(labelled.length > 0 ? labelled : weighings, getRecency)
+  const candidates = sortDescending(
+    labelled.length > 0 ? labelled : weighings,
+    (weighing) => getRecency(weighing) + weighing.precedingDate,
+  )
   const [current] = candidates
   if (!current) return null
 
@@ -74,10 +82,12 @@ export function readWeight(
     .filter((other) => getRecency(other) === getRecency(current) || other.date?.flagged)
     .some((other) => Math.abs(other.grams - grams) > grams * ROUNDING_TOLERANCE)
 
+  const mayBeEarlier = isSentence(span.cell) && !PRESENT.test(span.cell.foldedText)
+
   let field = createField(grams, span)
   field = flagIf(grams < minGrams || grams > maxGrams, field, 'implausibleValue')
   field = flagIf(hasRival, field, 'conflictingValues')
-  field = flagIf(!isLabelled || hasSeveralPets, field, 'uncertainLabel')
+  field = flagIf(!isLabelled || mayBeEarlier || hasSeveralPets, field, 'uncertainLabel')
   return { grams: field, date: date ?? visit?.date ?? ABSENT_FIELD }
 }
 
@@ -89,27 +99,43 @@ function getRecency({ date }: Weighing): string {
 function readWeighing(span: Span, page: ScanPage, locale: string): Weighing | undefined {
   const before = getTextBefore(span)
   const inlineLabel = before.split(/[,;] /).pop()?.split(' ').slice(-6).join(' ') ?? ''
-  const label = /[a-z]{2}/.test(before) ? inlineLabel : (findLabels(span, page)[0]?.text ?? '')
-  const isLabelled = WEIGHT_LABEL.test(label)
+  const labels = /[a-z]{2}/.test(before) ? [inlineLabel] : listOuterLabels(span, page)
+  const label = labels.join(' | ')
+  const hasWeightLabel = WEIGHT_LABEL.test(labels[0] ?? '')
+  const isLabelled = hasWeightLabel && !POSSIBLY_EARLIER.test(label)
   const hasUnit = UNIT.test(span.foldedText)
-  if (!isLabelled && (!hasUnit || isProductRow(span))) return undefined
-  if (NOT_CURRENT.test(label.replace(/weight (?:today )?was|last (?=weight|recorded)/, ''))) {
-    return undefined
-  }
+  if (!hasWeightLabel && (!hasUnit || isProductRow(span))) return undefined
+  if (NOT_CURRENT.test(label.replace(/weight (?:today )?was/, ''))) return undefined
   if (RANGE_BEFORE.test(before) || RANGE_OR_PACK_AFTER.test(getTextAfter(span))) return undefined
 
   const unitText = `${label} ${getNextCell(span)?.foldedText.slice(0, 6)}`
   const unit = hasUnit ? '' : UNIT_IN_LABEL.exec(unitText)?.[0]
   if (unit === undefined) return undefined
-  const grams = parseWeightGrams(`${span.foldedText} ${unit}`.replace(POUND, 'lb'), 'kg', locale)
-  return grams ? { span, grams, isLabelled, date: findWeighingDate(span, page) } : undefined
+  const text = `${span.foldedText} ${unit}`.replace(POUND, 'lb').replace('0z', 'oz')
+  const grams = parseWeightGrams(text, 'kg', locale)
+  return grams ? { span, grams, isLabelled, ...findWeighingDates(span, page) } : undefined
+}
+
+/** Returns the nearest label, and the column's in a table that compares visits. */
+function listOuterLabels(span: Span, page: ScanPage): string[] {
+  return findLabels(span, page)
+    .filter(({ position }, index) => index === 0 || position === 'column')
+    .map(({ text }) => text)
 }
 
 function isProductRow({ row }: Span): boolean {
   return DRUG_NAME.test(row.foldedText) || AMOUNT_PATTERN.test(row.foldedText)
 }
 
-function findWeighingDate(span: Span, page: ScanPage): ParsedField<CalendarDate> | undefined {
-  const dates = filterByRole(page.dates, 'generic', 'unlabelled', 'visit', 'given')
-  return dates.find((date) => date.span.row === span.row)?.field
+function findWeighingDates(
+  { row }: Span,
+  page: ScanPage,
+): Pick<Weighing, 'date' | 'precedingDate'> {
+  const nearest = filterByRole(page.dates, 'generic', 'unlabelled', 'visit', 'given')
+    .filter(({ span }) => span.row.index <= row.index)
+    .pop()
+  return {
+    date: nearest?.span.row === row ? nearest.field : undefined,
+    precedingDate: nearest?.field.value ?? '',
+  }
 }
