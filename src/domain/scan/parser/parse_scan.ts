@@ -1,11 +1,11 @@
-import type { ParsedScan, ScanInput } from '../parsed_scan'
+import type { ParsedScan, PetMatch, ScanInput } from '../parsed_scan'
 import { readMedications } from './medications/read_medications'
 import { matchPet } from './pet/match_pet'
 import { findPrintedSpecies } from './pet/printed_species'
-import { analyzePages, containsText } from './scan_document'
+import { analyzePages, containsText, type ScanPage } from './scan_document'
 import { readVaccines } from './vaccines/read_vaccines'
 import { readVisit } from './visit/read_visit'
-import { ANIMAL_WORD, HUMAN_MEDICINE_WORD } from './vocabulary/documents'
+import { ANIMAL_WORD, HUMAN_MEDICINE_WORD, PATIENT_DETAIL } from './vocabulary/documents'
 import { VACCINE_PRODUCT } from './vocabulary/vaccines'
 import { readWeight } from './weight/read_weight'
 
@@ -34,8 +34,13 @@ export function parseScan({ pages: ocrPages, pets, today, locale }: ScanInput): 
   const matchedPet = pets.find(({ id }) => pet.status === 'matched' && id === pet.petId)
   const species = matchedPet?.species ?? findPrintedSpecies(pages)
   const visit = readVisit(pages, today, locale)
-  const hasSeveralPets = pet.status === 'uncertain' && pet.petIds.length > 1
-  const context = { today, locale, species, visit, hasSeveralPets }
+  const context = {
+    today,
+    locale,
+    species,
+    visit,
+    isPatientUncertain: isPatientUncertain(pet, pages),
+  }
   return {
     readable: true,
     pet,
@@ -44,4 +49,9 @@ export function parseScan({ pages: ocrPages, pets, today, locale }: ScanInput): 
     weight: readWeight(pages, context),
     medications: readMedications(pages, context),
   }
+}
+
+function isPatientUncertain(pet: PetMatch, pages: readonly ScanPage[]): boolean {
+  if (pet.status === 'unmatched') return !containsText(pages, PATIENT_DETAIL)
+  return pet.status === 'uncertain' && pet.petIds.length > 1
 }

@@ -8,6 +8,6 @@ export interface RecordContext {
   locale: string
   species: Species | undefined
   visit: ParsedVisit | null
-  /** Whether the document names several pets, so that any record may be another pet's. */
-  hasSeveralPets: boolean
+  /** Whether the document is about several pets or none, so that every record is doubtful. */
+  isPatientUncertain: boolean
 }

@@ -7,6 +7,7 @@ import { findBest } from '../layout/statistics'
 import { containsValue } from '../values/value_patterns'
 
 const MAX_ROW_GAP_IN_LINE_HEIGHTS = 8
+const MAX_HEADER_OFFSET_IN_CHARACTERS = 6
 
 /** Returns the lines of the table header above `span`, from top to bottom, as folded text. */
 export function findColumnHeader(span: Span, page: PageLayout): string[] {
@@ -16,7 +17,8 @@ export function findColumnHeader(span: Span, page: PageLayout): string[] {
 
   // A centered header can miss a short value. It counts if the two are each other's nearest.
   const nearest = findBest(headerCells, (cell) => getOverlap(cell, span.cell))
-  if (!nearest) return []
+  const maxGap = getCharacterWidth(span.cell) * MAX_HEADER_OFFSET_IN_CHARACTERS
+  if (!nearest || -getOverlap(nearest, span.cell) > maxGap) return []
   const nearestValue = findBest(span.row.cells, (cell) => getOverlap(cell, nearest))
   if (nearestValue !== span.cell) return []
   return headerCells.filter((cell) => getOverlap(cell, nearest) > 0).map((cell) => cell.foldedText)

@@ -13,6 +13,8 @@ const CLEAR_CONFIDENCE = { min: 0.6, max: 0.85, belowMedian: 0.1 }
 /** Fill-in rules, dot leaders and table borders that OCR reads as characters. */
 const RULING_PATTERN = /_+|[.…]{3,}|\|(?!bs?\b)/g
 
+const DATE_BOXES = /^(?:(?:\d\d?|[A-Za-z]{3})\|){2}20\d\d$/
+
 export function buildCellGrid(
   lines: readonly PositionedLine[],
   lineHeight: number,
@@ -72,7 +74,20 @@ function groupCells(words: readonly Word[]): Cell[] {
     if (previous && areAdjacent(previous, word)) groups[groups.length - 1]?.push(word)
     else groups.push([word])
   })
-  return groups.map(createCell)
+  return joinDateBoxes(groups.map(createCell))
+}
+
+/** Joins a date whose day, month and year each have their own box on a form. */
+function joinDateBoxes(cells: readonly Cell[]): Cell[] {
+  const joinedCells: Cell[] = []
+  for (const cell of cells) {
+    joinedCells.push(cell)
+    const lastTexts = joinedCells.slice(-3).map(({ text }) => text)
+    if (DATE_BOXES.test(lastTexts.join('|'))) {
+      joinedCells.push(createCell(joinedCells.splice(-3).flatMap(({ words }) => words)))
+    }
+  }
+  return joinedCells
 }
 
 function areAdjacent(left: Word, right: Word): boolean {

@@ -11,7 +11,9 @@ interface Skew {
 }
 
 const SLOPE_STEP = 0.003
-const SLOPE_SEARCH_RADIUS = 0.045
+const SLOPE_SEARCH_RADIUS = 0.06
+/** A long line is also taller because it is more likely to have both ascenders and descenders. */
+const SLOPE_MAGNITUDE_BIAS = 0.015
 const PERSPECTIVE_STEP = 0.01
 const MAX_PERSPECTIVE = 0.04
 const SHEAR_STEP = 0.006
@@ -59,7 +61,7 @@ function estimateSlopeMagnitude(lines: readonly PositionedLine[]): number {
       .filter((short) => short.length < long.length * 0.7)
       .map((short) => (long.height - short.height) / (long.length - short.length)),
   )
-  return Math.max(getMedian(slopes), 0)
+  return Math.max(getMedian(slopes) - SLOPE_MAGNITUDE_BIAS, 0)
 }
 
 /**

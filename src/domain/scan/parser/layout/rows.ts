@@ -1,4 +1,5 @@
 import { containsValue } from '../values/value_patterns'
+import { DRUG_NAME } from '../vocabulary/drugs'
 import { FIELD_LABEL } from '../vocabulary/field_labels'
 import { SENTENCE_WORD } from '../vocabulary/grammar'
 import { SECTION_RULES, type Section } from '../vocabulary/sections'
@@ -96,7 +97,8 @@ function readHeadings(cells: readonly Cell[], rowIndex: number): Heading[] | und
 }
 
 function canBeHeading({ words, foldedText }: Cell): boolean {
-  if (containsValue(foldedText) || VACCINE_TERM.test(foldedText)) return false
+  if (containsValue(foldedText)) return false
+  if (VACCINE_TERM.test(foldedText) || DRUG_NAME.test(foldedText)) return false
   if (/:$|\b(following|below)\b/.test(foldedText)) return true
   return words.length <= MAX_HEADING_WORD_COUNT && !/: |[a-z]\.$/.test(foldedText)
 }

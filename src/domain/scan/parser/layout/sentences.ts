@@ -1,9 +1,10 @@
 import { DATE_PATTERN } from '../values/value_patterns'
 import { ABBREVIATION, CONNECTIVE_ENDING, SENTENCE_WORD } from '../vocabulary/grammar'
-import { findMatches } from '../vocabulary/term_pattern'
+import { concatPatterns, findMatches } from '../vocabulary/term_pattern'
 import { createCell, getOverlap, type Cell, type Word } from './cell'
 import type { CellGrid } from './cell_grid'
 
+const STARTS_WITH_WHOLE_DATE = concatPatterns(/^(?=\d)/, DATE_PATTERN)
 const MIN_SENTENCE_WORD_COUNT = 4
 const MAX_PARAGRAPH_WORD_COUNT = 200
 const MAX_LINE_GAP_IN_LINE_HEIGHTS = 2.5
@@ -50,9 +51,9 @@ function takeParagraph(cell: Cell, rows: Cell[][], startIndex: number, lineHeigh
 }
 
 function isContinuation(paragraph: Cell, next: Cell, nextRowCellCount: number): boolean {
+  if (isDateWrapped(paragraph, next)) return true
   if (paragraph.words.length < MIN_SENTENCE_WORD_COUNT) return false
   if (endsSentence(paragraph.text) || paragraph.text.endsWith(':')) return false
-  if (isDateWrapped(paragraph, next)) return true
   if (!isSentence(paragraph) && nextRowCellCount > 1) return false
   if (CONNECTIVE_ENDING.test(paragraph.foldedText) || startsLowerCase(next)) return true
 
@@ -63,6 +64,7 @@ function isContinuation(paragraph: Cell, next: Cell, nextRowCellCount: number): 
 }
 
 function isDateWrapped({ foldedText }: Cell, next: Cell): boolean {
+  if (!/\d/.test(next.foldedText) || STARTS_WITH_WHOLE_DATE.test(next.foldedText)) return false
   return findMatches(`${foldedText} ${next.foldedText}`, DATE_PATTERN).some(
     (match) => match.index < foldedText.length && match.index + match[0].length > foldedText.length,
   )
@@ -91,8 +93,10 @@ function splitSentences(cell: Cell): Cell[] {
   if (cell.words.length <= MIN_SENTENCE_WORD_COUNT) return [cell]
   const sentences: Word[][] = []
   cell.words.forEach((word, index) => {
-    const previous = cell.words[index - 1]
-    if (!previous || (endsSentence(previous.text) && /^[A-Z]/.test(word.text))) sentences.push([])
+    const previous = cell.words[index - 1]?.text ?? ''
+    const followsListNumber = index === 1 && /^[\dIVXil.]+$/.test(previous)
+    const startsSentence = endsSentence(previous) && /^[A-Z]/.test(word.text) && !followsListNumber
+    if (index === 0 || startsSentence) sentences.push([])
     sentences[sentences.length - 1]?.push(word)
   })
   return sentences.map((words) => ({ ...createCell(words), left: cell.left }))

@@ -91,7 +91,8 @@ function toMedication(entries: readonly DrugEntry[], context: RecordContext): Pa
     ({ source, flagReason }) => source && flagReason !== 'uncertainLabel',
   )
   const isDoubtful =
-    context.hasSeveralPets || !entries.some((entry) => isTakenAtHome(entry, hasSchedule, context))
+    context.isPatientUncertain ||
+    !entries.some((entry) => isTakenAtHome(entry, hasSchedule, context))
   const names = entries.map(({ span }) => createField(span.text, span))
   const name = names.find(({ flagged }) => !flagged) ?? names[0] ?? ABSENT_FIELD
   const visitDate = flagIf(true, context.visit?.date ?? ABSENT_FIELD, 'uncertainLabel')

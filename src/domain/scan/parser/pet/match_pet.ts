@@ -6,7 +6,8 @@ import { findNameEvidence, type NameEvidence } from './name_evidence'
 import { findPrintedSpecies } from './printed_species'
 
 const ISO_MICROCHIP = /(?<!\d)\d(?:[ .*-]?\d){14}(?!\d)/
-const PATIENT_FIELD = /(?:^|\| )(?:patient|pet|animal)(?:'?s? name:?|:) (?:\| )?[a-z]/
+const PATIENT_FIELD =
+  /(?:^|\| )(?:patient|pet|animal|(?:patient|pet|animal|dog|cat)'?s? name|name of (?:pet|animal|dog|cat))(?::| \||$)/
 const MIN_MICROCHIP_LENGTH = 9
 const MAX_MISREAD_DIGIT_COUNT = 2
 

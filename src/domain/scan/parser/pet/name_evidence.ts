@@ -5,8 +5,14 @@ import { foldText, getOverlap } from '../layout/cell'
 import { isLabelCell } from '../layout/rows'
 import { findSpans, getTextAfter, getTextBefore, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
+import { AMOUNT_PATTERN } from '../values/value_patterns'
 import { SIGNALMENT } from '../vocabulary/documents'
-import { NAME_LABEL, OTHER_PARTY_LABEL, PATIENT_LABEL } from '../vocabulary/field_labels'
+import {
+  NAME_LABEL,
+  OTHER_FIELD_LABEL,
+  OTHER_PARTY_LABEL,
+  PATIENT_LABEL,
+} from '../vocabulary/field_labels'
 import { compileTerms, concatPatterns, unionPatterns } from '../vocabulary/term_pattern'
 
 /** How the document uses a name: in the patient's field, as an animal's, or without context. */
@@ -35,7 +41,8 @@ const STARTS_WITH_PROPER_NOUN = concatPatterns(
     vets?, veterinary, animal, pet, clinic, hospital, pharmacy, family, household, dvm, vmd, mrcvs,
     bvsc, mvb, rvn, ltd, llc, inc`),
 )
-const STARTS_WITH_PREDICATE = /^(?:'s| is| was| has| had| needs| received| came| weigh[a-z]+)\b/
+const STARTS_WITH_PREDICATE =
+  /^(?:'s| is| was| has| had| needs| received| got| came| weigh[a-z]+|, it's|, \d+)\b/
 const MAX_HEADING_DISTANCE_IN_ROWS = 4
 
 const getNamePattern = memoizeByKey((name: string) => {
@@ -63,7 +70,8 @@ function classifyName(span: Span, page: ScanPage): NameEvidence | undefined {
     ? getInlineLabel(before.replace(/: [a-z]+, $/, ':'))
     : getOuterLabel(span, page)
   if (OTHER_PARTY_LABEL.test(label)) return undefined
-  if (isSurnameFirst(span)) return 'bare'
+  const isInProductName = /[a-z] $/.test(before) && AMOUNT_PATTERN.test(span.row.foldedText)
+  if (isInProductName || isSurnameFirst(span)) return 'bare'
   if (PATIENT_LABEL.test(label)) return 'labelled'
   if (STARTS_WITH_PROPER_NOUN.test(after) || followsGivenName(span)) return undefined
   if (NAME_LABEL.test(label)) return classifyNameField(span, page)
@@ -109,12 +117,13 @@ function classifyNameField(span: Span, page: ScanPage): NameEvidence | undefined
 /** "Moss, Gordon" */
 function isSurnameFirst(span: Span): boolean {
   const nextWords = /^, [a-z]+(?: [a-z]+)?/.exec(getTextAfter(span))?.[0] ?? ''
-  return /^, [A-Z][A-Za-z]{2}/.test(span.cell.text.slice(span.end)) && !SIGNALMENT.test(nextWords)
+  const isDescription = SIGNALMENT.test(nextWords) || OTHER_FIELD_LABEL.test(nextWords)
+  return /^, [A-Z][A-Za-z]{2}/.test(span.cell.text.slice(span.end)) && !isDescription
 }
 
 /** Whether a species or breed follows, as under a name that is printed as a title. */
 function precedesSignalment(span: Span, { rows }: ScanPage): boolean {
   if (span.text !== span.cell.text) return SIGNALMENT.test(getTextAfter(span).slice(0, 40))
   const { index } = span.row
-  return rows.slice(index, index + 2).some(({ foldedText }) => SIGNALMENT.test(foldedText))
+  return rows.slice(index, index + 3).some(({ foldedText }) => SIGNALMENT.test(foldedText))
 }

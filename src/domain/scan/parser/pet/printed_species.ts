@@ -4,6 +4,9 @@ import { findSpans, getTextBefore, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
 import { SPECIES_RULES } from '../vocabulary/documents'
 import { SPECIES_LABEL } from '../vocabulary/field_labels'
+import { compileTerms } from '../vocabulary/term_pattern'
+
+const BUSINESS_WORD = compileTerms('clinic, hospital, center, centre, animal, vets?, rescue, club')
 
 /** Returns the one species in the species field, or else the only one that the pages mention. */
 export function findPrintedSpecies(pages: readonly ScanPage[]): Species | undefined {
@@ -13,7 +16,10 @@ export function findPrintedSpecies(pages: readonly ScanPage[]): Species | undefi
     ),
   )
   const labelledMentions = mentions.filter(({ span, page }) => hasSpeciesLabel(span, page))
-  const candidates = labelledMentions.length > 0 ? labelledMentions : mentions
+  const candidates =
+    labelledMentions.length > 0
+      ? labelledMentions
+      : mentions.filter(({ span }) => !BUSINESS_WORD.test(span.cell.foldedText))
   const [species, otherSpecies] = new Set(candidates.map((mention) => mention.species))
   return otherSpecies ? undefined : species
 }

@@ -41,7 +41,10 @@ export function resolveDoseDates(entry: VaccineEntry, today: CalendarDate): Dose
   const [first, ...others] = openDates
   if (!first) return { givenDates, dueDates }
   const isDateColumn = openDates.every(({ role }) => role === 'generic')
-  if (others.length > 0 && !isDateColumn && filterByRole(dueDates, 'due').length === 0) {
+  const hasDueDate = filterByRole(dueDates, 'due').some(
+    ({ span, position }) => span.row === entry.span.row || position === 'column',
+  )
+  if (others.length > 0 && !isDateColumn && !hasDueDate) {
     const inferred = inferFromOrder(openDates.map(markUncertain), today)
     return { ...inferred, dueDates: [...dueDates, ...inferred.dueDates] }
   }

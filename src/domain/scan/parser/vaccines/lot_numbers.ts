@@ -79,7 +79,7 @@ function isBesideLotLabelOrProduct(span: Span, page: ScanPage): boolean {
 function createLotField(span: Span, label: string): ParsedField<string> {
   // Manufacturers avoid O and I, and print no lower case, so these are misread characters.
   const hasLookalike = /[OIa-z]/.test(span.text)
-  const mayContinue = /^(?:[^ ,;.)]| [a-z]?\d{1,6}[a-z]?(?: |$))/.test(getTextAfter(span))
+  const mayContinue = /^(?:[^ ,;.)]| [a-z]?\d{1,6}[a-z]?(?![a-z\d/-]))/.test(getTextAfter(span))
   const isUncertain = !LOT_LABEL.test(label) || OTHER_NUMBER_LABEL.test(label)
   const field = flagIf(hasLookalike || mayContinue, createField(span.text, span), 'unclearText')
   return flagIf(isUncertain, field, 'uncertainLabel')

@@ -5,18 +5,21 @@ import type { Span } from '../layout/span'
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
 import { VACCINE_PRODUCT, VACCINE_TERM } from '../vocabulary/vaccines'
+import { assignValues } from './assign_values'
 import { checkDose } from './check_dose'
 import { createDoses, type Dose } from './doses'
 import { isDated, mergeDoses } from './merge_doses'
 import { shareDueDate } from './shared_due_date'
-import { findVaccineEntries } from './vaccine_entries'
+import { findSubjects } from './subjects'
 
 const MAX_COMBINED_NAME_LENGTH = 100
 
 /** Returns one record for each dose and for each due-only row. */
 export function readVaccines(pages: readonly ScanPage[], context: RecordContext): ParsedVaccine[] {
   const doses = pages.flatMap((page) =>
-    findVaccineEntries(page, context.species).flatMap((entry) => createDoses(entry, page, context)),
+    assignValues(findSubjects(page, context.species), page).flatMap((entry) =>
+      createDoses(entry, page, context),
+    ),
   )
   const dates = pages.flatMap((page) => page.dates)
   const birthDate = filterByRole(dates, 'birth').find(({ field }) => !field.flagged)?.field.value
@@ -24,7 +27,7 @@ export function readVaccines(pages: readonly ScanPage[], context: RecordContext)
     .filter(isDated)
     .map((dose) => checkDose(dose, context.today, birthDate ?? null))
   return shareDueDate(checkedDoses, dates).map((dose) =>
-    toVaccine(dose, dose.isDoubtful || context.hasSeveralPets),
+    toVaccine(dose, dose.isDoubtful || context.isPatientUncertain),
   )
 }
 

@@ -49,7 +49,7 @@ export function findSubjects(page: ScanPage, species?: Species): Subject[] {
   return [
     ...names.map((name) => classifyName(name, names, page)),
     ...services.map((span) => createUnknownSubject(span, 'other')),
-    ...otherCells.flatMap((span) => readUnknownItem(span, names, page) ?? []),
+    ...otherCells.flatMap((span) => readUnknownItem(span, names, services, page) ?? []),
   ].sort((first, second) => compareSpans(first.span, second.span))
 }
 
@@ -58,9 +58,12 @@ function classifyName(name: VaccineName, names: readonly VaccineName[], page: Sc
   const { row, cell } = span
   const clause = getClause(span)
   const isAlone = !names.some((other) => other !== name && other.span.row === row)
-  const statusText = isAlone && !isSentence(cell) ? row.foldedText : clause
+  // In a row with several doses, a status describes only its own column.
+  const isOneDose = isAlone && page.dates.filter((date) => date.span.row === row).length < 2
+  const statusText = isOneDose && !isSentence(cell) ? row.foldedText : clause
   const labelledText = [...findColumnHeader(span, page), clause].join(' | ')
-  const isTest = LABORATORY_TEST.test(labelledText) || TEST_RESULT.test(statusText)
+  const isTest =
+    LABORATORY_TEST.test(labelledText) || TEST_RESULT.test(isAlone ? row.foldedText : clause)
   const isCalledVaccine = VACCINATION_WORD.test(
     LABORATORY_TEST.test(clause) ? clause : labelledText,
   )
@@ -84,6 +87,7 @@ function classifyName(name: VaccineName, names: readonly VaccineName[], page: Sc
 function readUnknownItem(
   span: Span,
   names: readonly VaccineName[],
+  services: readonly Span[],
   page: ScanPage,
 ): Subject | undefined {
   const { foldedText, row, cell } = span
@@ -104,11 +108,10 @@ function readUnknownItem(
   if (VACCINE_COLUMN.test(findLabels(span, page)[0]?.text ?? '')) {
     return createUnknownSubject(span, 'vaccine')
   }
-  const isInNameColumn = names.some(
-    (name) => containsValue(name.span.row.foldedText) && getOverlap(name.span, cell) > 0,
-  )
-  const isItem = isInNameColumn && !FIELD_LABEL.test(foldedText)
-  return isItem ? createUnknownSubject(span, 'other') : undefined
+  const isInColumn = (item: Span): boolean =>
+    containsValue(item.row.foldedText) && getOverlap(item, cell) > 0
+  if (FIELD_LABEL.test(foldedText) || !names.some((name) => isInColumn(name.span))) return undefined
+  return createUnknownSubject(span, services.some(isInColumn) ? 'other' : 'vaccine')
 }
 
 function createUnknownSubject(span: Span, kind: Subject['kind']): Subject {

@@ -68,6 +68,9 @@ function findOwnerRow(row: Row, subjects: readonly Subject[], page: PageLayout):
   const below = subjects.find(({ span }) => span.row.index > row.index)
   if (!above || !below) return (above ?? below)?.span.row
 
+  const isNextTableTitle = page.rows[below.span.row.index + 1]?.headerCells.length
+  if (isNextTableTitle) return above.span.row
+
   const gapAbove = getWidestGap(page.rows.slice(above.span.row.index, row.index + 1))
   const gapBelow = getWidestGap(page.rows.slice(row.index, below.span.row.index + 1))
   const margin = above.kind === 'title' ? 0 : page.lineHeight * GAP_MARGIN_IN_LINE_HEIGHTS
@@ -94,7 +97,7 @@ function findOwnersInColumn<Owner extends Subject>(
     subjects.some((subject) => subject.span.cell.left < span.right) &&
     subjects.some((subject) => subject.span.cell.left > span.right)
   if (!isAligned && !rowValues.some(isBetweenSubjects)) {
-    return subjects.filter(({ span }) => !isInHeader(span))
+    return subjects.filter(({ span }) => subjects.length === 1 || !isInHeader(span))
   }
 
   const owner = isAligned ? nearest : subjects.filter(({ span }) => span.left < value.right).pop()

@@ -3,24 +3,21 @@ import type { ParsedVisit } from '../../parsed_scan'
 import { flagIf } from '../fields'
 import { filterByRole } from '../labels/labelled_dates'
 import { containsText, hasTitle, type ScanPage } from '../scan_document'
+import { AMOUNT_PATTERN } from '../values/value_patterns'
 import { CURRENCY_RULES } from '../vocabulary/amount_labels'
 import {
   CLINICAL_SERVICE,
+  HISTORY_TITLE,
   NON_VISIT_DOCUMENT,
+  RECORD_TITLE,
   SUMMARY_TITLE,
   VETERINARY_PRACTICE,
   VISIT_DOCUMENT,
 } from '../vocabulary/documents'
-import { compileTerms } from '../vocabulary/term_pattern'
 import { VACCINE_TERM } from '../vocabulary/vaccines'
 import { readTotalCost } from './total_cost'
 import { findVisitDate } from './visit_date'
 import { readVisitReason } from './visit_reason'
-
-/** These print the date of an examination without being its summary. */
-const RECORD_TITLE = compileTerms('certifica*, passport, history, vaccination record, reminder')
-
-const HISTORY_TITLE = compileTerms('medical history, clinical history, patient history, chart')
 
 /** Returns the visit of an invoice, a receipt or a visit summary, and null for other documents. */
 export function readVisit(
@@ -29,26 +26,48 @@ export function readVisit(
   locale: string,
 ): ParsedVisit | null {
   const pages = allPages.filter(({ isEstimate }) => !isEstimate)
-  const dates = pages.flatMap((page) => page.dates)
   const costCents = readTotalCost(pages, locale)
-  const hasVisitTitle = hasTitle(pages, VISIT_DOCUMENT)
-  const hasRecordTitle = hasTitle(pages, RECORD_TITLE)
-  const hasVisitDate = filterByRole(dates, 'visit').length > 0 && !hasRecordTitle
-  const hasTotal = costCents.value !== null
-  if (!hasVisitTitle && !hasTotal && !hasVisitDate) return null
+  const evidence = rateVisitEvidence(pages, costCents.value !== null)
+  if (evidence === 'none') return null
 
-  const isClinical = [VETERINARY_PRACTICE, CLINICAL_SERVICE, VACCINE_TERM].some((pattern) =>
-    containsText(pages, pattern),
-  )
-  const isSummary = hasTitle(pages, SUMMARY_TITLE) && !hasTitle(pages, HISTORY_TITLE)
-  const isVisitDocument = isSummary || (hasVisitTitle && hasTotal)
-  const isDoubtful = !isVisitDocument || !isClinical || hasTitle(pages, NON_VISIT_DOCUMENT)
+  const isDoubtful = evidence === 'weak'
+  const dates = pages.flatMap((page) => page.dates)
   return {
     date: flagIf(isDoubtful, findVisitDate(dates, today), 'uncertainLabel'),
     reason: flagIf(isDoubtful, readVisitReason(pages), 'uncertainLabel'),
     costCents: flagIf(isDoubtful, costCents, 'uncertainLabel'),
     currency: findCurrency(pages),
   }
+}
+
+function rateVisitEvidence(
+  pages: readonly ScanPage[],
+  hasTotal: boolean,
+): 'strong' | 'weak' | 'none' {
+  const hasVisitTitle = hasTitle(pages, VISIT_DOCUMENT)
+  const isOtherDocument = hasTitle(pages, NON_VISIT_DOCUMENT)
+  if (hasTitle(pages, SUMMARY_TITLE)) {
+    return isOtherDocument || hasTitle(pages, HISTORY_TITLE) ? 'weak' : 'strong'
+  }
+  if (!hasTotal) {
+    const hasVisitDate = pages.some(({ dates }) => filterByRole(dates, 'visit').length > 0)
+    const isRecord = isOtherDocument || hasTitle(pages, RECORD_TITLE)
+    return hasVisitTitle || (hasVisitDate && !isRecord) ? 'weak' : 'none'
+  }
+
+  const chargesForCare = pages.some(hasClinicalCharge)
+  if (isOtherDocument) return hasVisitTitle || chargesForCare ? 'weak' : 'none'
+  return hasVisitTitle && (chargesForCare || hasTitle(pages, VETERINARY_PRACTICE))
+    ? 'strong'
+    : 'weak'
+}
+
+function hasClinicalCharge({ rows }: ScanPage): boolean {
+  return rows.some(
+    ({ foldedText }) =>
+      AMOUNT_PATTERN.test(foldedText) &&
+      (CLINICAL_SERVICE.test(foldedText) || VACCINE_TERM.test(foldedText)),
+  )
 }
 
 function findCurrency(pages: readonly ScanPage[]): string | null {

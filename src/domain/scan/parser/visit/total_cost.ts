@@ -7,6 +7,7 @@ import { findBest } from '../layout/statistics'
 import type { ScanPage } from '../scan_document'
 import { AMOUNT_PATTERN, containsValue } from '../values/value_patterns'
 import { AMOUNT_ROLE_RULES, type AmountRole } from '../vocabulary/amount_labels'
+import { CLINICAL_SERVICE } from '../vocabulary/documents'
 import { classifyText, unionPatterns } from '../vocabulary/term_pattern'
 
 interface Amount {
@@ -32,6 +33,9 @@ export function readTotalCost(pages: readonly ScanPage[], locale: string): Parse
       settlements.filter(({ cents }) => expectedTotals.includes(cents)),
       filterAmounts(amounts, 'subtotal'),
       settlements,
+      amounts.filter(
+        ({ span }) => amounts.length === 1 && CLINICAL_SERVICE.test(span.row.foldedText),
+      ),
     ].find(({ length }) => length > 0) ?? []
   const total = findBest(candidates, ({ cents }) => cents)
   if (!total) return ABSENT_FIELD
@@ -50,7 +54,9 @@ export function readTotalCost(pages: readonly ScanPage[], locale: string): Parse
   field = flagIf(AMOUNT_WITHOUT_POINT.test(total.span.text), field, 'unclearText')
   field = flagIf(hasRival && !isSum, field, 'conflictingValues')
   const grossCents = total.cents + sumCents(amounts, 'tax') - sumCents(amounts, 'discount')
-  const mayBeNet = grossCents !== total.cents && amounts.some(({ cents }) => cents === grossCents)
+  const mayBeNet =
+    total.role === 'subtotal' ||
+    (grossCents !== total.cents && amounts.some(({ cents }) => cents === grossCents))
   return flagIf(!isSupported || mayBeNet, field, 'uncertainLabel')
 }
 

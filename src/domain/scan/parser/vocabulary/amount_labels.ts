@@ -13,7 +13,7 @@ export type AmountRole =
   | 'unrelated'
 
 const TOTAL = compileTerms(
-  'totals?, tota1, totaal, totale, summe, gesamt*, amount, montant, importe',
+  'totals?, tota1, totaal, totale, summe, gesamt*, amount, charges, montant, importe',
 )
 const INCLUDING = compileTerms('inc, incl*, inkl*, with, after, ttc')
 const TAX = compileTerms(
@@ -40,7 +40,12 @@ export const AMOUNT_ROLE_RULES: ClassificationRules<AmountRole> = [
   ['includedTax', concatPatterns(compileTerms('includes, of which, dont, davon'), /.{0,12}/, TAX)],
   ['includedTax', concatPatterns(TAX, /.{0,8}/, compileTerms('included, content, component'))],
   ['grandTotal', concatPatterns(TOTAL, /.{0,12}/, INCLUDING)],
-  ['discount', compileTerms('discounts?, savings?, saved, coupon, rabatt, remise, korting')],
+  [
+    'discount',
+    compileTerms(
+      'discounts?, savings?, saved, coupon, concession, voucher, off, rabatt, remise, korting',
+    ),
+  ],
   ['grandTotal', compileTerms(GRAND_TOTAL)],
   ['due', compileTerms('a payer, zu zahlen, te betalen, a pagar, da pagare')],
   ['subtotal', compileTerms(SUBTOTAL)],

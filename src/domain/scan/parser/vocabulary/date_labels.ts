@@ -39,7 +39,8 @@ const ISSUE = `
   emision, expedicion, rilascio`
 
 export const DUE_TERMS = `
-  due, overdue, next, re vacc*, re vax, renew*, remind*, until, till, thru, through, valid to,
+  due, overdue, next, re vacc*, re vax, re immuni*,
+  renew*, remind*, until, till, thru, through, valid to,
   valid up to, validity, good to, booster by, booster required,
   booster needed, repeat, return, needs?, upcoming, scheduled, laps*, runs out, no later than,
   gultig bis, fallig*, nachste*, wiederhol*, auffrisch*, nachimpf*, rappel*, prochain*, jusqu*,
@@ -124,6 +125,10 @@ export const DATE_ROLE_RULES: ClassificationRules<DateRole> = [
 /** Words that cast doubt on a role, when its label also has one of them. */
 export const EQUIVOCAL_WORDS: Partial<Record<DateRole, RegExp>> = {
   given: compileTerms('previous*, prior, should, will, must, to be, by, before, after'),
-  due: compileTerms(GIVEN_TERMS, 'previous*, prior, sent'),
+  due: compileTerms(
+    GIVEN_TERMS,
+    'previous*, prior, sent, offer, save, off, free, just, discount*, special, appointment',
+  ),
+  invoice: compileTerms('by, before, after'),
   refill: compileTerms(EXPIRY, 'refills, no, until, thru, through, before'),
 }

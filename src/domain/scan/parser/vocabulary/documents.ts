@@ -1,5 +1,5 @@
 import type { Species } from '../../../pets/pet'
-import { compileTerms, type ClassificationRules } from './term_pattern'
+import { compileTerms, unionPatterns, type ClassificationRules } from './term_pattern'
 
 const DOG =
   'dog, canine, k9, puppy, bitch, hund, hundin, chien, chienne, perro, canin?a?o?, hond, cane'
@@ -39,6 +39,11 @@ export const ANIMAL_WORD = compileTerms(
   heartworm, tollwut*, tierart`,
 )
 
+/** A document about one animal has one of these fields. A leaflet has none. */
+export const PATIENT_DETAIL = compileTerms(
+  'patient, name, species, breed, owner, client, microchip, transponder, rx, batch, lot',
+)
+
 export const HUMAN_MEDICINE_WORD = compileTerms(`
   tdap, dtap, mmr, covid, hpv, varicella, polio, hepatitis b, mrn, nhs, medicare, physician,
   pa?ediatric*, family medicine, dds`)
@@ -56,6 +61,17 @@ export const VISIT_DOCUMENT = compileTerms(
   `invoice, receipt, discharged, soap, reason for visit, presenting complaint, chief complaint,
   post operative, surgery report, dental report, aftercare, rechnung, quittung, facture, factura,
   factuur, fattura, fatura, recibo, ricevuta`,
+)
+
+/** A record of many visits. */
+export const HISTORY_TITLE = compileTerms(
+  'medical history, clinical history, patient history, chart',
+)
+
+/** These print the date of an examination without being its summary. */
+export const RECORD_TITLE = unionPatterns(
+  HISTORY_TITLE,
+  compileTerms('certifica*, passport, vaccination record, vaccination history, reminder'),
 )
 
 /** The title of a document that prices work which has not been done. */

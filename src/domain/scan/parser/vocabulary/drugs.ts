@@ -71,6 +71,7 @@ const INGREDIENTS = `
   telmisartan, semintra
   torasemide, upcard
   trilostane, vetoryl
+  trimethoprim, sulfamethoxazole, sulfatrim, tribrissen
   tylosin, tylan
   velagliflozin, senvelgo`
   .trim()
@@ -80,7 +81,7 @@ const OTHER_DRUGS = `
   amantadine, atenolol, cisapride, dexamethasone, hydroxyzine, lactulose, methocarbamol, paracetamol,
   ponazuril, potassium bromide, pregabalin, spironolactone, terbinafine, toltrazuril, tramadol,
   trazodone, ursodiol, zonisamide, animax, aurizon, cosequin, dasuquin, denamarin, fortiflora,
-  incurin, pexion, posatex, pro kolin, proviable, sileo, sulfatrim, tresaderm, vectra, yumove`
+  incurin, pexion, posatex, pro kolin, proviable, sileo, tresaderm, vectra, yumove`
 
 export const INGREDIENT_PATTERNS = INGREDIENTS.map((names) => compileTerms(names))
 

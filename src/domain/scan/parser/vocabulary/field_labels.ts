@@ -18,7 +18,7 @@ const NAME = 'name, named, for, re, regarding, subject, nom, naam, nombre, nome,
 /** Fields whose value can equal a pet's name without being the patient. */
 const OTHER_PARTY = `
   owners?, owned, clients?, customer, guardian, parent, adopter, foster, breeder, buyer, purchaser,
-  keeper, consign*, policyholder, holder, contact, surname, last name, first name, family, bill to,
+  keeper, consign*, policyholder, holder, contact, surname, last, first, family, bill to,
   sold to, ship to, attn, dear, vets?, veterinar*, doctor, dr, dvm, surgeon, clinician, provider,
   prescriber, pharmacist, technician, tech, nurse, staff, cashier, by, signed, signature, clinic,
   hospital, practice, address, street, city, town, suburb, colou?r, markings, sire, dam, mother,
@@ -34,7 +34,7 @@ const OTHER_FIELD = `
   location, duration, interval, frequency, qty, quantity, price, amount, total, cost, fee, code,
   notes?, comments?, remarks, reason, diseases?, against, protect*, medications?, medicines?, drugs?,
   strength, dosage, directions, instructions, licen*, temp*, pulse, rate, condition, valid*, time,
-  from, to, dd mm, mm dd,
+  today, from, to, dd mm, mm dd,
   hersteller, unterschrift, stempel, fabrica*, firma, cachet, handtekening, rasse, race, raza`
 
 export const LOT_LABEL = compileTerms(LOT)

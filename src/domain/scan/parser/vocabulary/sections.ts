@@ -5,6 +5,7 @@ export type Section =
 
 const EXCLUDED = `
   declined items, declined services, declined vacc*, vaccines declined, services declined,
+  items declined, but declined, declined recommend*, recommendations declined,
   not administered, discontinued medic*, past medic*, previous medic*, inactive, allergies,
   tests, testing, laboratory, lab results, lab work, diagnostics, serology, titers, titres`
 

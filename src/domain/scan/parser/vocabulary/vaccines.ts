@@ -8,11 +8,12 @@ import { compileTerms } from './term_pattern'
  * the DHPP family, and still does not supersede a DHPP dose.
  */
 const RELATED_TERMS: Record<string, string> = {
-  Rabies: 'rabie*, rables, rabic*, anti rab*, rage, rv, tollwut*, nobivac t',
+  Rabies: 'rabie*, rables, rabic*, anti rab*, rage, rv, tollwut*, nobivac t, biocan r, wscieklizn*',
   DHPP: `distemper, parvo*, adeno*, hepatitis, cdv, cpv, cav, dh?a?2?l?pp*, da2*, dazp*, dhp*, dap,
     5 in 1, 6 in 1, 7 in 1, 5 way, staupe, shp*, carre, chp*, moquillo, polivalente, cimurro, cep*pi,
     hondenziekte, esgana`,
-  Bordetella: 'bordet*, bordat*, bb, bbpi, tracheobronchitis',
+  Bordetella:
+    'bordet*, bordat*, bb, bbpi, tracheobronchitis, kennelhoest, zwingerhusten, toux de chenil',
   Leptospirosis: 'lepto*, dh?a?2?ppi?v?l, dh?a?2?lpp*, chppi?l*, shppi?l*',
   Influenza: 'flu',
   Lyme: 'borreli*',
@@ -22,7 +23,7 @@ const RELATED_TERMS: Record<string, string> = {
   FVRCP: `fvrc*, fvr, rcp*, distemper, panleu*, calici*, rhinotrach*, herpes*, enteritis, cat flu,
     flu, influenza, fpv, fcv, fhv, chlamyd*, 3 in 1, katzenschnupfen, katzenseuche, typhus, coryza,
     trivalente, kattenziekte, niesziekte`,
-  FeLV: 'leuk?c?a?emi*, leucose, leukose',
+  FeLV: 'fel*v, leuk?c?a?emi*, leucose, leukose',
   FIV: 'fiv',
   RHD: 'rvhd, ha?emorrhagic disease, calici*',
   Myxomatosis: 'myxo*, mixomatos*',

@@ -4,7 +4,7 @@ import type { Species } from '../../../pets/pet'
 import { parseWeightGrams } from '../../../weight/weight_input'
 import type { ParsedField, ParsedWeight } from '../../parsed_scan'
 import { ABSENT_FIELD, createField, flagIf } from '../fields'
-import { getNextCell } from '../labels/captions'
+import { ABOVE, findNeighbor, getNextCell } from '../labels/captions'
 import { findLabels } from '../labels/label_search'
 import { filterByRole } from '../labels/labelled_dates'
 import { isSentence } from '../layout/sentences'
@@ -46,7 +46,7 @@ const POSSIBLY_EARLIER = compileTerms('last, intake, admi*, arrival, initial, st
 const PRESENT = compileTerms('today*, now, current*, weighs')
 const RANGE_BEFORE = /(?:\d ?-|[<>+]) ?$/
 const RANGE_OR_PACK_AFTER =
-  /^ ?(?:- ?\d+(?:\.\d)? ?[a-z]|to \d|or |and (?:over|under|up)|dose|bag|sack|tub|tin|can\b)/
+  /^ ?(?:- ?\d+(?:\.\d)? ?(?:kg|.b)|to \d|or |and (?:over|under|up)|dose|bag|sack|tub|tin|can\b)/
 
 const PLAUSIBLE_GRAMS: Record<Species, readonly [number, number]> = {
   dog: [500, 90_000],
@@ -63,31 +63,32 @@ const ROUNDING_TOLERANCE = 0.03
 /** Returns the current weight: the latest of a history, and never a target or a size range. */
 export function readWeight(
   pages: readonly ScanPage[],
-  { species, visit, locale, hasSeveralPets }: RecordContext,
+  { species, visit, locale, isPatientUncertain }: RecordContext,
 ): ParsedWeight | null {
   const weighings = pages.flatMap((page) =>
     findSpans(page.rows, WEIGHT).flatMap((span) => readWeighing(span, page, locale) ?? []),
   )
+  const [minGrams, maxGrams] = PLAUSIBLE_GRAMS[species ?? 'other']
+  const plausible = weighings.filter(({ grams }) => grams >= minGrams && grams <= maxGrams)
   const labelled = weighings.filter(({ isLabelled }) => isLabelled)
   const candidates = sortDescending(
-    labelled.length > 0 ? labelled : weighings,
+    labelled.length > 0 ? labelled : plausible,
     (weighing) => getRecency(weighing) + weighing.precedingDate,
   )
   const [current] = candidates
   if (!current) return null
 
   const { grams, span, isLabelled, date } = current
-  const [minGrams, maxGrams] = PLAUSIBLE_GRAMS[species ?? 'other']
   const hasRival = candidates
-    .filter((other) => getRecency(other) === getRecency(current) || other.date?.flagged)
+    .filter((other) => !date || other.date?.value === date.value || other.date?.flagged)
     .some((other) => Math.abs(other.grams - grams) > grams * ROUNDING_TOLERANCE)
 
   const mayBeEarlier = isSentence(span.cell) && !PRESENT.test(span.cell.foldedText)
 
   let field = createField(grams, span)
-  field = flagIf(grams < minGrams || grams > maxGrams, field, 'implausibleValue')
+  field = flagIf(!plausible.includes(current), field, 'implausibleValue')
   field = flagIf(hasRival, field, 'conflictingValues')
-  field = flagIf(!isLabelled || mayBeEarlier || hasSeveralPets, field, 'uncertainLabel')
+  field = flagIf(!isLabelled || mayBeEarlier || isPatientUncertain, field, 'uncertainLabel')
   return { grams: field, date: date ?? visit?.date ?? ABSENT_FIELD }
 }
 
@@ -127,15 +128,14 @@ function isProductRow({ row }: Span): boolean {
   return DRUG_NAME.test(row.foldedText) || AMOUNT_PATTERN.test(row.foldedText)
 }
 
-function findWeighingDates(
-  { row }: Span,
-  page: ScanPage,
-): Pick<Weighing, 'date' | 'precedingDate'> {
-  const nearest = filterByRole(page.dates, 'generic', 'unlabelled', 'visit', 'given')
-    .filter(({ span }) => span.row.index <= row.index)
-    .pop()
-  return {
-    date: nearest?.span.row === row ? nearest.field : undefined,
-    precedingDate: nearest?.field.value ?? '',
-  }
+/** A weight's own date is in its row or, in a chart with a column for each visit, above it. */
+function findWeighingDates(weight: Span, page: ScanPage): Pick<Weighing, 'date' | 'precedingDate'> {
+  const dates = filterByRole(page.dates, 'generic', 'unlabelled', 'visit', 'given')
+  const cellAbove = findNeighbor(weight, page, ABOVE)?.cell
+  const isChart = dates.filter(({ span }) => span.row.index === weight.row.index - 1).length > 2
+  const own = dates.find(({ span }) =>
+    isChart ? span.cell === cellAbove : span.row === weight.row,
+  )
+  const preceding = dates.filter(({ span }) => span.row.index <= weight.row.index).pop()
+  return { date: own?.field, precedingDate: preceding?.field.value ?? '' }
 }

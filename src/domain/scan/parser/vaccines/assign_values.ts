@@ -1,0 +1,111 @@
+import { flagIf } from '../fields'
+import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
+import type { Span } from '../layout/span'
+import { containsText, type ScanPage } from '../scan_document'
+import { AMOUNT_PATTERN } from '../values/value_patterns'
+import { VACCINATION_WORD } from '../vocabulary/vaccines'
+import { findLotNumbers } from './lot_numbers'
+import type { Subject } from './subjects'
+import { canBeSameVaccine, createEntries, type VaccineEntry } from './vaccine_entries'
+import { findOwners } from './value_owners'
+
+/** A value further from its vaccine is flagged, or ignored if it has no specific label. */
+const MAX_ROW_DISTANCE = 4
+
+/** Returns the vaccines among `subjects`, each with its lot numbers and dates from `page`. */
+export function assignValues(subjects: readonly Subject[], page: ScanPage): VaccineEntry[] {
+  const entries = createEntries(subjects)
+  const vaccines = entries.filter(isVaccine)
+  if (vaccines.length > 0) {
+    assignLots(entries, page)
+    assignDates(entries, page)
+  }
+  return vaccines
+}
+
+function assignLots(entries: readonly VaccineEntry[], page: ScanPage): void {
+  const lots = findLotNumbers(page)
+  const lotSpans = lots.map(({ span }) => span)
+  for (const { span, field } of lots) {
+    const nearest = findOwners(span, lotSpans, entries, page)
+    const owners = findOwners(span, lotSpans, listCandidates(span, entries), page).filter(isVaccine)
+    for (const owner of owners) {
+      const isCertain =
+        owners.length === 1 && nearest.includes(owner) && followsClosely(span, owner.span)
+      owner.lots.push({ span, field: flagIf(!isCertain, field, 'uncertainLabel') })
+    }
+  }
+}
+
+function assignDates(entries: readonly VaccineEntry[], page: ScanPage): void {
+  const dates = filterByRole(page.dates, 'given', 'due', 'expiry', 'generic', 'unlabelled', 'visit')
+  const dateSpans = dates.map(({ span }) => span)
+  const hasPrices = containsText([page], AMOUNT_PATTERN)
+  for (const date of dates) {
+    const owners = findOwners(date.span, dateSpans, listDateCandidates(date, entries), page).filter(
+      (owner) => isVaccine(owner) && canOwnDate(owner, date, hasPrices),
+    )
+    const isOnlyVaccinationDate =
+      date.role === 'given' && namesVaccination(date) && hasOneVaccine(entries)
+    for (const owner of owners) {
+      const isCertain = owner.span.row === date.span.row || isOnlyVaccinationDate
+      owner.dates.push({ ...date, field: flagIf(!isCertain, date.field, 'uncertainLabel') })
+
+      // Names in several cells with one date and no lots may be a preprinted list of options.
+      const isShared = owners.some(({ span }) => span.cell !== owner.span.cell)
+      if (isShared && owner.lots.length === 0) owner.isDoubtful = true
+    }
+  }
+}
+
+/** On a certificate for one vaccine, only an item next to `value` can take it from the vaccine. */
+function listCandidates(value: Span, entries: readonly VaccineEntry[]): readonly VaccineEntry[] {
+  if (!hasOneVaccine(entries)) return entries
+  const adjacentIndexes = [value.row.index - 1, value.row.index]
+  return entries.filter(
+    (entry) => isVaccine(entry) || adjacentIndexes.includes(entry.span.row.index),
+  )
+}
+
+function listDateCandidates(
+  date: LabelledDate,
+  entries: readonly VaccineEntry[],
+): readonly VaccineEntry[] {
+  const candidates = namesVaccination(date)
+    ? entries.filter(isVaccine)
+    : listCandidates(date.span, entries)
+  if (date.role !== 'due' || date.position === 'column') return candidates
+
+  // A due date ends its block, whatever the gaps around it.
+  const earlier = candidates.filter(({ span }) => span.top < date.span.bottom)
+  return earlier.some(({ kind }) => kind === 'vaccine') ? earlier : candidates
+}
+
+function canOwnDate({ span, kind }: Subject, date: LabelledDate, hasPrices: boolean): boolean {
+  const { role, position } = date
+  if (span.row === date.span.row || role === 'given' || namesVaccination(date)) return true
+  if (role === 'visit') return false
+  if (position === 'column') return role === 'due' || span.row.headings === date.span.row.headings
+  // On an invoice, a due date that is apart from the vaccine is the payment's.
+  if (role === 'due' || role === 'expiry') return !hasPrices || followsClosely(date.span, span)
+
+  const maxDistance = role === 'unlabelled' ? 1 : MAX_ROW_DISTANCE
+  return kind !== 'title' && Math.abs(date.span.row.index - span.row.index) <= maxDistance
+}
+
+function isVaccine({ kind }: Subject): boolean {
+  return kind !== 'other'
+}
+
+function hasOneVaccine(entries: readonly VaccineEntry[]): boolean {
+  const [first, ...others] = entries.filter(isVaccine)
+  return first !== undefined && others.every((other) => canBeSameVaccine(first, other))
+}
+
+function namesVaccination({ position, labelText }: LabelledDate): boolean {
+  return position !== 'column' && VACCINATION_WORD.test(labelText)
+}
+
+function followsClosely(value: Span, name: Span): boolean {
+  return value.bottom > name.top && value.row.index - name.row.index <= MAX_ROW_DISTANCE
+}
