@@ -1,8 +1,15 @@
-import type { DevicePorts } from '@/ports/device/device_ports'
 import type { DocumentPorts } from '@/ports/documents/document_ports'
-import type { BuildConfig } from '../build_config'
+import { requireDocumentReaderModule } from '../../../modules/document_reader'
+import { NativePdfView } from './native_pdf_view'
 
-export const createDocumentAdapters: (
-  device: DevicePorts,
-  config: BuildConfig,
-) => DocumentPorts = () => ({})
+export function createDocumentAdapters(): DocumentPorts {
+  return {
+    pdfInspector: {
+      async countPages(uri) {
+        const { isLocked, pageCount } = await requireDocumentReaderModule().inspectPdf(uri)
+        return isLocked ? 'locked' : pageCount
+      },
+    },
+    PdfView: NativePdfView,
+  }
+}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { usePet } from '@/hooks/use_vault'
 import { RECORD_ICONS } from '@/presentation/components/record_icons'
 import { TabBar } from '@/presentation/components/screen/tab_bar'
+import { DocumentsPage } from '@/presentation/documents/pages/documents_page'
 import { MedicationsPage } from '@/presentation/medications/pages/medications_page'
 import type { PageProps } from '@/presentation/navigation/routes'
 import type { PetTabRoutes } from '@/presentation/navigation/tab_routes'
@@ -22,6 +23,7 @@ const TAB_ICONS = {
   Visits: RECORD_ICONS.visit.icon,
   Meds: RECORD_ICONS.medication.icon,
   Weight: RECORD_ICONS.weight.icon,
+  Docs: RECORD_ICONS.document.icon,
 }
 
 export function PetTabs({ navigation, route }: PageProps<'PetDetail'>): ReactElement {
@@ -45,6 +47,7 @@ export function PetTabs({ navigation, route }: PageProps<'PetDetail'>): ReactEle
         <Tabs.Screen name="Visits">{() => <VisitsPage key={pet.id} pet={pet} />}</Tabs.Screen>
         <Tabs.Screen name="Meds">{() => <MedicationsPage key={pet.id} pet={pet} />}</Tabs.Screen>
         <Tabs.Screen name="Weight">{() => <WeightPage key={pet.id} pet={pet} />}</Tabs.Screen>
+        <Tabs.Screen name="Docs">{() => <DocumentsPage key={pet.id} pet={pet} />}</Tabs.Screen>
       </Tabs.Navigator>
     </>
   )

@@ -1,6 +1,11 @@
+import * as yup from 'yup'
 import type { Timestamp } from '../calendar/calendar_date'
+import { lineSchema } from '../common/field_schemas'
 import { formatCount, joinDetails } from '../common/text'
 import type { PetRecordMetadata } from '../vault/record_metadata'
+
+export const PDF_MIME = 'application/pdf'
+export const JPEG_MIME = 'image/jpeg'
 
 export const DOCUMENT_TAGS = [
   'vaccineCert',
@@ -35,7 +40,22 @@ export interface PetDocument extends PetRecordMetadata {
   createdAt: Timestamp
 }
 
+export type DocumentDetails = Pick<PetDocument, 'title' | 'tag'>
+
+export const documentSchema: yup.Schema = yup.object({
+  title: lineSchema.required('Enter a title.'),
+})
+
 /** "Vet record · 2 pages" */
 export function describeDocument({ tag, pages }: PetDocument): string {
   return joinDetails([DOCUMENT_TAG_LABELS[tag], pages > 1 && formatCount(pages, 'page')])
+}
+
+/** Returns the PDF, or the image of each page in order. */
+export function getContentPaths({ filePath, extraPagePaths = [] }: PetDocument): string[] {
+  return [filePath, ...extraPagePaths]
+}
+
+export function sortNewestFirst(documents: readonly PetDocument[]): PetDocument[] {
+  return [...documents].sort((left, right) => right.createdAt - left.createdAt)
 }

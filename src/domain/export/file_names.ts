@@ -16,7 +16,7 @@ export interface NamedFile {
 
 /** "Biscuit - Boarding kit - 2027-01-09" */
 export function getExportBaseName(pet: Pet, kind: ExportKind, today: CalendarDate): string {
-  return [sanitizeText(pet.name) || 'Pet', EXPORT_TITLES[kind], today].join(' - ')
+  return [sanitizeFileName(pet.name) || 'Pet', EXPORT_TITLES[kind], today].join(' - ')
 }
 
 /** Gives each included file a unique name, such as "2026-12-14 Blood panel - page 2.jpg". */
@@ -37,7 +37,7 @@ export function nameAttachmentFiles(attachments: readonly Attachment[]): NamedFi
 }
 
 function nameFiles({ document, filePaths }: Attachment, copyNumber: number): NamedFile[] {
-  const title = sanitizeText(document.title) || 'Document'
+  const title = sanitizeFileName(document.title) || 'Document'
   const copySuffix = copyNumber > 1 ? ` (${copyNumber})` : ''
   const baseName = `${toCalendarDate(document.createdAt)} ${title}${copySuffix}`
   return filePaths.map((path, index) => {
@@ -47,7 +47,7 @@ function nameFiles({ document, filePaths }: Attachment, copyNumber: number): Nam
   })
 }
 
-function sanitizeText(text: string): string {
+export function sanitizeFileName(text: string): string {
   const safeText = text
     .normalize('NFC')
     .replace(UNSAFE_CHARACTERS, ' ')

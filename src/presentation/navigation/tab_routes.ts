@@ -1,6 +1,7 @@
 export type HomeTabRoutes = {
   Pets: undefined
   Reminders: undefined
+  Scan: undefined
   Settings: undefined
 }
 
@@ -10,4 +11,5 @@ export type PetTabRoutes = {
   Visits: undefined
   Meds: undefined
   Weight: undefined
+  Docs: undefined
 }

@@ -4,6 +4,7 @@ import { createVaccineSchema, toVaccineDraft, toVaccineFormValues } from '@/doma
 import { getVaccineSuggestions } from '@/domain/vaccines/vaccine_components'
 import { useServices } from '@/hooks/app_context'
 import { useDisplayContext } from '@/hooks/use_display_context'
+import { useStagingArea } from '@/hooks/use_staging_area'
 import { useInitialRecord, usePet, usePetRecords } from '@/hooks/use_vault'
 import { Card } from '../../components/card'
 import { SuggestionChips } from '../../components/form/choice_field'
@@ -11,13 +12,15 @@ import { FormScreen } from '../../components/form/form_screen'
 import { PetCaption } from '../../components/form/pet_caption'
 import { TextField } from '../../components/form/text_field'
 import { VetField } from '../../components/form/vet_field'
+import { CertificateField } from '../../documents/components/certificate_field'
 import type { PageProps } from '../../navigation/routes'
 import { MissingPetPage } from '../../pets/pages/missing_pet_page'
 import { ValidityFields } from '../components/validity_fields'
 
 export function VaccineFormPage({ route }: PageProps<'VaccineForm'>): ReactElement {
   const { petId, recordId, previousDoseId } = route.params
-  const { records } = useServices()
+  const { documents } = useServices()
+  const staging = useStagingArea()
   const { today } = useDisplayContext()
   const pet = usePet(petId)
   const vaccine = useInitialRecord('vaccine', recordId)
@@ -35,7 +38,12 @@ export function VaccineFormPage({ route }: PageProps<'VaccineForm'>): ReactEleme
       petId={petId}
       initialValues={toVaccineFormValues(vaccine ?? prefilledFields, today)}
       schema={createVaccineSchema(today)}
-      onSave={(values) => records.saveRecord({ ...toVaccineDraft(values, petId), id: vaccine?.id })}
+      onSave={(values) =>
+        documents.saveVaccineWithCertificate(
+          { ...toVaccineDraft(values, petId), id: vaccine?.id },
+          staging.area,
+        )
+      }
       deletion={
         vaccine && {
           recordId: vaccine.id,
@@ -58,6 +66,7 @@ export function VaccineFormPage({ route }: PageProps<'VaccineForm'>): ReactEleme
           autoCapitalize="characters"
           autoCorrect={false}
         />
+        <CertificateField petId={petId} staging={staging} />
       </Card>
     </FormScreen>
   )

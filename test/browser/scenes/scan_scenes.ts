@@ -1,0 +1,55 @@
+import {
+  BLANK_PHOTO,
+  chooseFiles,
+  INVOICE_PHOTO,
+  openScanTab,
+  scanPhoto,
+  scanWithCamera,
+} from '../support/document_steps'
+
+async function reviewCertificate(app) {
+  await openScanTab(app)
+  await scanWithCamera(app)
+}
+
+export const SCENES = {
+  scan_start: (app) => openScanTab(app),
+  scan_locked: async (app) => {
+    await app.launchEmpty()
+    await app.pressTab('Scan')
+  },
+  scan_camera: async (app) => {
+    await openScanTab(app)
+    await app.pressButton('Scan a document')
+    await app.pressButton('Take photo')
+    await app.pressButton('Take photo')
+    await app.getButton('View page 2').waitFor()
+  },
+  scan_camera_denied: async (app) => {
+    await openScanTab(app, 'Camera denied')
+    await app.pressButton('Scan a document')
+  },
+  scan_reading: async (app) => {
+    await openScanTab(app, 'OCR never finishes')
+    await chooseFiles(app, 'Choose photos', [INVOICE_PHOTO, BLANK_PHOTO])
+    await app.waitForText('Reading page 1 of 2')
+    // A turning spinner would keep the frame from becoming stable.
+    await app.page.addStyleTag({ content: '* { animation-play-state: paused !important }' })
+  },
+  scan_unreadable: (app) => scanPhoto(app, BLANK_PHOTO, "Couldn't read this document"),
+  scan_review: reviewCertificate,
+  scan_review_blocked: async (app) => {
+    await reviewCertificate(app)
+    await app.selectOption('Biscuit')
+    await app.pressButton('Confirm and save')
+  },
+  scan_review_duplicate: async (app) => {
+    await reviewCertificate(app)
+    await app.selectOption('Jan 5, 2026')
+    await app.pressButton('Confirm and save')
+    await app.pressButton('Back')
+    await scanWithCamera(app)
+    await app.getText('Saved 1 record').waitFor({ state: 'hidden' })
+  },
+  scan_review_invoice: (app) => scanPhoto(app, INVOICE_PHOTO),
+}
