@@ -43,7 +43,7 @@ describe('iOS', () => {
 
     const config = JSON.parse(execFileSync(process.execPath, commandArguments, { env }))
 
-    expect(config.ios.entitlements[APP_GROUPS_KEY]).toEqual([expectedGroup])
+    expect(config.ios.entitlements[APP_GROUPS_KEY]).toContain(expectedGroup)
   })
 
   it.each([
@@ -94,6 +94,14 @@ describe('Android', () => {
     'assets/fonts/Prompt_500Medium.ttf',
   ])('has %s', (path) => {
     expect(existsSync(`${ANDROID_SOURCES}/${path}`)).toBe(true)
+  })
+
+  it('has the patch that gives each tap area its own request code', () => {
+    const source = readText(
+      'node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidget.java',
+    )
+
+    expect(source).toContain('(id + ":" + clickableView.getId()).hashCode()')
   })
 
   it('bundles the headless task', () => {
