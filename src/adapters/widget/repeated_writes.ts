@@ -2,7 +2,7 @@ import { toCalendarDate, toTimestamp } from '@/domain/calendar/calendar_date'
 import type { Clock } from '@/ports/device/clock'
 import type { WidgetStore } from '@/ports/widget/widget_ports'
 
-/** Spares the system a redraw when a write would change nothing, as after most saves. */
+/** Skips the platform's redraw when a write would change nothing, as after most saves. */
 export function skipRepeatedWrites(store: WidgetStore, clock: Clock): WidgetStore {
   let writtenKey: string | undefined
   return {

@@ -94,7 +94,7 @@ export function CompactRow({ row, context }: SectionProps & { row: WidgetRow }):
       <FlexWidget style={{ width: 'match_parent' }}>
         <TextLine text={row.title} size={13 * scale} color={palette.heading} weight="medium" />
         <FlexWidget style={{ flexDirection: 'row' }}>
-          {/* The weight makes the name, and not the date, give way when the line is too long. */}
+          {/* A `LinearLayout` shrinks only its weighted children, so the date is never truncated. */}
           <FlexWidget style={{ flex: 1 }}>
             <TextLine text={row.petName} size={11 * scale} color={color} />
           </FlexWidget>

@@ -31,14 +31,14 @@ const HOME_SCREEN_STEPS = {
   android: [
     'Touch and hold an empty spot on your home screen.',
     'Tap Widgets, find Tailkeep and drag it into place.',
-    'Touch and hold the widget to resize it.',
+    'To resize it, touch and hold it, then drag an edge.',
   ],
 }
 
 const LOCK_SCREEN_STEPS = [
   'Touch and hold your Lock Screen, then tap Customize.',
   'Choose the Lock Screen and tap Add Widgets.',
-  'Pick Tailkeep, then tap the widget you want.',
+  'Pick Tailkeep, then tap a widget.',
 ]
 
 export function WidgetPage(): ReactElement {
@@ -55,12 +55,7 @@ export function WidgetPage(): ReactElement {
     setIsPinUnsupported(!(await widgetHost.requestPin()))
   }
 
-  const footer = isPinUnsupported ? (
-    <Notice
-      tone="warning"
-      message="Your home screen doesn't let apps add widgets. Follow the steps above instead."
-    />
-  ) : (
+  const pinButton = (
     <Button
       icon={Plus}
       label="Add to home screen"
@@ -69,7 +64,7 @@ export function WidgetPage(): ReactElement {
   )
 
   return (
-    <Screen title="Widget" footer={platform === 'android' && footer}>
+    <Screen title="Widget" footer={canPin && pinButton}>
       <WidgetPreview content={content} size={size} />
       <SegmentedControl
         label="Widget size"
@@ -77,10 +72,17 @@ export function WidgetPage(): ReactElement {
         value={size}
         onChange={setSize}
       />
-      <Text variant="caption" align="center">
-        It updates by itself, and shows only your pet’s name, what is due and when.
-      </Text>
-      <Section title={canPin ? 'Or add it yourself' : 'How to add it'}>
+      {isPinUnsupported ? (
+        <Notice
+          tone="warning"
+          message="Your home screen doesn't let apps add widgets. Follow the steps below."
+        />
+      ) : (
+        <Text variant="caption" align="center">
+          It updates by itself, and shows only your pet’s name, what is due and when.
+        </Text>
+      )}
+      <Section title={canPin ? 'To add it by hand' : 'How to add it'}>
         <StepList steps={size === 'lockScreen' ? LOCK_SCREEN_STEPS : HOME_SCREEN_STEPS[platform]} />
       </Section>
     </Screen>
