@@ -6,8 +6,8 @@ import { readDeviceLocale } from '@/adapters/device/device_locale'
 import { systemClock } from '@/adapters/device/system_clock'
 import { registerAndroidWidgetTask } from '@/adapters/widget/android_widget_task'
 
-// Both imports are dynamic: the phone's adapters throw in a browser, and Skia must be loaded there
-// before any module of the app is.
+// These imports are dynamic: the phone's adapters throw in a browser, and Skia must be loaded there
+// before any screen is.
 const DevRoot = lazy(async () => {
   const { createStandIns } =
     process.env.EXPO_OS === 'web'

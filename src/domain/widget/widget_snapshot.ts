@@ -1,5 +1,7 @@
 import * as yup from 'yup'
 import { isCalendarDate, type CalendarDate } from '../calendar/calendar_date'
+import { memoizeByReference } from '../common/memoize'
+import type { Medication } from '../medications/medication'
 import { AVATAR_COLORS, SPECIES, type Pet } from '../pets/pet'
 import { REMINDER_KINDS, type Reminder } from '../reminders/reminder'
 import { findPet, getLivingPets, getPets } from '../vault/household'
@@ -50,10 +52,13 @@ export function createWidgetSnapshot(
   }
 }
 
+const getEndDatesById = memoizeByReference(
+  (medications: readonly Medication[]) => new Map(medications.map(({ id, endOn }) => [id, endOn])),
+)
+
 function toWidgetItem(index: VaultIndex, reminder: Reminder, pet: Pet): WidgetItem {
   const { id, kind, refId, title, petName, dueOn } = reminder
-  const medications = kind === 'refill' ? getPetRecords(index, pet.id, 'medication') : []
-  const endOn = medications.find((medication) => medication.id === refId)?.endOn
+  const endOn = getEndDatesById(getPetRecords(index, pet.id, 'medication')).get(refId)
   return { id, kind, title, petName, dueOn, avatar: toAvatar(pet), endOn }
 }
 
