@@ -2,6 +2,7 @@ import type { Identifier } from './identifiers'
 import { foldText } from './text_folding'
 import {
   findMatches,
+  LETTER,
   removeSeparators,
   SEPARATOR,
   toSeparatedSource,
@@ -17,7 +18,7 @@ const DIGIT_SEQUENCE_PATTERN = new RegExp(`[+(]*\\d(?:(?:${SEPARATOR}|x)*\\d)*`,
 /** Returns a matcher for phone, microchip and policy numbers, whatever their separators. */
 export function createNumberMatcher(numbers: readonly Identifier[]): Matcher {
   const knownNumbers = numbers.map(({ value }) => removeSeparators(foldText(value))).filter(Boolean)
-  const patterns = knownNumbers.map((number) => new RegExp(toSeparatedSource(number), 'g'))
+  const patterns = knownNumbers.map(createNumberPattern)
 
   function isKnownPart(digits: string): boolean {
     return (
@@ -36,4 +37,11 @@ export function createNumberMatcher(numbers: readonly Identifier[]): Matcher {
     ...patterns.flatMap((pattern) => findMatches(text, pattern)),
     ...findMatches(text, DIGIT_SEQUENCE_PATTERN).filter((range) => isIdentifying(range.text)),
   ]
+}
+
+/** A short value, such as "n/a", matches only on its own. */
+function createNumberPattern(number: string): RegExp {
+  const source = toSeparatedSource(number)
+  const isShort = number.length < MIN_UNKNOWN_DIGIT_COUNT
+  return new RegExp(isShort ? `(?<!${LETTER}|\\d)${source}(?!${LETTER}|\\d)` : source, 'g')
 }

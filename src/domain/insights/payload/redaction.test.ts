@@ -53,6 +53,7 @@ describe('createRedactor', () => {
     ['985112003118204', 'Chip 985*112*003*118*204', 'Chip _'],
     ['985112003118204', 'Chip ending 8204', 'Chip ending _'],
     ['4A1B2C3D5E', 'Chip 4a1b 2c3d 5e', 'Chip _'],
+    ['AB-12', 'Claim ab12', 'Claim _'],
     ['NP-4471902', 'Claim np 447/1902', 'Claim _'],
   ])('removes the number %s from %s', (number, text, expectedText) => {
     expect(redactWith('number', number, text)).toBe(expectedText)
@@ -67,6 +68,10 @@ describe('createRedactor', () => {
     "Dr. O'Hara",
   ])('removes %s without knowing it', (text) => {
     expect(createRedactor([])(`Ask ${text} first`)).toBe('Ask [removed] first')
+  })
+
+  it('leaves words alone when a policy number is "n/a"', () => {
+    expect(redactWith('number', 'n/a', 'Broken nail')).toBe('Broken nail')
   })
 
   it.each(['Upset stomach', 'Otite aiguë', 'NexGard 10.1-24 lb', 'DA2PP', '{braces} & <tags>'])(

@@ -6,7 +6,8 @@ import { findMatches, LETTER, type Matcher } from './text_patterns'
 
 export const REDACTION_MARKER = '[removed]'
 
-const ADDRESS_PART = `(?:${LETTER}|[\\d._%+'-])+`
+/** The upper bound keeps matching linear in a long word that has no "@". */
+const ADDRESS_PART = `(?:${LETTER}|[\\d._%+'-]){1,64}`
 const EMAIL_OR_LINK_PATTERN = new RegExp(
   [
     `(?:${ADDRESS_PART})?@${ADDRESS_PART}`,

@@ -25,7 +25,7 @@ export const SEPARATOR = `[^\\d${SPACED_RANGES}${UNSPACED_RANGES}]`
 
 const SEPARATOR_PATTERN = new RegExp(SEPARATOR, 'g')
 
-export interface TextRange {
+interface TextRange {
   start: number
   text: string
 }
