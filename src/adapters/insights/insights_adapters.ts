@@ -8,7 +8,7 @@ export function createInsightsAdapters({ clock }: Pick<DevicePorts, 'clock'>): I
       async generate(payload, signal) {
         // LangChain is large, so it is evaluated on the first request and never at launch.
         const { invokeInsightsChain } = await import('./insights_chain')
-        // `signal` bypasses LangChain, which calls `throwIfAborted`; React Native lacks that method.
+        // `signal` bypasses LangChain, parts of which need `throwIfAborted`. React Native lacks it.
         return invokeInsightsChain(payload, (messages) =>
           requestChatCompletion(connection, messages, { clock, signal }),
         )

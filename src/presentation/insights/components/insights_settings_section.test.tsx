@@ -61,6 +61,15 @@ describe('the AI service form', () => {
     expect(screen.getByText('Sends to ai.example.com')).toBeVisible()
   })
 
+  it('lets a user who has saved a service opt in without it', async () => {
+    await saveService()
+    await toggleSwitch('Patterns')
+
+    await pressButton('Turn on without AI')
+
+    expect(screen.getByText('On this phone only')).toBeVisible()
+  })
+
   it('refuses an unencrypted address', async () => {
     await saveService('http://ai.example.com')
 

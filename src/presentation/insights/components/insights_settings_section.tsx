@@ -1,4 +1,3 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState, type ReactElement } from 'react'
 import { getEndpointHost } from '@/domain/insights/insights_endpoint'
@@ -13,6 +12,7 @@ import { Notice } from '../../components/notice'
 import { Section } from '../../components/section'
 import { SwitchRow } from '../../components/switch_row'
 import { AI_ICON } from './insight_text'
+import { createApprovalPrompt } from './model_status'
 import { OptInSheet } from './opt_in_sheet'
 
 export function InsightsSettingsSection(): ReactElement {
@@ -38,14 +38,7 @@ export function InsightsSettingsSection(): ReactElement {
           destination={['InsightsSettings', undefined]}
         />
       </RowCard>
-      {needsApproval(state) && (
-        <Notice
-          icon={ShieldCheck}
-          title="AI insights need your OK"
-          message="Nothing goes to your AI service until you agree."
-          actions={[{ label: 'See what would be sent', onPress: () => setIsSheetOpen(true) }]}
-        />
-      )}
+      {needsApproval(state) && <Notice {...createApprovalPrompt(() => setIsSheetOpen(true))} />}
       {isSheetOpen && <OptInSheet onClose={() => setIsSheetOpen(false)} />}
     </Section>
   )

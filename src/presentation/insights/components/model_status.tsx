@@ -43,18 +43,11 @@ export function ModelStatus({ model, onReview, onRetry }: ModelStatusProps): Rea
         <StatusPanel
           icon={WifiOff}
           title="Needs connection"
-          message="AI insights will load when you're back online."
+          message="AI insights load once you're online."
         />
       )
     case 'needsApproval':
-      return (
-        <StatusPanel
-          icon={ShieldCheck}
-          title="AI insights need your OK"
-          message="Nothing goes to your AI service until you agree."
-          actions={[{ label: 'See what would be sent', onPress: onReview }]}
-        />
-      )
+      return <StatusPanel {...createApprovalPrompt(onReview)} />
     case 'failed':
       return (
         <StatusPanel
@@ -67,6 +60,16 @@ export function ModelStatus({ model, onReview, onRetry }: ModelStatusProps): Rea
           ]}
         />
       )
+  }
+}
+
+/** Settings shows the same prompt in a `Notice`. */
+export function createApprovalPrompt(onReview: () => void): Required<StatusPanelProps> {
+  return {
+    icon: ShieldCheck,
+    title: 'AI insights need your OK',
+    message: 'Nothing is sent until you agree.',
+    actions: [{ label: 'See what would be sent', onPress: onReview }],
   }
 }
 

@@ -27,8 +27,8 @@ export function OptInSheet({ petId, onClose }: OptInSheetProps): ReactElement {
   const runTask = useRunTask()
   const [isPreviewRequested, setIsPreviewRequested] = useState(false)
 
-  async function optIn(): Promise<void> {
-    await insights.optIn(endpoint?.address)
+  async function optIn(approvedAddress?: string): Promise<void> {
+    await insights.optIn(approvedAddress)
     haptics.playFeedback('success')
     onClose()
   }
@@ -48,7 +48,7 @@ export function OptInSheet({ petId, onClose }: OptInSheetProps): ReactElement {
           title={endpoint ? `Sends to ${getEndpointHost(endpoint)}` : 'Nothing is sent'}
           subtitle={
             endpoint
-              ? "The details below go there when you open a pet's Timeline and they have changed. That service's privacy terms apply."
+              ? "Opening a pet's Timeline sends the details below, if they have changed. That service's privacy terms apply."
               : "You can add your own AI service in Settings. You'll be asked again before it gets anything."
           }
         />
@@ -63,11 +63,18 @@ export function OptInSheet({ petId, onClose }: OptInSheetProps): ReactElement {
           />
         )}
         <Notice message="Patterns can be wrong and never diagnoses. Discuss what it finds with your vet." />
-        <Column gap="xs">
+        <Column gap="sm">
           <Button
             label={endpoint ? 'Agree and send' : 'Turn on Patterns'}
-            onPress={() => runTask(optIn)}
+            onPress={() => runTask(() => optIn(endpoint?.address))}
           />
+          {endpoint && !isEnabled && (
+            <Button
+              variant="outline"
+              label="Turn on without AI"
+              onPress={() => runTask(() => optIn())}
+            />
+          )}
           <Button variant="text" label="Not now" onPress={onClose} />
         </Column>
       </Column>

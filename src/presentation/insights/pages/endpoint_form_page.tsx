@@ -6,7 +6,6 @@ import { FormScreen } from '../../components/form/form_screen'
 import { TextField } from '../../components/form/text_field'
 import { Notice } from '../../components/notice'
 import { KeyField } from '../components/key_field'
-import { RemoveEndpointButton } from '../components/remove_endpoint_button'
 
 export function EndpointFormPage(): ReactElement {
   const { insights } = useServices()
@@ -18,6 +17,13 @@ export function EndpointFormPage(): ReactElement {
       saveLabel="Save service"
       initialValues={{ address: '', model: '', ...endpoint, key: '' }}
       schema={endpointSchema}
+      deletion={
+        endpoint && {
+          label: 'Delete AI service',
+          message: 'Its address, key and insights are erased from this phone.',
+          onDelete: insights.removeEndpoint,
+        }
+      }
       onSave={insights.saveEndpoint}
     >
       <Notice message="Patterns works without AI. For more insights, add any OpenAI-compatible service. You'll see what would be sent before it gets anything." />
@@ -42,7 +48,6 @@ export function EndpointFormPage(): ReactElement {
         />
         <KeyField />
       </Card>
-      {endpoint && <RemoveEndpointButton />}
     </FormScreen>
   )
 }
