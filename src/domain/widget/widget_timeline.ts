@@ -12,7 +12,7 @@ import type { WidgetSnapshot } from './widget_snapshot'
 /** WidgetKit renders every entry in advance, inside an extension with little memory. */
 const MIDNIGHT_COUNT = 30
 
-export interface WidgetTimelineEntry {
+interface WidgetTimelineEntry {
   startsAt: Timestamp
   content: WidgetContent
 }
