@@ -83,7 +83,7 @@ export class SyncSimulation {
     const { ports } = device
     device.vault = new Vault(ports, ports.diagnostics.logError)
     device.progress = createDeviceStore(ports.storage, 'sync-progress', INITIAL_PROGRESS)
-    device.downloader = new FileDownloader(ports.documentFiles, device.vault)
+    device.downloader = new FileDownloader(ports, device.vault)
     await Promise.all([device.vault.open('personal'), device.progress.load()])
   }
 
@@ -98,7 +98,7 @@ export class SyncSimulation {
       await pushChanges(device)
       if (compacts)
         await progress.update({ cursor: await store.compact(progress.getState().cursor) })
-      await downloader.downloadMissingFiles(store, () => false)
+      await downloader.downloadMissingFiles(store)
     } catch (error) {
       if (!(error instanceof SyncError)) throw error
     }

@@ -27,7 +27,12 @@ export function isSyncError(error: unknown, ...problems: SyncProblem[]): error i
 
 /** Why connecting or inviting failed although the server answered. */
 export type SetupProblem =
-  'notWebDav' | 'differentAccount' | 'sharingUnsupported' | 'unknownInvitee' | 'selfInvite'
+  | 'notWebDav'
+  | 'differentAccount'
+  | 'directoryNotOwned'
+  | 'sharingUnsupported'
+  | 'unknownInvitee'
+  | 'selfInvite'
 
 export class SetupError extends Error {
   constructor(readonly problem: SetupProblem) {

@@ -6,6 +6,8 @@ const SETUP_MESSAGES: Record<SetupProblem, string> = {
   notWebDav:
     "No cloud drive was found at that address. Copy the WebDAV address from your cloud's settings.",
   differentAccount: 'Sign in with the account that joined this family, or leave the family first.',
+  directoryNotOwned:
+    'Someone shared a folder with you that has the name of your own Tailkeep folder. Rename it in your cloud, then try again.',
   sharingUnsupported:
     'Your own phones still sync. Invites need a cloud with sharing turned on, such as Nextcloud.',
   unknownInvitee:

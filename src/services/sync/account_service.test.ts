@@ -51,6 +51,24 @@ describe('connecting', () => {
     expect(device.ports.secureStorage.values.size).toBe(0)
   })
 
+  it("refuses another user's share that has the name of the own directory", async () => {
+    const device = await launchServices({ records: [buildPet()] })
+    const { server } = device.ports.cloud
+    await server.openDrive('robin').createDirectory('Tailkeep-jordan')
+    await server.openShareApi('robin').createShare('Tailkeep-jordan', 'jordan@example.com')
+
+    await expect(connectDevice(device)).rejects.toMatchObject({ problem: 'directoryNotOwned' })
+  })
+
+  it('stays signed in when a screen sends a request as soon as the account appears', async () => {
+    const device = await launchServices()
+    device.sync.connectionStore.subscribe(() => device.sync.listInvitations().catch(() => []))
+
+    await connectDevice(device)
+
+    expect(getProblem(device)).toBeUndefined()
+  })
+
   it('keeps the password out of ordinary storage', async () => {
     const { ports } = await launchConnected()
 

@@ -2,6 +2,7 @@ import { getOwnVaultPath, type Credentials } from '@/domain/sync/cloud_account'
 import { parseServerAddress, type ConnectFormValues } from '@/domain/sync/server_address'
 import { SetupError } from '@/domain/sync/sync_error'
 import type { Ports } from '@/ports/ports'
+import type { CloudSession } from '@/ports/sync/sync_ports'
 import type { SyncStore } from '@/ports/sync/sync_store'
 import type { CoreServices } from '../core_services'
 import type { ApplyChange, CloudConnection } from './cloud_connection'
@@ -49,7 +50,9 @@ export function createAccountService(
 
     await applyChange(async () => {
       if (isPersonalVaultOpen()) {
-        const store = session.openStore(getOwnVaultPath(account))
+        const vaultPath = getOwnVaultPath(account)
+        await assertNotReceivedShare(session, vaultPath)
+        const store = session.openStore(vaultPath)
         const remoteId = await store.readVaultId()
         // Otherwise sync compares the ids, and waits for `confirmUpload` when they differ.
         if (!remoteId || vault.getAllRecords().length === 0) await linkVault(store, remoteId)
@@ -80,9 +83,10 @@ export function createAccountService(
 
     confirmUpload: () =>
       applyChange(() =>
-        connection.runInSession(async ({ ownStore }) =>
-          linkVault(ownStore, await ownStore.readVaultId()),
-        ),
+        connection.runInSession(async (session) => {
+          await assertNotReceivedShare(session, getOwnVaultPath(session.account))
+          await linkVault(session.ownStore, await session.ownStore.readVaultId())
+        }),
       ),
 
     signOut: () => applyChange(connection.credentials.clearCredentials),
@@ -98,4 +102,13 @@ export function createAccountService(
         })
       }),
   }
+}
+
+/** A personal vault in a directory that another user owns would be readable by that user. */
+async function assertNotReceivedShare(session: CloudSession, vaultPath: string): Promise<void> {
+  const shares = await session.listReceivedShares().catch((error) => {
+    if (error instanceof SetupError) return []
+    throw error
+  })
+  if (shares.some(({ path }) => path === vaultPath)) throw new SetupError('directoryNotOwned')
 }

@@ -71,7 +71,10 @@ export class CloudConnection {
     signal?: AbortSignal,
   ): Promise<Result> {
     const { account } = this.store.getState()
-    if (!account) throw new SyncError('signedOut', 'no account is connected')
+    // Checked outside the `try`, whose handler would erase a sign-in that is just being stored.
+    if (!account || !(await this.credentials.hasCredentials())) {
+      throw new SyncError('signedOut', 'no account with credentials is connected')
+    }
     const { getCredentials, clearCredentials } = this.credentials
     const session = this.ports.cloud.openSession(account, { getCredentials, signal })
     const ownStore = session.openStore(getOwnVaultPath(account))

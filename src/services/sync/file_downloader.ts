@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla'
 import { getReferencedFilePaths } from '@/domain/sync/referenced_files'
-import type { FileStore } from '@/ports/device/file_store'
+import type { DevicePorts } from '@/ports/device/device_ports'
 import type { RemoteFile, SyncStore } from '@/ports/sync/sync_store'
 import type { ReadonlyStore } from '../common/readonly_store'
 import type { Vault } from '../vault/vault'
+import { filterPaths } from './filter_paths'
 
 /** Fetches the photos and documents that records refer to and this device lacks. */
 export class FileDownloader {
@@ -14,13 +15,14 @@ export class FileDownloader {
   private readonly damagedSizesByPath = new Map<string, number>()
 
   constructor(
-    private readonly documentFiles: FileStore,
+    private readonly ports: Pick<DevicePorts, 'clock' | 'documentFiles'>,
     private readonly vault: Vault,
   ) {}
 
-  updateMissingPaths(): void {
+  async updateMissingPaths(): Promise<void> {
+    const { clock, documentFiles } = this.ports
     const paths = getReferencedFilePaths(this.vault.index)
-    this.publishPaths(paths.filter((path) => !this.documentFiles.exists(path)))
+    this.publishPaths(await filterPaths(clock, paths, (path) => !documentFiles.exists(path)))
   }
 
   resetDamagedFiles(): void {
@@ -28,14 +30,14 @@ export class FileDownloader {
   }
 
   /** Downloads one file at a time, until none is left or `shouldYield` returns true. */
-  async downloadMissingFiles(store: SyncStore, shouldYield: () => boolean): Promise<void> {
-    this.updateMissingPaths()
+  async downloadMissingFiles(store: SyncStore, shouldYield?: () => boolean): Promise<void> {
+    await this.updateMissingPaths()
     const missingPaths = this.store.getState()
     if (missingPaths.length === 0) return
 
     const filesByPath = new Map((await store.listFiles()).map((file) => [file.path, file]))
     for (const path of missingPaths) {
-      if (shouldYield()) return
+      if (shouldYield?.()) return
       const file = filesByPath.get(path)
       if (file) await this.downloadFile(store, file)
     }
@@ -51,7 +53,7 @@ export class FileDownloader {
     }
     // The user may have deleted the record during the download.
     if (getReferencedFilePaths(this.vault.index).includes(path)) {
-      await this.documentFiles.write(path, content)
+      await this.ports.documentFiles.write(path, content)
     }
     this.publishPaths(this.store.getState().filter((missingPath) => missingPath !== path))
   }

@@ -104,6 +104,19 @@ describe('joining with own pets', () => {
   })
 })
 
+describe('joining with a pet whose photo is not downloaded yet', () => {
+  it("brings the photo from the member's own cloud", async () => {
+    await member.records.saveRecord(member.vault.getRecord('moss'))
+    await syncDevices(member)
+    await member.ports.documentFiles.removeFile(PHOTO_PATH)
+
+    await acceptInvitation(member, { bringsOwnPets: true })
+    await syncDevices(owner)
+
+    expect(await readMossPhoto(owner)).toBe('photo of Moss')
+  })
+})
+
 describe('a failed join', () => {
   it('leaves the personal vault open', async () => {
     member.ports.cloud.refusal = 'unreachable'

@@ -7,25 +7,35 @@ import type { Ports } from '@/ports/ports'
 import type { CoreServices } from '../core_services'
 import { Vault } from '../vault/vault'
 import type { AccountSession, ApplyChange, CloudConnection } from './cloud_connection'
+import type { FileDownloader } from './file_downloader'
 import { openLinkedStore } from './linked_store'
 import { pushChanges } from './push_changes'
 import { INITIAL_PROGRESS } from './sync_progress'
 import { copyPets, eraseVault } from './vault_transfer'
 
+interface JoinOptions {
+  bringsOwnPets: boolean
+}
+
 /** The invited person's side of a family. It needs no paid tier. */
 export interface MembershipService {
   listInvitations(): Promise<Invitation[]>
   /** Opens the family's vault. The personal vault stays on the device, closed. */
-  joinFamily(invitation: Invitation, options: { bringsOwnPets: boolean }): Promise<void>
+  joinFamily(invitation: Invitation, options: JoinOptions): Promise<void>
   /** Reopens the personal vault, updates the pets brought from it, and erases the family's copy. */
   leaveFamily(): Promise<void>
+}
+
+interface MembershipDependencies {
+  connection: CloudConnection
+  downloader: FileDownloader
+  applyChange: ApplyChange
 }
 
 export function createMembershipService(
   ports: Ports,
   { vault, settings, reportError }: CoreServices,
-  connection: CloudConnection,
-  applyChange: ApplyChange,
+  { connection, downloader, applyChange }: MembershipDependencies,
 ): MembershipService {
   const { clock } = ports
   const { progress } = connection
@@ -55,63 +65,72 @@ export function createMembershipService(
     return loadClosedVault(name)
   }
 
-  async function listInvitations(session: AccountSession): Promise<Invitation[]> {
-    const invitations: Invitation[] = []
-    for (const share of await session.listReceivedShares()) {
-      try {
-        const vaultId = await session.openStore(share.path).readVaultId()
-        if (vaultId) invitations.push({ ...share, vaultId })
-      } catch (error) {
-        // An unrelated share can forbid downloads.
-        if (!isSyncError(error, 'refused')) throw error
-      }
+  async function joinFamily(
+    session: AccountSession,
+    invitation: Invitation,
+    { bringsOwnPets }: JoinOptions,
+  ): Promise<void> {
+    const store = session.openStore(invitation.path)
+    if ((await store.readVaultId()) !== invitation.vaultId) {
+      throw new SyncError('vaultMissing', `share ${invitation.shareId} holds no such vault`)
     }
-    return invitations
+    const name = `family-${invitation.vaultId}`
+    const destination = await prepareFamilyVault(name)
+    await destination.merge((await store.pull()).records, { isPendingSync: false })
+    if (bringsOwnPets) {
+      await downloader.downloadMissingFiles(session.ownStore)
+      await copyPets(ports, getPets(vault.index), { source: vault, destination })
+    }
+    await destination.commit(() => [createMember(session.account, 'member', clock.now())])
+    await connection.store.update({ family: invitation })
+    await switchVault({ name, role: 'member' })
   }
 
-  /** Sends this device's last changes, then gives up the share. */
+  /** Finishes this device's transfers, then gives up the share. */
   async function resignMembership(session: AccountSession): Promise<void> {
     const store = await openLinkedStore(session, connection, settings)
     const id = getMemberId('member', session.account.userId)
+    await downloader.downloadMissingFiles(store)
     await pushChanges({ ports, vault, store, progress })
     await store.push([vault.stampEdit({ id, type: 'member', deletedAt: clock.now() })])
     const { family } = connection.store.getState()
     if (family) await store.removeShare(family.shareId)
   }
 
+  async function leaveFamily(): Promise<void> {
+    const { name, role } = settings.getState().openVault
+    if (role === 'owner') return
+    // A member must be able to leave a server that no longer answers.
+    if (role === 'member') await connection.runInSession(resignMembership).catch(reportError)
+
+    const destination = await loadClosedVault(PERSONAL_VAULT.name)
+    const ownPets = getPets(vault.index).filter(({ id }) => findPet(destination.index, id))
+    if (destination.isReady) await copyPets(ports, ownPets, { source: vault, destination })
+    await switchVault(PERSONAL_VAULT)
+    await connection.store.update({ family: undefined })
+    await eraseVault(ports, name, vault)
+  }
+
   return {
     listInvitations: () => connection.runInSession(listInvitations),
-
-    joinFamily: (invitation, { bringsOwnPets }) =>
+    joinFamily: (invitation, options) =>
       applyChange(() =>
-        connection.runInSession(async ({ account, openStore }) => {
-          const store = openStore(invitation.path)
-          if ((await store.readVaultId()) !== invitation.vaultId) {
-            throw new SyncError('vaultMissing', `share ${invitation.shareId} holds no such vault`)
-          }
-          const name = `family-${invitation.vaultId}`
-          const destination = await prepareFamilyVault(name)
-          await destination.merge((await store.pull()).records, { isPendingSync: false })
-          const pets = bringsOwnPets ? getPets(vault.index) : []
-          await copyPets(ports, pets, { source: vault, destination })
-          await destination.commit(() => [createMember(account, 'member', clock.now())])
-          await connection.store.update({ family: invitation })
-          await switchVault({ name, role: 'member' })
-        }),
+        connection.runInSession((session) => joinFamily(session, invitation, options)),
       ),
-
-    leaveFamily: () =>
-      applyChange(async () => {
-        const { name, role } = settings.getState().openVault
-        if (role === 'owner') return
-        const destination = await loadClosedVault(PERSONAL_VAULT.name)
-        const ownPets = getPets(vault.index).filter(({ id }) => findPet(destination.index, id))
-        if (destination.isReady) await copyPets(ports, ownPets, { source: vault, destination })
-        // A member must be able to leave a server that no longer answers.
-        if (role === 'member') await connection.runInSession(resignMembership).catch(reportError)
-        await switchVault(PERSONAL_VAULT)
-        await connection.store.update({ family: undefined })
-        await eraseVault(ports, name, vault)
-      }),
+    leaveFamily: () => applyChange(leaveFamily),
   }
+}
+
+async function listInvitations(session: AccountSession): Promise<Invitation[]> {
+  const invitations: Invitation[] = []
+  for (const share of await session.listReceivedShares()) {
+    try {
+      const vaultId = await session.openStore(share.path).readVaultId()
+      if (vaultId) invitations.push({ ...share, vaultId })
+    } catch (error) {
+      // An unrelated share can forbid downloads.
+      if (!isSyncError(error, 'refused')) throw error
+    }
+  }
+  return invitations
 }

@@ -5,6 +5,7 @@ import { splitIntoBatches } from '@/domain/vault/batch'
 import { getFilePaths } from '@/domain/vault/vault_files'
 import type { StoredRecord } from '@/domain/vault/vault_record'
 import type { RemoteFile } from '@/ports/sync/sync_store'
+import { filterPaths } from './filter_paths'
 import type { SyncContext } from './sync_progress'
 
 /** Empties the queue. A record waits for its own files, and for no other record's. */
@@ -60,15 +61,22 @@ function isFileComparisonDue({ ports, progress }: SyncContext, paths: readonly s
 
 /** Returns the error for each of `paths` that the server has no room for. */
 async function uploadMissingFiles(
-  { ports: { documentFiles }, store }: SyncContext,
+  { ports: { clock, documentFiles }, store }: SyncContext,
   paths: readonly string[],
   remoteFiles: readonly RemoteFile[],
 ): Promise<Map<string, SyncError>> {
   const remoteFilesByPath = new Map(remoteFiles.map((file) => [file.path, file]))
+  const missingPaths = await filterPaths(
+    clock,
+    paths,
+    (path) =>
+      documentFiles.exists(path) &&
+      !isFullyUploaded(remoteFilesByPath.get(path), documentFiles.getSize(path)),
+  )
   const refusals = new Map<string, SyncError>()
-  for (const path of paths) {
+  for (const path of missingPaths) {
+    // The user may have deleted the record during an earlier upload.
     if (!documentFiles.exists(path)) continue
-    if (isFullyUploaded(remoteFilesByPath.get(path), documentFiles.getSize(path))) continue
     try {
       await store.uploadFile(path, await documentFiles.readBytes(path))
     } catch (error) {

@@ -51,24 +51,17 @@ export function createSyncRunner(
   }
 
   async function transferChanges(session: AccountSession): Promise<void> {
+    if (!(await ports.network.isOnline())) throw new SyncError('offline', 'no network connection')
     const syncStore = await openLinkedStore(session, connection, settings)
     publishActivity({ ...(await syncVault(syncStore)), isSyncing: isRunWaiting })
     // An edit must not wait behind a long download. The next run resumes it.
     await downloader.downloadMissingFiles(syncStore, () => isRunWaiting)
   }
 
-  async function assertCanSync(): Promise<void> {
-    if (!(await connection.credentials.hasCredentials())) {
-      throw new SyncError('signedOut', 'the account has no credentials')
-    }
-    if (!(await ports.network.isOnline())) throw new SyncError('offline', 'no network connection')
-  }
-
   async function attemptSync(signal: AbortSignal): Promise<void> {
     isRunWaiting = false
     if (signal.aborted || !isLinked()) return store.setState({ isSyncing: false })
     try {
-      await assertCanSync()
       await connection.runInSession(transferChanges, signal)
     } catch (error) {
       if (signal.aborted || !isLinked()) return store.setState(IDLE_ACTIVITY)

@@ -24,6 +24,7 @@ export function createSyncScheduler(
   let cancelChangeDelay: Unsubscribe | undefined
   let failureCount = 0
   let isStarted = false
+  let wasOnline: boolean | undefined
 
   async function syncNow(): Promise<void> {
     cancelNextRun?.()
@@ -55,6 +56,12 @@ export function createSyncScheduler(
     if (pendingRecordCount > 0 && !isBackingOff) void syncNow()
   }
 
+  /** The system also reports changes that leave the device online, which must not bypass backoff. */
+  function handleNetworkChange(isOnline: boolean): void {
+    if (isOnline !== wasOnline) void syncNow()
+    wasOnline = isOnline
+  }
+
   function stopTimeouts(): void {
     isStarted = false
     cancelNextRun?.()
@@ -76,7 +83,7 @@ export function createSyncScheduler(
         lifecycle.onForeground(syncNow),
         // Timeouts stop in the background, where a delayed change would wait for the next launch.
         lifecycle.onBackground(syncChanges),
-        network.onChange(syncNow),
+        network.onChange(handleNetworkChange),
         stopTimeouts,
       )
     },

@@ -25,7 +25,7 @@ export interface SyncService
 export function createSyncService(ports: Ports, core: CoreServices): SyncService {
   const { vault, calendar, deletedPets, reportError } = core
   const connection = new CloudConnection(ports)
-  const downloader = new FileDownloader(ports.documentFiles, vault)
+  const downloader = new FileDownloader(ports, vault)
   const runner = createSyncRunner(ports, core, connection, downloader)
   const scheduler = createSyncScheduler(ports, core, runner)
 
@@ -33,7 +33,7 @@ export function createSyncService(ports: Ports, core: CoreServices): SyncService
     try {
       await connection.runChange(task)
       runner.resetActivity()
-      downloader.updateMissingPaths()
+      await downloader.updateMissingPaths()
     } finally {
       void scheduler.syncNow()
     }
@@ -53,7 +53,7 @@ export function createSyncService(ports: Ports, core: CoreServices): SyncService
   return {
     ...createAccountService(ports, core, connection, applyChange),
     ...createSharingService(ports, core, connection),
-    ...createMembershipService(ports, core, connection, applyChange),
+    ...createMembershipService(ports, core, { connection, downloader, applyChange }),
     connectionStore: connection.store,
     activityStore: runner.store,
     missingFilesStore: downloader.store,

@@ -69,7 +69,7 @@ export function OwnerOverview({ account }: { account: CloudAccount }): ReactElem
     <>
       <LoadFailureNotice error={error} />
       {!isPaid && (
-        <Notice message="Your family still syncs. Inviting more people needs Tailkeep Plus." />
+        <Notice message="Your family still syncs. Without Plus, each of you can edit one pet." />
       )}
       <Button variant="dashed" icon={UserRoundPlus} {...inviteAction} />
       <MemberList

@@ -8,6 +8,7 @@ import { SPACING } from '@/theme/geometry'
 import { Button } from '../../components/button'
 import { Card } from '../../components/card'
 import { IconCircle } from '../../components/icon_circle'
+import { Notice } from '../../components/notice'
 import { Column } from '../../components/stack'
 import { Text } from '../../components/text'
 import { SYNC_STATES } from '../sync_states'
@@ -20,7 +21,8 @@ const UPLOAD_LABELS: Partial<Record<SyncState, string>> = {
 }
 
 export function SyncStatusCard(): ReactElement {
-  const { title, message, ...iconStyle } = SYNC_STATES[useSyncStatus().state]
+  const { state, hasRejectedRecords } = useSyncStatus()
+  const { title, message, ...iconStyle } = SYNC_STATES[state]
   return (
     <Card>
       <Column gap="sm" align="center" aria-live="polite" style={{ paddingVertical: SPACING.sm }}>
@@ -32,6 +34,9 @@ export function SyncStatusCard(): ReactElement {
           {message}
         </Text>
       </Column>
+      {hasRejectedRecords && (
+        <Notice message="Some records in your cloud couldn't be read and were left as they are. Updating Tailkeep may help." />
+      )}
       <StatusAction />
     </Card>
   )
