@@ -6,11 +6,12 @@ import { getFilePaths } from '../vault/vault_files'
 import { isLiveRecordOfType, type RecordType, type StoredRecord } from '../vault/vault_record'
 import { hasPetFields, isLive } from './restore_plan'
 
+const NO_BREAK_SPACE = '\u00a0'
+
 const TYPES_BY_NOUN: Record<string, RecordType[]> = {
   pet: ['pet'],
-  record: ['vaccine', 'visit', 'medication', 'weight'],
+  record: ['vaccine', 'visit', 'medication', 'weight', 'customReminder'],
   document: ['document'],
-  reminder: ['customReminder'],
   vet: ['vet'],
 }
 
@@ -58,7 +59,7 @@ export function describeRecordCounts(records: readonly StoredRecord[]): string {
   return joinDetails(
     Object.entries(TYPES_BY_NOUN).map(([noun, types]) => {
       const count = types.reduce((total, type) => total + (recordsByType.get(type)?.length ?? 0), 0)
-      return count > 0 && formatCount(count, noun)
+      return count > 0 && formatCount(count, noun).replace(' ', NO_BREAK_SPACE)
     }),
   )
 }

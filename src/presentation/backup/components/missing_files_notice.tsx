@@ -16,11 +16,12 @@ export function MissingFilesNotice({
   if (labels.length === 0) return null
   const listed = labels.slice(0, MAX_LISTED_COUNT).join(', ')
   const unlistedCount = labels.length - MAX_LISTED_COUNT
+  const list = unlistedCount > 0 ? `${listed} and ${unlistedCount} more` : listed
   return (
     <Notice
       tone="warning"
       title={`${formatCount(labels.length, "file isn't", "files aren't")} in this backup`}
-      message={`${unlistedCount > 0 ? `${listed} and ${unlistedCount} more` : listed}. ${advice}`}
+      message={`Missing: ${list}. ${advice}`}
     />
   )
 }

@@ -75,7 +75,7 @@ export function RestorePreviewScreen({
       <BackupFileCard {...file} />
       <MissingFilesNotice
         labels={file.summary.missingFileLabels}
-        advice="The phone that made it hadn't downloaded everything. The rest can be restored."
+        advice="The phone that made this backup hadn't downloaded everything. The rest can be restored."
       />
       {isShared && <Notice icon={Users} message="Your family will see what you restore." />}
       <RestoreChangesSection
