@@ -53,7 +53,7 @@ describe('creating a backup on the free tier', () => {
 
     await pressButton('Create backup')
 
-    expect(screen.getByText(/^Biscuit's photo, Blood panel\./)).toBeOnTheScreen()
+    expect(screen.getByText(/^Missing: Biscuit's photo, Blood panel\./)).toBeOnTheScreen()
   })
 
   it('names the limit when the vault exceeds it', async () => {

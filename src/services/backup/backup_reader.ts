@@ -44,16 +44,16 @@ export function verifyBackup(
   })
 }
 
-/** Copies the vault files `paths` from the archive to `outputDirectory`, in the cache directory. */
+/** Copies the entries `names` from the archive to `outputDirectory`, in the cache directory. */
 export function extractFiles(
   ports: BackupPorts,
   { archivePath }: VerifiedBackup,
-  paths: ReadonlySet<string>,
+  names: ReadonlySet<string>,
   outputDirectory: string,
   progress: ProgressTracker,
 ): Promise<void> {
   return withBackupArchive(ports, archivePath, progress, async (archive) => {
-    const entries = archive.manifest.entries.filter(({ name }) => paths.has(name))
+    const entries = archive.manifest.entries.filter(({ name }) => names.has(name))
     progress.setTotal(getTotalSize(entries))
     for (const entry of entries) {
       const output = ports.cacheFiles.openWriter(`${outputDirectory}/${entry.name}`)

@@ -13,6 +13,7 @@ import type { StorageServices } from '../storage_services'
 import type { BackupPorts } from './backup_ports'
 import { verifyBackup } from './backup_reader'
 import { writeBackup } from './backup_writer'
+import { getRecordsToBackUp } from './family_vault'
 import { createProgressTracker } from './progress_tracker'
 import { previewRestore, restoreBackup } from './restore'
 import { createTemporaryDirectories } from './temporary_directory'
@@ -63,7 +64,7 @@ export function createBackupService(
       const progress = createProgressTracker(clock, control)
       return {
         fileName,
-        summary: await writeBackup(ports, vault.getAllRecords(), archivePath, progress),
+        summary: await writeBackup(ports, getRecordsToBackUp(vault), archivePath, progress),
         async share() {
           directory.keep()
           await store.update({ lastSharedAt: clock.now() }).catch(reportError)

@@ -8,6 +8,7 @@ import {
   openBackupSetting,
   restoreBackup,
 } from '../support/backup_steps'
+import { joinRobinsFamily } from '../support/cloud_steps'
 
 const ARCHIVE = readFileSync('test/fixtures/backup/format_v1.zip')
 const ARCHIVE_WITHOUT_PDF = replaceInManifest(/,\{"name":"files\/policy.pdf".*?\}/, '')
@@ -50,12 +51,17 @@ async function restoreOnEmptyApp(app, digestOutcome, expectedText) {
   await app.waitForText(expectedText)
 }
 
+/** Leaves another screen of Settings for the Backup screen. */
+async function returnToBackup(app) {
+  await app.pressButton(/^Back$/)
+  await app.pressButton('Backup and restore')
+}
+
 async function deleteVetThenOpenBackup(app) {
   await app.pressButton('Okafor')
   await app.pressButton('Delete')
   await app.pressDialogButton('Delete')
-  await app.pressButton(/^Back$/)
-  await app.pressButton('Backup and restore')
+  await returnToBackup(app)
 }
 
 export const SCENES = {
@@ -117,6 +123,20 @@ export const SCENES = {
     await openBackupSetting(app)
     await chooseBackup(app, newerArchive, 'Tailkeep backup 2027-01-09.zip')
     await app.waitForText('Will be deleted')
+  },
+  restore_preview_in_family: async (app) => {
+    await joinRobinsFamily(app)
+    await returnToBackup(app)
+    await chooseBackup(app, ARCHIVE)
+    await app.waitForText('Your family will see')
+  },
+  restore_read_only: async (app) => {
+    await joinRobinsFamily(app)
+    await app.runDevAction('Robin removes you')
+    await app.pressButton('Sync now')
+    await returnToBackup(app)
+    await app.pressButton('Restore a backup')
+    await app.waitForText('These records are read-only')
   },
   restore_running: (app) => restoreOnEmptyApp(app, 'pending', 'kB of'),
   restore_failed: (app) => restoreOnEmptyApp(app, 'rejected', "Couldn't finish"),

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react'
 import { hasChanges, type RestorePreview } from '@/domain/backup/backup_summary'
 import type { TaskControl } from '@/domain/backup/progress'
 import type { RestoreOptions } from '@/domain/backup/restore_plan'
-import { getHouseholdRecords } from '@/domain/vault/vault_index'
+import { getMembers } from '@/domain/family/membership'
 import { useVault } from '@/hooks/use_vault'
 import { Button } from '../../components/button'
 import { Notice } from '../../components/notice'
@@ -35,7 +35,7 @@ export function RestorePreviewScreen({
 }: RestorePreviewScreenProps): ReactElement {
   const [includesDeleted, setIncludesDeleted] = useState(false)
   const { state, start, reset } = useCancellableTask(onRestore)
-  const isShared = useVault((index) => getHouseholdRecords(index, 'member').length > 1)
+  const isShared = useVault(getMembers).length > 1
   const startRestore = (): void => start({ includesDeleted })
 
   if (state.status === 'finished') return <RestoreDoneScreen />

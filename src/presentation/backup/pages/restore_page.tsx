@@ -34,10 +34,7 @@ export function RestorePage({ navigation }: PageProps<'RestoreBackup'>): ReactEl
           artwork={<IconCircle icon={Lock} tone="info" size={96} />}
           title="These records are read-only"
           message="You are no longer in this family. Go back to your own records to restore a backup."
-          action={{
-            label: 'Open Settings',
-            onPress: () => navigation.popTo('Home', { screen: 'Settings' }),
-          }}
+          action={{ label: 'See options', onPress: () => navigation.navigate('Family') }}
         />
       </Screen>
     )
