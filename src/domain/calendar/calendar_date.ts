@@ -19,8 +19,9 @@ const DATE_FORMAT = 'YYYY-MM-DD'
 
 export function isCalendarDate(value: unknown): value is CalendarDate {
   if (typeof value !== 'string' || !/^\d{4}-\d{2}-\d{2}$/.test(value)) return false
-  // `Date` rolls 30 February over into March, which changes the day of the month.
-  return new Date(value).getUTCDate() === Number(value.slice(8))
+  // `Date` rolls 30 February over into March and, on Hermes, month 13 into the next year.
+  const timestamp = Date.parse(value)
+  return !Number.isNaN(timestamp) && toUtcDate(timestamp) === value
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
