@@ -8,7 +8,7 @@ import { Text } from './text'
 import { Touchable } from './touchable'
 
 /** `trailing` moves below the text rather than leave the text less width than this. */
-const MIN_TEXT_WIDTH = 96
+const MIN_TEXT_WIDTH = 116
 
 interface RowContentProps {
   title: string

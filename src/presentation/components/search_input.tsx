@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { TextInput } from 'react-native'
 import { createStylesHook, useTheme } from '@/hooks/use_theme'
 import { RADII, SIZES, SPACING } from '@/theme/geometry'
@@ -17,8 +17,9 @@ interface SearchInputProps {
 export function SearchInput({ label, value, onChange }: SearchInputProps): ReactElement {
   const styles = useStyles()
   const { colors } = useTheme()
+  const [isFocused, setIsFocused] = useState(false)
   return (
-    <Row gap="sm" style={styles.frame}>
+    <Row gap="sm" style={[styles.frame, isFocused && { borderColor: colors.primary }]}>
       <Search size={18} color={colors.muted} />
       <TextInput
         role="searchbox"
@@ -27,6 +28,8 @@ export function SearchInput({ label, value, onChange }: SearchInputProps): React
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -60,5 +63,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TEXT_VARIANTS.body.fontSize,
     color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }))

@@ -7,20 +7,13 @@ import {
 } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
-import { BackHandler, Keyboard, Platform, View } from 'react-native'
-import { ReduceMotion, useReducedMotion } from 'react-native-reanimated'
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStylesHook } from '@/hooks/use_theme'
 import { RADII, SPACING } from '@/theme/geometry'
 import { IconButton } from '../icon_button'
 import { Column, Row } from '../stack'
 import { Text } from '../text'
-
-/**
- * Under Reduce Motion the library skips its animation and then never records the sheet as open, so
- * the sheet stops following its content. A one-frame animation avoids that.
- */
-const INSTANT_ANIMATION = { duration: 1 }
 
 export interface SheetProps {
   title: string
@@ -37,7 +30,7 @@ export function Sheet({
 }: SheetProps & { children: ReactNode }): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const isMotionReduced = useReducedMotion()
+  const windowHeight = useWindowDimensions().height
   const modalRef = useRef<BottomSheetModal>(null)
 
   useEffect(() => {
@@ -60,12 +53,10 @@ export function Sheet({
       // The library also reports the dismissal that follows an unmount, when another sheet may be open.
       onDismiss={() => modalRef.current && onClose()}
       stackBehavior="push"
-      overrideReduceMotion={ReduceMotion.Never}
-      animationConfigs={isMotionReduced ? INSTANT_ANIMATION : undefined}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      topInset={insets.top + SPACING.xl}
+      maxDynamicContentSize={windowHeight - insets.top - SPACING.xl}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
-import { View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -30,6 +30,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  // At large text sizes the footer scrolls rather than cover the page.
+  const maxFooterHeight = useWindowDimensions().height / 2
   const [footerHeight, setFooterHeight] = useState(0)
   return (
     <View style={styles.page}>
@@ -53,12 +55,18 @@ export function Screen({
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
+          <ScrollView
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+            keyboardShouldPersistTaps="always"
+            alwaysBounceVertical={false}
+            style={[styles.footer, { maxHeight: maxFooterHeight }]}
+            contentContainerStyle={[
+              styles.footerContent,
+              { paddingBottom: insets.bottom + SPACING.md },
+            ]}
           >
             {footer}
-          </View>
+          </ScrollView>
         </KeyboardStickyView>
       )}
     </View>
@@ -68,10 +76,9 @@ export function Screen({
 const useStyles = createStylesHook(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  footerContent: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    flexGrow: 0,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.card,

@@ -23,6 +23,7 @@ import { useRootNavigation } from '../../navigation/routes'
 import { DueBadge } from '../../reminders/components/due_badge'
 
 const STATUS_ICON_SIZE = 30
+const LONG_NAME_LENGTH = 16
 
 export function PetCard({ pet }: { pet: Pet }): ReactElement {
   const navigation = useRootNavigation()
@@ -35,7 +36,12 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
         <Row gap="md">
           <PetAvatar pet={pet} size={60} />
           <Column isFlexible align="flex-start">
-            <Text variant="title">{pet.name}</Text>
+            <Text
+              variant={pet.name.length > LONG_NAME_LENGTH ? 'rowTitle' : 'title'}
+              weight="semibold"
+            >
+              {pet.name}
+            </Text>
             <Text variant="caption">
               {joinDetails([describeBreed(pet), formatAge(pet, today), weight])}
             </Text>

@@ -17,7 +17,7 @@ interface EmptyContent {
   badge: IconStyle
   title: string
   message: string
-  /** Defaults to the list's `addAction`. */
+  /** Defaults to the list's `addAction`, which then replaces the floating button. */
   action?: Action
 }
 
@@ -55,7 +55,7 @@ export function PetRecordList<Item>({
           />
         }
       />
-      {hasItems && !isReadOnly && <AddButton {...addAction} />}
+      {(hasItems || empty.action) && !isReadOnly && <AddButton {...addAction} />}
     </>
   )
 }

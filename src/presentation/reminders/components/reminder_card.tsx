@@ -2,7 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock'
 import Circle from 'lucide-react-native/icons/circle'
 import Repeat from 'lucide-react-native/icons/repeat'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { formatCompactDate } from '@/domain/calendar/date_format'
 import { joinDetails } from '@/domain/common/text'
 import { formatDueLabel } from '@/domain/reminders/due_label'
@@ -23,6 +23,8 @@ import { getReminderDestination } from '../../navigation/destinations'
 import { useRootNavigation } from '../../navigation/routes'
 import { useReminderActions } from '../use_reminder_actions'
 
+const MIN_WIDTH_WITH_AVATAR = 330
+
 export function ReminderCard({
   reminder,
   onSnooze,
@@ -34,6 +36,8 @@ export function ReminderCard({
   const { colors } = useTheme()
   const { today, locale } = useDisplayContext()
   const { markDone } = useReminderActions()
+  const { width, fontScale } = useWindowDimensions()
+  const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR
   const pet = usePet(reminder.petId)
   const { title, petName, dueOn, repeat, kind } = reminder
   const tone = dueOn < today ? 'danger' : undefined
@@ -53,7 +57,7 @@ export function ReminderCard({
         onPress={() => navigation.navigate(...getReminderDestination(reminder))}
         style={styles.content}
       >
-        {pet && <BadgedAvatar pet={pet} badge={badge} size={42} />}
+        {pet && hasRoomForAvatar && <BadgedAvatar pet={pet} badge={badge} size={42} />}
         <Column isFlexible>
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption" tone={tone}>

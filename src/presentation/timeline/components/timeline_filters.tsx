@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
 import type { TimelineFilter } from '@/domain/timeline/timeline_search'
-import { SPACING } from '@/theme/geometry'
-import { ChipGroup, toOptions } from '../../components/chip_group'
+import { toOptions } from '../../components/chip_group'
+import { FilterChips } from '../../components/filter_chips'
 import { SearchInput } from '../../components/search_input'
 import { Column } from '../../components/stack'
 
@@ -28,25 +27,12 @@ export function TimelineFilters({ filter, onChange }: TimelineFiltersProps): Rea
         value={filter.query}
         onChange={(query) => onChange({ ...filter, query })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
-        <ChipGroup
-          label="Record type"
-          options={TYPE_OPTIONS}
-          value={filter.type}
-          onChange={(type) => onChange({ ...filter, type })}
-        />
-      </ScrollView>
+      <FilterChips
+        label="Record type"
+        options={TYPE_OPTIONS}
+        value={filter.type}
+        onChange={(type) => onChange({ ...filter, type })}
+      />
     </Column>
   )
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm },
-  chips: { paddingHorizontal: SPACING.lg },
-})

@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik'
 import type { ReactElement } from 'react'
-import { addMonths } from '@/domain/calendar/calendar_date'
 import type { Pet } from '@/domain/pets/pet'
+import { getExpiryOptions } from '@/domain/vaccines/expiry_options'
 import { getLatestDoses } from '@/domain/vaccines/latest_doses'
 import type { Vaccine, VaccineFormValues } from '@/domain/vaccines/vaccine'
 import { getLeadTimes } from '@/domain/vault/household'
@@ -12,12 +12,6 @@ import { DateField } from '../../components/form/date_field'
 import { FieldPair } from '../../components/form/field_frame'
 import { ReminderPreview } from '../../components/form/reminder_preview'
 import { Notice } from '../../components/notice'
-
-const DURATIONS = [
-  { label: '6 months', monthCount: 6 },
-  { label: '1 year', monthCount: 12 },
-  { label: '3 years', monthCount: 36 },
-]
 
 export function ValidityFields({
   pet,
@@ -44,14 +38,7 @@ export function ValidityFields({
         <DateField name="givenOn" label="Given" maximumDate={today} />
         <DateField name="expiresOn" label="Expires" isClearable />
       </FieldPair>
-      <FieldChips
-        name="expiresOn"
-        label="Valid for"
-        options={DURATIONS.map(({ label, monthCount }) => ({
-          label,
-          value: addMonths(values.givenOn, monthCount),
-        }))}
-      />
+      <FieldChips name="expiresOn" label="Valid for" options={getExpiryOptions(values.givenOn)} />
       {hasValidExpiry && isLatestDose && (
         <ReminderPreview
           recordId={vaccine?.id}
