@@ -8,6 +8,12 @@ import { flushPromises, launchServices } from '../../../test/support/launch_serv
 
 const OTHER_ADDRESS = 'https://other.example.com/v1/chat/completions'
 
+async function erasePet({ records, deletedPets, vault }, petId) {
+  await records.deleteRecord(petId)
+  await deletedPets.purgePet(vault.getRecord(petId))
+  await flushPromises()
+}
+
 describe('consent', () => {
   it('is needed before a saved endpoint is called', async () => {
     const { insights, ports } = await launchServices({ records: buildWeightLossRecords() })
@@ -92,7 +98,7 @@ describe('a name that the vault no longer holds', () => {
 
   it.each([
     ['a renamed pet', ({ records }) => records.saveRecord({ ...pet, name: 'Duke' })],
-    ['an erased pet', ({ deletedPets }) => deletedPets.purgePet(pet)],
+    ['an erased pet', (services) => erasePet(services, pet.id)],
     ['a deleted vet', ({ records }) => records.deleteRecord(vet.id)],
   ])('is still removed for %s', async (_, removeName) => {
     const records = [...buildWeightLossRecords(), pet, vet, visit]
@@ -107,13 +113,12 @@ describe('a name that the vault no longer holds', () => {
 })
 
 it("erases a pet's stored insights with the pet", async () => {
-  const { insights, deletedPets, vault, ports } = await launchWithEndpoint()
-  await insights.refreshInsights('moss')
+  const services = await launchWithEndpoint()
+  await services.insights.refreshInsights('moss')
 
-  await deletedPets.purgePet(vault.getRecord('moss'))
-  await flushPromises()
+  await erasePet(services, 'moss')
 
-  expect(await ports.storage.getItem('device/insights')).not.toContain('Methimazole')
+  expect(await services.ports.storage.getItem('device/insights')).not.toContain('Methimazole')
 })
 
 it('keeps nothing about the pets in storage after opting out', async () => {
