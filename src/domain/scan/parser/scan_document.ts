@@ -13,6 +13,7 @@ import { unionPatterns } from './vocabulary/term_pattern'
 /** A page after the layout and label stages, which is what the record stages read. */
 export interface ScanPage extends FormLayout {
   dates: readonly LabelledDate[]
+  hasPrices: boolean
   /** Whether the page prices work that has not been done. */
   isEstimate: boolean
 }
@@ -25,15 +26,16 @@ export function analyzePages(ocrPages: readonly OcrPage[], locale: string): Scan
   const dateOrder = findDateOrder(rows, locale)
   return layouts.map((layout) => {
     const form = { ...layout, labelDirection: findLabelDirection(layout) }
-    return { ...form, dates: findLabelledDates(form, dateOrder), isEstimate: isEstimate(form) }
+    const dates = findLabelledDates(form, dateOrder)
+    const hasPrices = containsText([form], AMOUNT_PATTERN)
+    return { ...form, dates, hasPrices, isEstimate: hasPrices && hasEstimateTitle(form) }
   })
 }
 
 /** The first title decides: a visit summary can quote an estimate, and an estimate an invoice. */
-function isEstimate({ rows }: FormLayout): boolean {
+function hasEstimateTitle({ rows }: FormLayout): boolean {
   const title = findSpans(rows, DOCUMENT_TITLE).find(({ cell }) => !isSentence(cell))
-  const hasPrices = rows.some(({ foldedText }) => AMOUNT_PATTERN.test(foldedText))
-  return hasPrices && ESTIMATE_TITLE.test(title?.cell.foldedText ?? '')
+  return ESTIMATE_TITLE.test(title?.cell.foldedText ?? '')
 }
 
 export function containsText(pages: readonly FormLayout[], pattern: RegExp): boolean {

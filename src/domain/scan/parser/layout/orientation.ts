@@ -9,8 +9,8 @@ export interface PositionedLine {
 
 /** A line with fewer characters can be taller than wide on an upright page. */
 const MIN_WIDE_LINE_LENGTH = 6
-const UPSIDE_DOWN_RATIO = 2
-const UPSIDE_DOWN_MARGIN = 4
+const DECISIVE_RATIO = 2
+const DECISIVE_MARGIN = 3
 
 /** Undoes quarter turns: phone OCR reads a sideways page, and reports its boxes sideways. */
 export function orientLines(lines: readonly OcrLine[]): PositionedLine[] {
@@ -19,12 +19,16 @@ export function orientLines(lines: readonly OcrLine[]): PositionedLine[] {
   const horizontal = wasSideways ? original.map(rotateQuarterTurn) : original
   const inverted = horizontal.map(rotateQuarterTurn).map(rotateQuarterTurn)
 
-  // Text aligns on its left edge. A horizontal page is presumed upright.
-  const alignedCount = countLeftAligned(horizontal)
-  const threshold = wasSideways
-    ? alignedCount
-    : alignedCount * UPSIDE_DOWN_RATIO + UPSIDE_DOWN_MARGIN
-  return countLeftAligned(inverted) > threshold ? inverted : horizontal
+  // Text aligns on its left edge. Without that evidence, a horizontal page is presumed upright.
+  const counts = [countLeftAligned(horizontal), countLeftAligned(inverted)] as const
+  const likely = counts[0] < counts[1] ? inverted : horizontal
+  if (Math.max(...counts) >= Math.min(...counts) * DECISIVE_RATIO + DECISIVE_MARGIN) return likely
+  return wasSideways ? likely.map(removeConfidence) : horizontal
+}
+
+/** Causes every field that is read from the line to be flagged. */
+function removeConfidence({ line, box }: PositionedLine): PositionedLine {
+  return { line: { ...line, confidence: 0 }, box }
 }
 
 function isSideways(lines: readonly OcrLine[]): boolean {

@@ -15,7 +15,8 @@ export interface PageLayout {
 
 /** Vision's lowest confidence for real text. Below it are logos and signatures. */
 const MIN_TEXT_CONFIDENCE = 0.3
-const MAX_LINE_LENGTH = 500
+/** No printed line is longer. The limit bounds the work on each row. */
+const MAX_LINE_LENGTH = 250
 
 export function buildPageLayout(page: OcrPage, pageIndex: number): PageLayout {
   const textLines = page.lines.filter(isText).sort(compareLines)

@@ -47,6 +47,10 @@ export function buildRows(grid: CellGrid, lineHeight: number): Row[] {
   })
 }
 
+export function areInSameSection(first: Row, second: Row): boolean {
+  return first.headings[0] === second.headings[0]
+}
+
 /** Whether `cell` names a field and holds no value. */
 export function isLabelCell({ words, foldedText }: Cell): boolean {
   if (words.length > MAX_LABEL_WORD_COUNT || /: ?[a-z\d]./.test(foldedText)) return false

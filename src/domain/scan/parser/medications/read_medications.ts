@@ -1,5 +1,6 @@
 import { countDays, type CalendarDate } from '../../../calendar/calendar_date'
 import { groupBy } from '../../../common/collections'
+import { memoizeByReference } from '../../../common/memoize'
 import type { ParsedField, ParsedMedication } from '../../parsed_scan'
 import { ABSENT_FIELD, createField, flagIf, mergeFields } from '../fields'
 import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
@@ -48,22 +49,30 @@ function getDrugKey({ span: { foldedText } }: DrugMention): string {
 function findEntries(page: ScanPage): DrugEntry[] {
   const mentions = findDrugMentions(page)
   const isOnlyDrug = new Set(mentions.map(getDrugKey)).size === 1
-  const entries = mentions.map((mention, index) => {
-    const next = mentions[index + 1]?.span
-    const isInEntry = (span: Span): boolean =>
-      (span.row === mention.span.row || compareSpans(span, mention.span) > 0) &&
-      (!next || span.row.index < next.row.index || isBetween(span, mention.span, next))
-    return {
-      ...mention,
-      cells: listEntryCells(mention.span, page).filter(isInEntry),
-      dates: page.dates.filter(({ span }) => isOnlyDrug || isInEntry(span)),
-    }
-  })
-  return entries.filter((entry) => !isExcludedDrug(entry))
+  const names = mentions.map(({ span }) => span)
+  const getName = memoizeByReference((span: Span) => findDrugName(span, names))
+  return mentions
+    .filter((mention) => !isExcludedDrug(mention))
+    .map((mention) => {
+      const isInEntry = (span: Span): boolean => getName(span) === mention.span
+      return {
+        ...mention,
+        cells: [
+          ...listEntryCells(mention.span, page).filter(isInEntry),
+          ...(isOnlyDrug ? listDirectionsAbove(mention.span, page) : []),
+        ],
+        dates: page.dates.filter(({ span }) => isOnlyDrug || isInEntry(span)),
+      }
+    })
 }
 
-function isBetween(span: Span, first: Span, last: Span): boolean {
-  return span.row === first.row && compareSpans(span, first) >= 0 && compareSpans(span, last) < 0
+/** Returns the name that `span` follows: in the nearest row with names, the last one to its left. */
+function findDrugName(span: Span, names: readonly Span[]): Span | undefined {
+  const nameRow = names.filter(({ row }) => row.index <= span.row.index).pop()?.row
+  const rowNames = names.filter(({ row }) => row === nameRow)
+  const precedes = (name: Span): boolean =>
+    nameRow === span.row ? compareSpans(name, span) <= 0 : name.cell.left < span.right
+  return rowNames.filter(precedes).pop() ?? rowNames[0]
 }
 
 /** Returns the text from `name` up to the next charge, vaccine or section. */
@@ -78,6 +87,13 @@ function listEntryCells(name: Span, { rows }: ScanPage): Span[] {
   const entryRows = [name.row, ...(endIndex < 0 ? nextRows : nextRows.slice(0, endIndex))]
   const laterCells = listCellSpans(entryRows).filter((span) => compareSpans(span, name) > 0)
   return [createSpan(name.row, name.cell, name.start), ...laterCells]
+}
+
+/** Some labels print the directions before the drug. */
+function listDirectionsAbove({ row }: Span, { rows }: ScanPage): Span[] {
+  return listCellSpans(rows.slice(Math.max(row.index - MAX_ENTRY_ROW_COUNT, 0), row.index)).filter(
+    ({ foldedText }) => /^(?:give|apply|instill?) /.test(foldedText),
+  )
 }
 
 /** `entries` are the printings of one drug, such as its prescription and its invoice line. */

@@ -1,13 +1,13 @@
 import { flagIf } from '../fields'
 import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
-import type { Span } from '../layout/span'
-import { containsText, type ScanPage } from '../scan_document'
-import { AMOUNT_PATTERN } from '../values/value_patterns'
+import { areInSameSection } from '../layout/rows'
+import { isInHeader, type Span } from '../layout/span'
+import type { ScanPage } from '../scan_document'
 import { VACCINATION_WORD } from '../vocabulary/vaccines'
 import { findLotNumbers } from './lot_numbers'
 import type { Subject } from './subjects'
 import { canBeSameVaccine, createEntries, type VaccineEntry } from './vaccine_entries'
-import { findOwners } from './value_owners'
+import { findOwners, isTableTitle } from './value_owners'
 
 /** A value further from its vaccine is flagged, or ignored if it has no specific label. */
 const MAX_ROW_DISTANCE = 4
@@ -40,20 +40,22 @@ function assignLots(entries: readonly VaccineEntry[], page: ScanPage): void {
 function assignDates(entries: readonly VaccineEntry[], page: ScanPage): void {
   const dates = filterByRole(page.dates, 'given', 'due', 'expiry', 'generic', 'unlabelled', 'visit')
   const dateSpans = dates.map(({ span }) => span)
-  const hasPrices = containsText([page], AMOUNT_PATTERN)
   for (const date of dates) {
     const owners = findOwners(date.span, dateSpans, listDateCandidates(date, entries), page).filter(
-      (owner) => isVaccine(owner) && canOwnDate(owner, date, hasPrices),
+      (owner) => isVaccine(owner) && canOwnDate(owner, date, page),
     )
     const isOnlyVaccinationDate =
       date.role === 'given' && namesVaccination(date) && hasOneVaccine(entries)
     for (const owner of owners) {
-      const isCertain = owner.span.row === date.span.row || isOnlyVaccinationDate
+      const isInRow = owner.span.row === date.span.row
+      const isCertain = isInRow || isOnlyVaccinationDate
       owner.dates.push({ ...date, field: flagIf(!isCertain, date.field, 'uncertainLabel') })
 
-      // Names in several cells with one date and no lots may be a preprinted list of options.
-      const isShared = owners.some(({ span }) => span.cell !== owner.span.cell)
-      if (isShared && owner.lots.length === 0) owner.isDoubtful = true
+      // Names that share a date and have no lots of their own may be a preprinted list.
+      const isShared =
+        owners.length > 1 && owners.some(({ span }) => span.cell !== owner.span.cell || !isInRow)
+      if (isShared && owner.lots.every(({ field }) => field.flagReason === 'uncertainLabel'))
+        owner.isDoubtful = true
     }
   }
 }
@@ -74,23 +76,36 @@ function listDateCandidates(
   const candidates = namesVaccination(date)
     ? entries.filter(isVaccine)
     : listCandidates(date.span, entries)
-  if (date.role !== 'due' || date.position === 'column') return candidates
+  if (date.position === 'column') {
+    const columnNames = entries.filter(({ span }) => isNamedByHeader(span, date))
+    return columnNames.length > 0 ? columnNames : candidates
+  }
+  if (date.role !== 'due') return candidates
 
   // A due date ends its block, whatever the gaps around it.
   const earlier = candidates.filter(({ span }) => span.top < date.span.bottom)
   return earlier.some(({ kind }) => kind === 'vaccine') ? earlier : candidates
 }
 
-function canOwnDate({ span, kind }: Subject, date: LabelledDate, hasPrices: boolean): boolean {
+function canOwnDate({ span, kind }: Subject, date: LabelledDate, page: ScanPage): boolean {
   const { role, position } = date
+  if (isNamedByHeader(span, date)) return true
+  // A header such as "Rabies due" owns only its column.
+  if (isInHeader(span) && /date|due|exp/.test(span.cell.foldedText))
+    return VACCINATION_WORD.test(date.labelText) || date.span.row.index === span.row.index + 1
   if (span.row === date.span.row || role === 'given' || namesVaccination(date)) return true
-  if (role === 'visit') return false
-  if (position === 'column') return role === 'due' || span.row.headings === date.span.row.headings
+  if (role === 'visit' || page.isEstimate) return false
+  if (position === 'column')
+    return role === 'due' || isTableTitle(span, page) || areInSameSection(span.row, date.span.row)
   // On an invoice, a due date that is apart from the vaccine is the payment's.
-  if (role === 'due' || role === 'expiry') return !hasPrices || followsClosely(date.span, span)
+  if (role === 'due' || role === 'expiry') return !page.hasPrices || followsClosely(date.span, span)
 
   const maxDistance = role === 'unlabelled' ? 1 : MAX_ROW_DISTANCE
   return kind !== 'title' && Math.abs(date.span.row.index - span.row.index) <= maxDistance
+}
+
+function isNamedByHeader(name: Span, { labelText }: LabelledDate): boolean {
+  return isInHeader(name) && labelText.includes(name.foldedText)
 }
 
 function isVaccine({ kind }: Subject): boolean {

@@ -2,6 +2,7 @@ import type { CalendarDate } from '../../../calendar/calendar_date'
 import type { ParsedField } from '../../parsed_scan'
 import { ABSENT_FIELD, flagIf } from '../fields'
 import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
+import { areInSameSection } from '../layout/rows'
 import { isSentence } from '../layout/sentences'
 import { getClause, getSection, isInHeader, type Span } from '../layout/span'
 import type { RecordContext } from '../record_context'
@@ -49,7 +50,8 @@ export function findImpliedGivenDate(
     return flagIf(!isVisitDate || mayBeOption, date, 'uncertainLabel')
   }
   if (getSection(entry.span) === 'given') return flagIf(true, date, 'uncertainLabel')
-  if (isPlanned(entry.span) || EARLIER.test(entry.span.row.foldedText)) return ABSENT_FIELD
+  const rowText = entry.span.row.foldedText
+  if (isPlanned(entry.span) || EARLIER.test(rowText) || PROPOSED.test(rowText)) return ABSENT_FIELD
 
   const isListed = entry.kind === 'vaccine' && !isSentence(entry.span.cell)
   const isLikely =
@@ -74,9 +76,7 @@ function findGroupDate(name: Span, page: ScanPage, today: CalendarDate): Labelle
       const startsRow = span.start === 0 && span.cell === span.row.cells[0]
       const isInVaccineRow = VACCINE_TERM.test(span.row.foldedText)
       if (startsRow) {
-        return (
-          span.row.headings === name.row.headings && (!isInVaccineRow || span.right < name.left)
-        )
+        return areInSameSection(span.row, name.row) && (!isInVaccineRow || span.right < name.left)
       }
       const isFormField = position !== 'column' && !isInVaccineRow
       return isFormField && (role === 'given' || role === 'visit')

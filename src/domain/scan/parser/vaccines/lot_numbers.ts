@@ -14,9 +14,9 @@ export interface LotNumber {
   field: ParsedField<string>
 }
 
-/** Letters and digits with at least two digits in a row, or two such groups, as in "A712 C01". */
+/** Letters and digits with at least two digits, or two such groups, as in "A712 C01". */
 const CODE =
-  /(?:(?<=\blot)|(?<![a-z\d$£€]|\d[.,])(?!lot))(?:[a-z]{1,4}-)?[a-z\d]{0,8}\d\d[a-z\d]{0,10}(?:[/-][a-z\d]{1,8}){0,2}(?: [a-z]?\d{2,4}[a-z]?$| [a-z]$)?(?![a-z\d]|[.,]\d)/
+  /(?:(?<=\blot)|(?<![a-z\d$£€]|\d[.,])(?!lot))(?:[a-z]{1,4}-)?[a-z\d]{0,8}\d[a-z]{0,2}\d[a-z\d]{0,10}(?:[/-][a-z\d]{1,8}){0,2}(?: [a-z]?\d{2,4}[a-z]?$| [a-z]$)?(?![a-z\d]|[.,]\d)/
 const ENDS_WITH_LOT_LABEL = concatPatterns(
   LOT_LABEL,
   /(?:\W{0,3}(?:number|nummer|num|no|nr|n|id|is|was)\b)?\W{0,4}$/,
@@ -30,6 +30,7 @@ const MIN_LOT_LENGTH = 4
 export function findLotNumbers(page: ScanPage): LotNumber[] {
   return findSpans(page.rows, CODE)
     .filter((span) => span.text.length >= MIN_LOT_LENGTH && !isQuantity(span))
+    .filter(({ foldedText }) => VACCINE_TERM.exec(foldedText)?.[0] !== foldedText.split('/')[0])
     .filter((span) => !page.dates.some((date) => spansIntersect(date.span, span)))
     .flatMap((span) => {
       const label = findLotLabel(span, page)

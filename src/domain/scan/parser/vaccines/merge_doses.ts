@@ -1,6 +1,7 @@
 import { sortDescending } from '../../../common/collections'
 import type { ParsedField } from '../../parsed_scan'
 import { mergeFields } from '../fields'
+import { areInSameSection } from '../layout/rows'
 import { DATE_PATTERN } from '../values/value_patterns'
 import { SINGLE_DISEASE } from '../vocabulary/vaccines'
 import type { Dose } from './doses'
@@ -46,7 +47,7 @@ function findSameDose(dose: Dose, others: readonly Dose[]): Dose | undefined {
 function areSeparateRows(first: Dose, second: Dose): boolean {
   const [upper] = first.names
   const [lower] = second.names
-  if (!upper || !lower || upper.row.headings !== lower.row.headings) return false
+  if (!upper || !lower || !areInSameSection(upper.row, lower.row)) return false
   const haveOwnDates = [upper, lower].every(({ row }) => DATE_PATTERN.test(row.foldedText))
   const areDiseases = [upper, lower].every(({ foldedText }) => SINGLE_DISEASE.test(foldedText))
   return haveOwnDates && areDiseases && upper.row !== lower.row && !shareName(first, second)

@@ -1,6 +1,5 @@
 import type { Species } from '../../../pets/pet'
-import { findColumnHeader } from '../labels/column_header'
-import { findLabels } from '../labels/label_search'
+import { findColumnHeader, findHeaderRow } from '../labels/column_header'
 import { getOverlap } from '../layout/cell'
 import { isSentence } from '../layout/sentences'
 import {
@@ -33,6 +32,7 @@ export interface Subject extends VaccineName {
 const TITLE_WORD = compileTerms(
   'certifica*, tag, information, details, record, proof, against, law',
 )
+const MAX_NEIGHBOR_ROW_DISTANCE = 3
 const FEE_WORD = /^[a-z]+$|fee|admin|consult|exam|certifica/
 const EMPTY_CHECK_BOX = /(?:[☐□]|\[ ?\]|\( ?\)) ?$/
 const VACCINE_COLUMN =
@@ -105,12 +105,17 @@ function readUnknownItem(
     (date) => date.span.row === row && (date.position !== 'inline' || date.role === 'unlabelled'),
   )
   if (tableDates.length === 0 || classifyText(foldedText, DATE_ROLE_RULES)) return undefined
-  if (VACCINE_COLUMN.test(findLabels(span, page)[0]?.text ?? '')) {
+  if (FIELD_LABEL.test(foldedText.replace(VACCINATION_WORD, ''))) return undefined
+  if (VACCINE_COLUMN.test(findColumnHeader(span, page).join(' '))) {
     return createUnknownSubject(span, 'vaccine')
   }
   const isInColumn = (item: Span): boolean =>
-    containsValue(item.row.foldedText) && getOverlap(item, cell) > 0
-  if (FIELD_LABEL.test(foldedText) || !names.some((name) => isInColumn(name.span))) return undefined
+    Math.abs(item.row.index - row.index) <= MAX_NEIGHBOR_ROW_DISTANCE &&
+    findHeaderRow(item, page) === findHeaderRow(span, page) &&
+    containsValue(item.row.foldedText) &&
+    getOverlap(item, cell) > 0
+  if (VACCINATION_WORD.exec(foldedText)?.index === 0) return undefined
+  if (!names.some((name) => isInColumn(name.span))) return undefined
   return createUnknownSubject(span, services.some(isInColumn) ? 'other' : 'vaccine')
 }
 

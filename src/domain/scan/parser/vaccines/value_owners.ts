@@ -68,13 +68,17 @@ function findOwnerRow(row: Row, subjects: readonly Subject[], page: PageLayout):
   const below = subjects.find(({ span }) => span.row.index > row.index)
   if (!above || !below) return (above ?? below)?.span.row
 
-  const isNextTableTitle = page.rows[below.span.row.index + 1]?.headerCells.length
-  if (isNextTableTitle) return above.span.row
+  if (isTableTitle(below.span, page)) return above.span.row
 
   const gapAbove = getWidestGap(page.rows.slice(above.span.row.index, row.index + 1))
   const gapBelow = getWidestGap(page.rows.slice(row.index, below.span.row.index + 1))
   const margin = above.kind === 'title' ? 0 : page.lineHeight * GAP_MARGIN_IN_LINE_HEIGHTS
   return (gapBelow + margin < gapAbove ? below : above).span.row
+}
+
+/** Whether a table header follows `name`, so that the table's rows are its doses. */
+export function isTableTitle(name: Span, { rows }: PageLayout): boolean {
+  return Boolean(rows[name.row.index + 1]?.headerCells.length)
 }
 
 function getWidestGap(rows: readonly Row[]): number {

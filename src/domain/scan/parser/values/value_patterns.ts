@@ -10,7 +10,7 @@ const NUMERIC_DATE = unionPatterns(
 )
 
 const DAY = /(?:\d\d?|\b[oli]\d)(?: ?(?:st|nd|rd|th|er)|["'*°])?/
-const YEAR = /[ ,./-]{0,3}(?:del? )?(?:19|20)\d\d|(?:[ ./-]|,? ')?\d\d(?![:,.]?\d)/
+const YEAR = /[ ,./-]{0,3}(?:del? )?(?:19|20)\d\d|(?:[./-] ?| |,? ')?\d\d(?![:,.]?\d)/
 const NAMED_MONTH_DATE = unionPatterns(
   concatPatterns(DAY, /[ ./-]{0,2}(?:day of |of |de )?/, MONTH_NAME, YEAR),
   concatPatterns(/\b/, MONTH_NAME, /[ ./-]{0,2}/, DAY, /(?!\d),?/, YEAR),
@@ -31,7 +31,7 @@ export const DATE_PATTERN = concatPatterns(
 
 /** An amount of money with cents, or a whole amount after a currency sign. */
 export const AMOUNT_PATTERN = unionPatterns(
-  /(?<![\d.,/])(?:\d{1,3}(?:[,.']\d{3}){1,2}|\d{1,6})[.,] ?\d\d(?![.,/]?\d| ?(?:%|k?g|m[gl]|[il|1]bs?\b|pound|kilo))/,
+  /(?<![\d.,/])(?:\d{1,3}(?:[,.']\d{3}){1,2}|\d{1,6})(?:\. ?|,)\d\d(?![.,/:]?\d| ?(?:%|k?g|m[gl]|[il|1]bs?\b|pound|kilo))/,
   /(?<=[$£€] ?)\d{1,3}(?:,?\d{3})?(?![.,]?\d)/,
 )
 

@@ -24,40 +24,52 @@ const PRINTED_AMOUNT = unionPatterns(AMOUNT_WITHOUT_POINT, SPACE_GROUPED_AMOUNT,
 /** Returns the total including tax, flagged unless the other amounts agree with it. */
 export function readTotalCost(pages: readonly ScanPage[], locale: string): ParsedField<number> {
   const amounts = pages.flatMap((page) => findAmounts(page, locale))
-  const expectedTotals = listExpectedTotals(amounts)
-  const settlements = [...filterAmounts(amounts, 'due'), ...filterAmounts(amounts, 'payment')]
-  const candidates =
-    [
-      filterAmounts(amounts, 'grandTotal'),
-      filterAmounts(amounts, 'total'),
-      settlements.filter(({ cents }) => expectedTotals.includes(cents)),
-      filterAmounts(amounts, 'subtotal'),
-      settlements,
-      amounts.filter(
-        ({ span }) => amounts.length === 1 && CLINICAL_SERVICE.test(span.row.foldedText),
-      ),
-    ].find(({ length }) => length > 0) ?? []
+  const candidates = listTotalCandidates(amounts)
   const total = findBest(candidates, ({ cents }) => cents)
   if (!total) return ABSENT_FIELD
 
-  const isSum = expectedTotals.includes(total.cents)
-  const coversItems = sumCents(amounts, 'item') <= total.cents + sumCents(amounts, 'discount')
-  const isRepeated = amounts.some((other) => other !== total && other.cents === total.cents)
-  const isCalledTotal = total.role === 'grandTotal' || total.role === 'total'
-  const isSupported =
-    isSum || (isCalledTotal && coversItems && (isRepeated || amounts.length === 1))
+  const isSum = listExpectedTotals(amounts).includes(total.cents)
   const hasRival =
     candidates.some(({ cents }) => cents !== total.cents) ||
-    (total.role !== 'grandTotal' && filterAmounts(amounts, 'previousBalance').length > 0)
+    (total.role !== 'grandTotal' && sumCents(amounts, 'previousBalance') > 0)
+  const isSupported = (isSum || isConsistent(total, amounts)) && !mayBeNet(total, amounts)
 
   let field = createField(total.cents, total.span)
   field = flagIf(AMOUNT_WITHOUT_POINT.test(total.span.text), field, 'unclearText')
   field = flagIf(hasRival && !isSum, field, 'conflictingValues')
-  const grossCents = total.cents + sumCents(amounts, 'tax') - sumCents(amounts, 'discount')
-  const mayBeNet =
-    total.role === 'subtotal' ||
-    (grossCents !== total.cents && amounts.some(({ cents }) => cents === grossCents))
-  return flagIf(!isSupported || mayBeNet, field, 'uncertainLabel')
+  return flagIf(!isSupported, field, 'uncertainLabel')
+}
+
+/** Returns the amounts of the most reliable kind that can stand for the total. */
+function listTotalCandidates(amounts: readonly Amount[]): Amount[] {
+  const expectedTotals = listExpectedTotals(amounts)
+  const settlements = [...filterAmounts(amounts, 'due'), ...filterAmounts(amounts, 'payment')]
+  const kinds = [
+    filterAmounts(amounts, 'grandTotal'),
+    filterAmounts(amounts, 'total'),
+    settlements.filter(({ cents }) => expectedTotals.includes(cents)),
+    filterAmounts(amounts, 'subtotal'),
+    settlements,
+    amounts.filter(
+      ({ span }) => amounts.length === 1 && CLINICAL_SERVICE.test(span.row.foldedText),
+    ),
+  ]
+  return kinds.find(({ length }) => length > 0) ?? []
+}
+
+/** Whether `total` is labelled as one, covers the items, and is paid or is the only amount. */
+function isConsistent(total: Amount, amounts: readonly Amount[]): boolean {
+  if (total.role !== 'grandTotal' && total.role !== 'total') return false
+  const coversItems = sumCents(amounts, 'item') <= total.cents + sumCents(amounts, 'discount')
+  const isRepeated = amounts.some((other) => other !== total && other.cents === total.cents)
+  return coversItems && (isRepeated || amounts.length === 1)
+}
+
+/** Whether a tax or a discount may still apply to `total`. */
+function mayBeNet({ role, cents }: Amount, amounts: readonly Amount[]): boolean {
+  if (role === 'subtotal' || role === 'item') return true
+  const grossCents = cents + sumCents(amounts, 'tax') - sumCents(amounts, 'discount')
+  return grossCents !== cents && amounts.some((other) => other.cents === grossCents)
 }
 
 function findAmounts(page: ScanPage, locale: string): Amount[] {

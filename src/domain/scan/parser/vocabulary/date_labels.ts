@@ -25,7 +25,7 @@ const BIRTH = `
 
 const UNUSED = `
   valid from, valid as of, effective, gultig ab, a partir, valid* desde, valid* dal, geldig vanaf,
-  use by, use before, best before, discard*, do not use, beyond use, shelf life, manufactured,
+  lot exp*, use by, use before, best before, discard*, do not use, beyond use, shelf life, manufactured,
   manufacture, mfg date, mfd, verw* bis, haltbar*, peremption, cad, caducidad, payment, pay by,
   payable, balance, terms, zahlbar, echeance, vervaldatum, appointment on, next appointment,
   next appt, re check, follow up, sutures?, intake, adopt*, implant*, inserted, microchipped,
@@ -39,7 +39,8 @@ const ISSUE = `
   emision, expedicion, rilascio`
 
 export const DUE_TERMS = `
-  due, overdue, next, re vacc*, re vax, re immuni*,
+  due, due date, date due, next due, overdue, next,
+  re vacc*, re vax, re immuni*,
   renew*, remind*, until, till, thru, through, valid to,
   valid up to, validity, good to, booster by, booster required,
   booster needed, repeat, return, needs?, upcoming, scheduled, laps*, runs out, no later than,
@@ -47,10 +48,11 @@ export const DUE_TERMS = `
   proxim*, hasta, revacun*, revacin*, valid* ate, prossim*, richiamo, fino al, geldig tot,
   volgende, herhal*, wazne do, nastepn*, nasta`
 
-const EXPIRY = 'exp, expir*, expn, ablauf*, verfall*, vence, vencimiento, scad*, validade'
+const EXPIRY = 'exp, exp date, expir*, expn, ablauf*, verfall*, vence, vencimiento, scad*, validade'
 
 export const GIVEN_TERMS = `
-  given, gave, administered, administration, admin, vaccinated, immuni?z?s?ed, inoculated, injected,
+  given, date given, last given, gave,
+  administered, administration, admin, vaccinated, immuni?z?s?ed, inoculated, injected,
   received, done, performed, completed, applied, boosted, last, most recent, geimpft, impfdatum,
   verabreicht, vaccinee? le, administre*, vacunad*, aplica*, vaccinat?o, somministra*, gevaccineerd,
   vaccinatiedatum, entdatum, toegediend`
@@ -63,7 +65,8 @@ const DOSE_NUMBER =
   'first, second, third, 1st, ist, 2nd, 3rd, 4th, dose, primary, initial, w?ks, weeks'
 
 const REFILL = `
-  refills?, re order*, next fill, next supply, next dispens*, next ship*, next deliver*, next order,
+  refills?, re order*, order more, order again,
+  next fill, next supply, next dispens*, next ship*, next deliver*, next order,
   next auto ship*, repeat prescription, repeat rx, next repeat, resupply, herhaalrecept,
   renouvel*, folgerezept`
 

@@ -2,7 +2,7 @@ import { DATE_LABEL_TERMS } from './date_labels'
 import { compileTerms } from './term_pattern'
 
 const LOT = `
-  lots?, 1ot, batch*, serial, ser no, ser, s n, b n, l n, b no, ch b, charge nr, chargen*, charge,
+  lots?, lot no, 1ot, batch*, serial, ser no, ser, s n, b n, l n, b no, ch b, charge nr, chargen*, charge,
   lote, lotto, lotn*, partij*, serie, serii`
 
 const WEIGHT = `

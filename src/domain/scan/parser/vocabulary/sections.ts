@@ -10,7 +10,7 @@ const EXCLUDED = `
   tests, testing, laboratory, lab results, lab work, diagnostics, serology, titers, titres`
 
 const DUE = `
-  due, reminders?, upcoming, coming up, next, future, recommend*, expirations, expiration dates,
+  due, reminders?, upcoming, coming up, needed, next, future, recommend*, expirations, expiration dates,
   expiry dates, expires, through, thru, until, time for,
   to book, rappels, fallig*, nachste*, proxim*, prossim*, volgende`
 

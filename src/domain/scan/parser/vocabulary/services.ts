@@ -13,12 +13,13 @@ export const TEST_RESULT = compileTerms(`
 /** Says that an item was offered or considered, and not given. */
 export const DECLINED = compileTerms(`
   declin*, refus*, waive*, exempt*, deferred, postponed, withheld, skipped, cancel*, void*,
-  not given, not administered, not done, not vaccinated, not required, not needed, not recommended,
+  not given, not had, not used,
+  not administered, not done, not vaccinated, not required, not needed, not recommended,
   not indicated, not applicable, not performed, did not, was not, were not, has not, abgelehnt`)
 
 /** Says that an item is only proposed. */
 export const PROPOSED = compileTerms(`
-  recommend*, consider*, discuss*, suggest*, advis*, optional, offer*, ask, will, should, must, may need,
+  recommend*, consider*, discuss*, suggest*, advis*, optional, offer*, ask*, will, should, must, may need,
   require*, if, save, off`)
 
 /** Dated items that share tables and reminder lists with vaccines. */

@@ -8,7 +8,8 @@ import { compileTerms } from './term_pattern'
  * the DHPP family, and still does not supersede a DHPP dose.
  */
 const RELATED_TERMS: Record<string, string> = {
-  Rabies: 'rabie*, rables, rabic*, anti rab*, rage, rv, tollwut*, nobivac t, biocan r, wscieklizn*',
+  Rabies:
+    'rabie*, rables, rabic*, anti r?rab*, rage, rv, tollwut*, nobivac t, biocan r, wscieklizn*',
   DHPP: `distemper, parvo*, adeno*, hepatitis, cdv, cpv, cav, dh?a?2?l?pp*, da2*, dazp*, dhp*, dap,
     5 in 1, 6 in 1, 7 in 1, 5 way, staupe, shp*, carre, chp*, moquillo, polivalente, cimurro, cep*pi,
     hondenziekte, esgana`,

@@ -1,0 +1,82 @@
+import { getValues, parseText } from '../../../../../test/support/scan_pages'
+
+function readMedication(text) {
+  return parseText(text).medications[0]
+}
+
+describe('readMedications', () => {
+  it('reads a prescription label', () => {
+    const medication = readMedication(`
+      Filled: 12/22/26
+      Apoquel (oclacitinib) 5.4 mg
+      Give 1/2 tablet by mouth twice daily.
+      Discard after: 12/22/27    Next refill: 01/21/27`)
+
+    expect(getValues(medication)).toEqual({
+      name: 'Apoquel',
+      dose: '1/2 tablet (5.4 mg)',
+      frequency: 'twiceDaily',
+      instructions: 'Give 1/2 tablet by mouth twice daily.',
+      startOn: '2026-12-22',
+      refillOn: '2027-01-21',
+    })
+  })
+
+  it.each([
+    ['SID', 'daily'],
+    ['every 12 hours', 'twiceDaily'],
+    ['once a week', 'weekly'],
+    ['every 30 days', 'monthly'],
+    ['as needed', 'asNeeded'],
+  ])('reads the frequency "%s"', (text, value) => {
+    const { frequency } = readMedication(`Gabapentin: give 1 capsule ${text}`)
+
+    expect(frequency).toMatchObject({ value, flagged: false })
+  })
+
+  it.each(['three times daily', 'every other day', 'twice daily for 5 days, then once daily'])(
+    'flags the frequency "%s", which no single value states',
+    (text) => {
+      expect(readMedication(`Prednisone: give 1 tablet ${text}`).frequency.flagged).toBe(true)
+    },
+  )
+
+  it('flags a strength that stands in for the dose', () => {
+    expect(readMedication('Carprofen 75 mg').dose).toMatchObject({ value: '75 mg', flagged: true })
+  })
+
+  it('reads directions that precede the only drug', () => {
+    expect(readMedication('Give 1 tablet daily.\nCarprofen 75 mg').dose.value).toBe(
+      '1 tablet (75 mg)',
+    )
+  })
+
+  it('gives each row of a table its own refill date', () => {
+    const { medications } = parseText(`
+      Medication    Directions        Refill due
+      Carprofen     1 tablet daily
+      Gabapentin    1 capsule daily   1/17/2027`)
+
+    expect(medications.map(({ refillOn }) => refillOn.value)).toEqual([null, '2027-01-17'])
+  })
+
+  it('joins a brand with its generic name', () => {
+    const { medications } = parseText('Metacam 10 ml   $20.00\nGive meloxicam once daily.')
+
+    expect(medications).toHaveLength(1)
+  })
+
+  it.each([
+    'Cerenia injection   $48.00',
+    'Allergies: amoxicillin',
+    'Please stop carprofen.',
+    'Phenobarbital level   $90.00',
+    'Past medications\nPrednisone   1 tablet daily',
+  ])('finds no medication in %j', (text) => {
+    expect(parseText(text).medications).toEqual([])
+  })
+
+  it('keeps an unknown drug that has a strength, flagged', () => {
+    expect(readMedication('Libeo 40 mg').name).toMatchObject({ value: 'Libeo', flagged: true })
+  })
+})

@@ -1,0 +1,113 @@
+import {
+  createOcrPage,
+  getValues,
+  parsePages,
+  parseText,
+} from '../../../../../test/support/scan_pages'
+
+function readValues(text) {
+  return getValues(parseText(text).vaccines)
+}
+
+describe('doses', () => {
+  it('are read from each row of a table', () => {
+    const vaccines = readValues(`
+      Vaccine   Date given   Lot      Lot exp.    Next due
+      Rabies    4/22/2025    18577A   8/14/2026   4/22/2028
+      Lyme                                        3/18/2027`)
+
+    expect(vaccines).toEqual([
+      { name: 'Rabies', givenOn: '2025-04-22', expiresOn: '2028-04-22', lotNo: '18577A' },
+      { name: 'Lyme', givenOn: null, expiresOn: '2027-03-18', lotNo: null },
+    ])
+  })
+
+  it('take the date of the invoice that charges them', () => {
+    const [vaccine] = parseText('Invoice date: 10/21/2026\nDA2PP   $38.50\nTotal   $38.50').vaccines
+
+    expect(vaccine.givenOn).toMatchObject({ value: '2026-10-21', flagged: false })
+  })
+
+  it('are joined across pages', () => {
+    const pages = ['Patient: Biscuit\nDA2PP given 10/21/2026', 'Reminders\nDHPP   10/21/2027']
+
+    const { vaccines } = parsePages(pages.map((text) => createOcrPage(text)))
+
+    expect(getValues(vaccines)).toMatchObject([{ givenOn: '2026-10-21', expiresOn: '2027-10-21' }])
+  })
+
+  it.each([
+    'Lyme   10/21/2026   Declined',
+    'Parvo antigen test   10/21/2026',
+    'Rabies titer due 10/21/2027',
+    'Rabies\nPrinted 10/21/2026',
+    'Estimate\nDate: 10/21/2026\nRabies   $32.00\nTotal    $32.00',
+  ])('are not read from %j', (text) => {
+    expect(readValues(text)).toEqual([])
+  })
+
+  it('do not take the dates of the next service', () => {
+    const [vaccine] = readValues('Rabies given 4/22/2026\nFecal exam\nNext due 4/22/2027')
+
+    expect(vaccine.expiresOn).toBeNull()
+  })
+
+  it('are flagged on a price list that exceeds the total', () => {
+    const { vaccines } = parseText(
+      'Receipt\nDate: 10/24/2026\nRabies  $25.00\nLyme    $45.00\nTotal   $25.00',
+    )
+
+    expect(vaccines.map(({ name }) => name.flagged)).toEqual([true, true])
+  })
+
+  it('keep an unknown name from a vaccine column, flagged', () => {
+    const [vaccine] = parseText('Vaccine    Date given\nGiardia    4/22/2026').vaccines
+
+    expect(vaccine.name).toMatchObject({ value: 'Giardia', flagged: true })
+  })
+})
+
+describe('the expiry', () => {
+  it.each([
+    ['an interval', 'Rabies 3 year given 4/22/2026'],
+    ["a vial's expiry", 'Rabies given 4/22/2026\nLot 18577A Exp 8/14/2027'],
+  ])('is not derived from %s', (_, text) => {
+    expect(readValues(text)).toMatchObject([{ givenOn: '2026-04-22', expiresOn: null }])
+  })
+
+  it('belongs to the latest dose of a course', () => {
+    const vaccines = readValues('DHPP given 5/13/2026, 6/17/2026; due 6/17/2027')
+
+    expect(vaccines.map(({ expiresOn }) => expiresOn)).toEqual([null, '2027-06-17'])
+  })
+
+  it('is flagged when one date is printed for several vaccines', () => {
+    const { vaccines } = parseText(
+      'DHPP given 5/13/2026\nLyme given 5/13/2026\nBoosters due 5/13/2027',
+    )
+
+    expect(vaccines.map(({ expiresOn }) => expiresOn.flagged)).toEqual([true, true])
+  })
+
+  it.each(['4/22/2025', '9/30/2027', '4/22/2036'])('is flagged as implausible on %s', (dueOn) => {
+    const [vaccine] = parseText(`Rabies given 4/22/2026, due ${dueOn}`).vaccines
+
+    expect(vaccine.expiresOn.flagReason).toBe('implausibleValue')
+  })
+
+  it('is flagged when two printings disagree', () => {
+    const [vaccine] = parseText(
+      'Rabies given 4/22/2026, due 4/22/2027\nRabies due 4/22/2029',
+    ).vaccines
+
+    expect(vaccine.expiresOn.flagReason).toBe('conflictingValues')
+  })
+})
+
+describe('a lot number', () => {
+  it.each(['A7I2CO1', '24-091 7,'])('is flagged when OCR may have misread "%s"', (lotNo) => {
+    const [vaccine] = parseText(`Rabies given 4/22/2026\nLot ${lotNo}`).vaccines
+
+    expect(vaccine.lotNo.flagReason).toBe('unclearText')
+  })
+})

@@ -1,0 +1,62 @@
+import { getValues, parseText } from '../../../../../test/support/scan_pages'
+
+const INVOICE = `
+  Invoice
+  Date: 10/21/2026
+  Payment due: 11/21/2026
+  Wellness exam       $68.00
+  Nail trim           $12.00
+  Subtotal            $80.00
+  Sales tax            $5.12
+  Invoice total       $85.12
+  Previous balance    $25.00
+  Visa payment       $110.12`
+
+describe('readVisit', () => {
+  it('reads the total including tax', () => {
+    expect(parseText(INVOICE).visit.costCents).toMatchObject({ value: 8512, flagged: false })
+  })
+
+  it('reads the date of the invoice', () => {
+    expect(parseText(INVOICE).visit.date).toMatchObject({ value: '2026-10-21', flagged: false })
+  })
+
+  it('takes the reason from the charged examination', () => {
+    expect(parseText(INVOICE).visit.reason.value).toBe('Wellness exam')
+  })
+
+  it('prefers a printed reason', () => {
+    expect(parseText(`Reason for visit: Limping${INVOICE}`).visit.reason.value).toBe('Limping')
+  })
+
+  it('flags a total that the other amounts do not support', () => {
+    const { visit } = parseText(INVOICE.replace('$85.12', '$35.12'))
+
+    expect(visit.costCents).toMatchObject({ value: 3512, flagged: true })
+  })
+
+  it.each([
+    ['€ 1.156,63', 'EUR'],
+    ['1 156,63 €', 'EUR'],
+    ['£1,156.63', 'GBP'],
+    ['$1,156.63', null],
+  ])('reads the amount %s', (amount, currency) => {
+    const { visit } = parseText(`Invoice\nTotal   ${amount}`)
+
+    expect(getValues(visit)).toMatchObject({ costCents: 115663, currency })
+  })
+
+  it('flags the date of a stay of several days', () => {
+    const { visit } = parseText('Discharge summary\nAdmitted: 11/13/2026\nDischarged: 11/15/2026')
+
+    expect(visit.date.flagReason).toBe('conflictingValues')
+  })
+
+  it.each([
+    'Health certificate\nExam date: 10/21/2026',
+    'Estimate\nDate: 10/21/2026\nTotal   $410.00',
+    'Dog license\nDate: 10/21/2026\nFee paid   $18.00',
+  ])('finds no visit in %j', (text) => {
+    expect(parseText(text).visit).toBeNull()
+  })
+})
