@@ -11,7 +11,7 @@ export interface BoardingGap {
   recordType: 'pet' | 'vaccine' | 'weight' | 'ownerContact' | 'vet'
 }
 
-export interface VaccineWarning {
+interface VaccineWarning {
   dose: DoseSummary
   message: string
 }

@@ -18,7 +18,7 @@ export interface CardField {
   value: string
 }
 
-export interface VaccineCardContent {
+interface VaccineCardContent {
   /** A wallet replaces the pass that has the same serial number. */
   serialNumber: string
   petName: string

@@ -11,6 +11,12 @@ import {
   selectOption,
   toggleSwitch,
 } from '../../../test/support/render_app'
+import {
+  launchConnected,
+  launchPeer,
+  listServerFiles,
+  syncDevices,
+} from '../../../test/support/sync_devices'
 
 const RECORDS = [buildPet(), buildVaccine()]
 
@@ -94,6 +100,15 @@ describe("a read-only pet's boarding kit", () => {
 })
 
 describe('the share pack page', () => {
+  /** Returns a function that restores the blob. */
+  function removeServerBlob(device) {
+    const { files } = device.ports.cloud.server
+    const [key] = listServerFiles(device, 'blobs')
+    const content = files.get(key)
+    files.delete(key)
+    return () => files.set(key, content)
+  }
+
   it('leaves out a section that is switched off', async () => {
     const ports = await openExport('Share pack')
     await toggleSwitch('Vaccines')
@@ -109,6 +124,25 @@ describe('the share pack page', () => {
     await selectOption('For a clinic')
 
     expect(screen.getByText('Blood panel: Not downloaded yet')).toBeVisible()
+  })
+
+  it('includes a document that is downloaded while the page is open', async () => {
+    const document = buildDocument()
+    const uploader = await launchConnected({ records: [buildPet()] })
+    await uploader.ports.documentFiles.write(document.filePath, 'scan')
+    await uploader.records.saveRecord(document)
+    await syncDevices(uploader)
+    const restoreBlob = removeServerBlob(uploader)
+    const { launcher, ports } = await launchPeer(uploader)
+    launcher.stop()
+    await openExport('Share pack', { ports })
+    await selectOption('For a clinic')
+    await pressButton('Full preview')
+
+    restoreBlob()
+    await runAndSettle(ports.lifecycle.enterForeground)
+
+    expect(getPreviewText('Medical history preview')).toContain('2026-12-14 Blood panel.jpg')
   })
 })
 
