@@ -1,4 +1,4 @@
-import type { PetDocument } from '../documents/document'
+import { getContentPaths, JPEG_MIME, type PetDocument } from '../documents/document'
 import type { ExportRequest } from './export_request'
 import type { PetHistory } from './pet_history'
 
@@ -46,7 +46,7 @@ function planCertificates(history: PetHistory, findFileSize: FindFileSize): Atta
   let remainingByteCount = MAX_CERTIFICATE_MEGABYTES * 1_000_000
   return getCertificates(history).map((document) => {
     const attachment = toAttachment(document, findFileSize)
-    if (!document.mime.startsWith('image/')) return { ...attachment, omission: 'notPhoto' }
+    if (document.mime !== JPEG_MIME) return { ...attachment, omission: 'notPhoto' }
     if (attachment.omission) return attachment
 
     const byteCount = attachment.filePaths.reduce((sum, path) => sum + (findFileSize(path) ?? 0), 0)
@@ -57,7 +57,7 @@ function planCertificates(history: PetHistory, findFileSize: FindFileSize): Atta
 }
 
 function toAttachment(document: PetDocument, findFileSize: FindFileSize): Attachment {
-  const filePaths = [document.filePath, ...(document.extraPagePaths ?? [])]
+  const filePaths = getContentPaths(document)
   const isDownloaded = filePaths.every((path) => findFileSize(path) !== undefined)
   return { document, filePaths, omission: isDownloaded ? undefined : 'notDownloaded' }
 }

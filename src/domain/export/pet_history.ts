@@ -3,7 +3,7 @@ import { sortDescending } from '../common/collections'
 import { getEmergencyVets } from '../contacts/emergency_vets'
 import type { OwnerContact } from '../contacts/owner_contact'
 import type { Vet } from '../contacts/vet'
-import type { PetDocument } from '../documents/document'
+import { sortNewestFirst, type PetDocument } from '../documents/document'
 import { isMedicationActive, type Medication } from '../medications/medication'
 import type { Pet } from '../pets/pet'
 import type { Vaccine } from '../vaccines/vaccine'
@@ -51,9 +51,7 @@ export function getPetHistory(index: VaultIndex, pet: Pet, today: CalendarDate):
     pastMedications: medications.filter((medication) => !isMedicationActive(medication, today)),
     visits,
     weights: sortWeightEntries(getPetRecords(index, pet.id, 'weight')),
-    documents: [...getPetRecords(index, pet.id, 'document')].sort(
-      (left, right) => right.createdAt - left.createdAt,
-    ),
+    documents: sortNewestFirst(getPetRecords(index, pet.id, 'document')),
     owner: findOwnerContact(index),
     emergencyVets: getEmergencyVets(index, pet.id),
     regularVet: routineRecords.map(({ vetId }) => vetsById.get(vetId)).find(Boolean),

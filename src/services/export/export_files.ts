@@ -1,3 +1,4 @@
+import { PDF_MIME } from '@/domain/documents/document'
 import type { ExportJob } from '@/domain/export/export_job'
 import { getExportBaseName, nameAttachmentFiles } from '@/domain/export/file_names'
 import { getPaperSize } from '@/domain/export/paper_size'
@@ -41,7 +42,7 @@ export async function writeExportFile(ports: ExportFilePorts, job: ExportJob): P
   const html = await renderExportHtml(ports, job)
   const pdfUri = await pdfPrinter.printToFile(html, getPaperSize(context.regionCode))
   await cacheFiles.importFile(pdfUri, pdfPath)
-  if (request.kind !== 'clinicPack') return { path: pdfPath, mimeType: 'application/pdf' }
+  if (request.kind !== 'clinicPack') return { path: pdfPath, mimeType: PDF_MIME }
 
   const zipPath = `${EXPORT_DIRECTORY}/${baseName}.zip`
   await writeZip(clock, { store: cacheFiles, path: zipPath }, async (zip) => {
