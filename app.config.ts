@@ -15,6 +15,9 @@ const VARIANTS = {
   production: { name: 'Tailkeep', applicationId: 'app.tailkeep', scheme: 'tailkeep' },
 }
 
+/** Version 1.2.3 is build 1002003. */
+const BUILD_NUMBER = version.split('.').reduce((number, part) => number * 1000 + Number(part), 0)
+
 const CAMERA_USAGE = 'Tailkeep uses the camera to photograph your pet and their vet documents.'
 const PHOTOS_USAGE =
   'Tailkeep opens the photos that you choose of your pet and their vet documents.'
@@ -37,7 +40,12 @@ function readHttpsUrl(name: string): string | undefined {
 }
 
 export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig {
-  const { name, applicationId, scheme } = VARIANTS[variantName]
+  const includedTier = readChoice('INCLUDED_TIER', ['free', 'paid'])
+  // The paid-up-front edition is a separate store listing, so it needs identifiers of its own.
+  const editionSuffix = includedTier === 'paid' ? '.paid' : ''
+  const { name } = VARIANTS[variantName]
+  const applicationId = VARIANTS[variantName].applicationId + editionSuffix
+  const scheme = VARIANTS[variantName].scheme + editionSuffix
   return {
     name,
     slug: 'tailkeep',
@@ -51,6 +59,7 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
     primaryColor: LIGHT_THEME.colors.primary,
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE },
       privacyManifests: {
@@ -69,6 +78,7 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
     },
     android: {
       package: applicationId,
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive_icon.png',
         monochromeImage: './assets/adaptive_icon.png',
@@ -121,7 +131,7 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
     ],
     extra: {
       scheme,
-      includedTier: readChoice('INCLUDED_TIER', ['free', 'paid']),
+      includedTier,
       passSignerUrl: readHttpsUrl('PASS_SIGNER_URL'),
       oauthIssuer: readHttpsUrl('OAUTH_ISSUER'),
       oauthClientId: process.env.OAUTH_CLIENT_ID,
