@@ -15,6 +15,8 @@ export interface InsightsState {
   endpoint?: InsightsEndpoint
   /** The address that the user saw on the opt-in sheet and agreed to. */
   approvedAddress?: string
+  /** The user opted in without the saved endpoint, so only Settings goes on offering it. */
+  isEndpointDeclined: boolean
   outcomesByPetId: Record<string, RequestOutcome | undefined>
   dismissals: Dismissal[]
   /** Every identifier seen since opting in. Old text can still name a renamed or erased pet. */
@@ -25,6 +27,7 @@ export interface InsightsState {
 export const OPTED_OUT_STATE: InsightsState = {
   isEnabled: false,
   approvedAddress: undefined,
+  isEndpointDeclined: false,
   outcomesByPetId: {},
   dismissals: [],
   pastIdentifiers: [],
@@ -62,6 +65,7 @@ export function applyEndpoint(state: InsightsState, endpoint: InsightsEndpoint):
     ...state,
     endpoint,
     approvedAddress: isSameAddress ? state.approvedAddress : undefined,
+    isEndpointDeclined: false,
     outcomesByPetId: filterOutcomes(state, ({ status }) => isSameModel && status !== 'failed'),
   }
 }

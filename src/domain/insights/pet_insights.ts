@@ -41,7 +41,8 @@ export function getPetInsights(
 }
 
 function getModelState(history: PetHistory, state: InsightsState): ModelState {
-  if (!state.endpoint || !hasEnoughRecords(history)) return { status: 'unused' }
+  if (!state.endpoint || state.isEndpointDeclined || !hasEnoughRecords(history))
+    return { status: 'unused' }
   if (needsApproval(state)) return { status: 'needsApproval' }
   return state.outcomesByPetId[history.pet.id] ?? { status: 'loading' }
 }

@@ -43,7 +43,8 @@ export function createInsightsService(ports: Ports, core: CoreServices): Insight
     store,
     load: store.load,
     start: () => combineSubscriptions(trackHousehold(core, store), requests.start()),
-    optIn: (approvedAddress) => store.update({ isEnabled: true, approvedAddress }),
+    optIn: (approvedAddress) =>
+      store.update({ isEnabled: true, approvedAddress, isEndpointDeclined: !approvedAddress }),
     optOut: () => store.update(OPTED_OUT_STATE),
     async saveEndpoint(values) {
       const endpoint = toEndpoint(values)

@@ -13,6 +13,7 @@ async function openLocalSheet(app) {
 async function saveServiceAfterOptingIn(app) {
   await openPatterns(app, 'Moss')
   await app.waitForText('Discuss with your vet')
+  await app.page.reload()
   await saveService(app)
 }
 
@@ -23,7 +24,7 @@ export const SCENES = {
   patterns_sheet_endpoint_end: async (app) => {
     await openConsentSheet(app)
     await app.waitUntilStable()
-    await app.scrollToText('Not now')
+    await app.getButton('Not now').evaluate((button) => button.scrollIntoView({ block: 'nearest' }))
   },
   patterns_weight: (app) => openPatterns(app, 'Moss'),
   patterns_season: (app) => openPatterns(app, 'Biscuit'),
@@ -62,6 +63,7 @@ export const SCENES = {
   },
   patterns_form: (app) => app.openSetting('AI service'),
   patterns_form_invalid: async (app) => {
+    await app.launchWithSample()
     await saveService(app)
     await app.pressTab('Settings')
     await app.pressButton('AI service')

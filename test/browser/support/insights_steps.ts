@@ -4,8 +4,10 @@ export async function openPatterns(app, petName) {
   await app.pressDialogButton('Turn on Patterns')
 }
 
+/** Starts and ends on the Pets list. */
 export async function saveService(app) {
-  await app.openSetting('AI service')
+  await app.pressTab('Settings')
+  await app.pressButton('AI service')
   await app.fillField('Address', 'ai.example.com')
   await app.fillField('Model', 'example-model')
   await app.fillField('API key', 'example-key')
@@ -16,6 +18,7 @@ export async function saveService(app) {
 }
 
 export async function openConsentSheet(app) {
+  await app.launchWithSample()
   await saveService(app)
   await app.pressButton('Moss')
   await app.pressButton('Try Patterns')

@@ -115,6 +115,15 @@ describe('the Patterns card with an endpoint', () => {
     expect(screen.getByText('This pattern is gone')).toBeVisible()
   })
 
+  it('does not ask again after the user has opted in without AI', async () => {
+    await openWithEndpoint(({ insights }) => insights.optOut())
+    await pressButton('Try Patterns')
+
+    await pressButton('Turn on without AI')
+
+    expect(screen.queryByText('AI insights need your OK')).toBeNull()
+  })
+
   it('shows that a call is running', async () => {
     await openWithEndpoint(({ ports }) => (ports.insightsClient.isUnresponsive = true))
 
@@ -149,6 +158,7 @@ describe('the Patterns card with an endpoint', () => {
     async (text) => {
       await openWithEndpoint(async ({ insights, records }) => {
         await insights.optIn(undefined)
+        await insights.saveEndpoint(ENDPOINT)
         await records.saveRecord(buildVisit({ petId: 'moss', reason: 'Moss is limping' }))
       })
 
