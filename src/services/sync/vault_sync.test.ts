@@ -44,6 +44,14 @@ describe('incoming records', () => {
     })
   })
 
+  it('reach the widget', async () => {
+    const device = await launchConnected({ records: [buildPet(), buildVaccine()] })
+
+    const peer = await launchPeer(device)
+
+    expect(peer.ports.widgetStore.getTitles()).toEqual(['Rabies'])
+  })
+
   it('are stored only when well formed', async () => {
     const device = await launchConnected()
     const pet = buildPet()
@@ -64,6 +72,17 @@ describe('incoming records', () => {
     await syncDevices(device)
 
     expect(device.vault.getRecord('biscuit')).toBeDefined()
+  })
+
+  it('are not requested again while their upload stays truncated', async () => {
+    const device = await launchConnected()
+    writeForeignBatch(device, '{"formatVersion":1,"rec')
+    await syncDevices(device)
+    device.ports.cloud.requests = []
+
+    await syncDevices(device)
+
+    expect(device.ports.cloud.requests).toHaveLength(2)
   })
 
   it('ask for an update for as long as their format is newer', async () => {

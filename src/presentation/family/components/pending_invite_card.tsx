@@ -24,22 +24,20 @@ export function PendingInviteCard({
         leading={<IconCircle icon={MailClock} tone="warning" />}
         title={name}
         subtitle="Hasn't joined yet"
-        trailing={
-          <ConfirmedTaskButton
-            isCompact
-            label="Withdraw"
-            accessibilityLabel={`Withdraw the invite to ${name}`}
-            dialog={{
-              icon: MailX,
-              title: 'Withdraw this invite?',
-              message: `${name} will lose access to the Tailkeep folder in your cloud.`,
-              confirmLabel: 'Withdraw',
-            }}
-            onConfirm={onWithdraw}
-          />
-        }
       />
       <Notice message={`To join, they open Tailkeep and sign in to ${hostName}.`} />
+      <ConfirmedTaskButton
+        isCompact
+        label="Withdraw invite"
+        accessibilityLabel={`Withdraw invite to ${name}`}
+        dialog={{
+          icon: MailX,
+          title: 'Withdraw this invite?',
+          message: `${name} will lose access to the Tailkeep folder in your cloud.`,
+          confirmLabel: 'Withdraw',
+        }}
+        onConfirm={onWithdraw}
+      />
     </Card>
   )
 }

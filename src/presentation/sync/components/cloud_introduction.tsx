@@ -19,14 +19,14 @@ export function CloudIntroduction(): ReactElement {
             right={{ icon: Cloud, tone: 'visit' }}
           />
         }
-        title="The same records on every phone"
+        title="Your pets on every phone"
         message="Sync through a cloud drive that you already have. It's free and optional."
       />
       <RowCard>
         <ListRow
           leading={<IconCircle icon={Server} tone="visit" />}
           title="Any WebDAV drive"
-          subtitle="Such as Nextcloud, ownCloud or a home server"
+          subtitle="Such as Nextcloud or a home server"
         />
         <ListRow
           leading={<IconCircle icon={ShieldCheck} tone="medication" />}

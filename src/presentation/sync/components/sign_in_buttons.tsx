@@ -2,20 +2,18 @@ import type { ReactElement } from 'react'
 import { getHostName } from '@/domain/sync/cloud_account'
 import { usePorts, useServices } from '@/hooks/app_context'
 import { Button } from '../../components/button'
-import { useShowToast } from '../../components/feedback/toast'
 import { useRootNavigation } from '../../navigation/routes'
 import { useCloudTask } from '../use_cloud_task'
 
 /** Browser sign-in is offered only when the build configures an OAuth issuer. */
 export function SignInButtons(): ReactElement {
-  const { authorizer } = usePorts()
+  const { authorizer, haptics } = usePorts()
   const { sync } = useServices()
   const navigation = useRootNavigation()
-  const showToast = useShowToast()
   const { isBusy, runCloudTask } = useCloudTask()
 
   async function connectInBrowser(): Promise<void> {
-    if (await sync.connectInBrowser()) showToast('Connected')
+    if (await sync.connectInBrowser()) haptics.playFeedback('success')
   }
 
   return (
