@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { DISCLAIMER } from '@/domain/settings/disclaimer'
 import { useServices } from '@/hooks/app_context'
 import { useNotificationPermission } from '@/hooks/use_reminders'
@@ -16,10 +17,14 @@ import type { PageProps } from '../../navigation/routes'
 import { CloudOnboardingRow } from '../../sync/components/cloud_onboarding_row'
 import { NotificationPermissionRow } from '../components/notification_permission_row'
 
+/** On a shorter screen the artwork would push the two setup rows out of view. */
+const MIN_HEIGHT_FOR_ARTWORK = 640
+
 export function OnboardingPage({ navigation }: PageProps<'Onboarding'>): ReactElement {
   const { notifications, settings, reportError } = useServices()
   const permission = useNotificationPermission()
   const isFocused = useIsFocused()
+  const { height } = useWindowDimensions()
   const runTask = useRunTask()
 
   async function acceptDisclaimer(): Promise<void> {
@@ -39,7 +44,7 @@ export function OnboardingPage({ navigation }: PageProps<'Onboarding'>): ReactEl
     >
       {isFocused && <StatusBar style="auto" />}
       <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>
-        <HouseholdArtwork />
+        {height >= MIN_HEIGHT_FOR_ARTWORK && <HouseholdArtwork />}
         <Text role="heading" variant="display" align="center">
           Every record and due date, in your pocket
         </Text>
