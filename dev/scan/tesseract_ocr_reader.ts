@@ -4,6 +4,8 @@ import type { OcrReader } from '@/ports/scan/ocr_reader'
 
 /** A gap of this many line heights separates two cells of a table row. */
 const MIN_CELL_GAP = 1.2
+/** A local threshold, which copes with a shadow across the page. */
+const SAUVOLA_THRESHOLDING = '2'
 
 async function startWorker(): Promise<Worker> {
   const worker = await createWorker('eng', OEM.LSTM_ONLY, {
@@ -13,7 +15,10 @@ async function startWorker(): Promise<Worker> {
     // The default cache shares its IndexedDB store with the preview's files.
     cacheMethod: 'none',
   })
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT })
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.SPARSE_TEXT,
+    thresholding_method: SAUVOLA_THRESHOLDING,
+  })
   return worker
 }
 

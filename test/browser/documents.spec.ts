@@ -9,9 +9,9 @@ test('an added photo is found by the text printed in it', async ({ app, page }) 
   await app.getButton('View page 1').waitFor()
   await app.pressButton('Save document')
 
-  await page.getByRole('searchbox', { name: 'Search titles' }).fill('bordetella')
+  await page.getByRole('searchbox', { name: 'Search titles' }).fill('heartgard')
 
-  await expect(app.getButton(/invoice.*“.*Bordetella/i)).toBeVisible({ timeout: 90_000 })
+  await expect(app.getButton(/invoice.*“.*Heartgard/i)).toBeVisible({ timeout: 90_000 })
 })
 
 test('a double tap zooms a photo', async ({ app, page }) => {

@@ -3,6 +3,7 @@ import {
   chooseFiles,
   INVOICE_PHOTO,
   openScanTab,
+  scanLines,
   scanPhoto,
   scanWithCamera,
 } from '../support/document_steps'
@@ -29,6 +30,16 @@ export const SCENES = {
     await openScanTab(app, 'Camera denied')
     await app.pressButton('Scan a document')
   },
+  scan_camera_unavailable: async (app) => {
+    await openScanTab(app, 'Camera unavailable')
+    await app.pressButton('Scan a document')
+    await app.waitForText("Couldn't start the camera")
+  },
+  scan_failed: async (app) => {
+    await openScanTab(app, 'OCR fails')
+    await chooseFiles(app, 'Choose photos', BLANK_PHOTO)
+    await app.waitForText('Try again')
+  },
   scan_reading: async (app) => {
     await openScanTab(app, 'OCR never finishes')
     await chooseFiles(app, 'Choose photos', [INVOICE_PHOTO, BLANK_PHOTO])
@@ -43,6 +54,22 @@ export const SCENES = {
     await app.selectOption('Biscuit')
     await app.pressButton('Confirm and save')
   },
+  scan_review_no_records: (app) =>
+    scanLines(app, [
+      'Harbor Street Library',
+      'Opening hours have changed this winter.',
+      'Please return your books at the front desk.',
+    ]),
+  scan_review_missing_expiry: async (app) => {
+    await scanLines(app, [
+      'Certificate of Vaccination',
+      'Patient: Moss',
+      'Vaccine: Rabies',
+      'Date vaccinated: 03/06/2026',
+    ])
+    await app.selectOption('Mar 6, 2026')
+    await app.scrollToText("Expires: we didn't find this")
+  },
   scan_review_duplicate: async (app) => {
     await reviewCertificate(app)
     await app.selectOption('Jan 5, 2026')
@@ -51,5 +78,14 @@ export const SCENES = {
     await scanWithCamera(app)
     await app.getText('Saved 1 record').waitFor({ state: 'hidden' })
   },
-  scan_review_invoice: (app) => scanPhoto(app, INVOICE_PHOTO),
+  scan_review_invoice: async (app) => {
+    await scanPhoto(app, INVOICE_PHOTO)
+    await app.scrollToText('Reminder · Included')
+  },
+  scan_photo: async (app) => {
+    await openScanTab(app)
+    await app.pressButton('Scan a document')
+    await app.pressButton('Take photo')
+    await app.getButton('View page 1').click({ position: { x: 10, y: 50 } })
+  },
 }

@@ -34,8 +34,18 @@ export async function scanWithCamera(app) {
   await waitForScanOutcome(app)
 }
 
-export async function scanPhoto(app, path, expectedHeading) {
+export async function scanPhoto(app, file, expectedHeading) {
   await openScanTab(app)
-  await chooseFiles(app, 'Choose photos', path)
+  await chooseFiles(app, 'Choose photos', file)
   await waitForScanOutcome(app, expectedHeading)
+}
+
+/** Scans an image of `lines`. */
+export async function scanLines(app, lines) {
+  const sheet = await app.page.context().newPage()
+  await sheet.setViewportSize({ width: 800, height: 1000 })
+  await sheet.setContent(`<body style="margin: 60px; font: 28px/2 Arial">${lines.join('<br>')}`)
+  const buffer = await sheet.screenshot()
+  await sheet.close()
+  await scanPhoto(app, { name: 'sheet.png', mimeType: 'image/png', buffer })
 }

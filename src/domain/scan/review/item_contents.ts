@@ -7,15 +7,9 @@ import type {
   ParsedVisit,
   ParsedWeight,
 } from '../parsed_scan'
+import { ABSENT_FIELD } from '../parser/fields'
 import { toReviewField } from './review_field'
 import type { ItemContent, ReviewContext } from './review_item'
-
-const ABSENT_FIELD: ParsedField<string> = {
-  value: null,
-  flagged: false,
-  flagReason: null,
-  source: null,
-}
 
 export function getItemContents(scan: ParsedScan, context: ReviewContext): ItemContent[] {
   return [
@@ -104,9 +98,11 @@ function toMedicationContent(medication: ParsedMedication): ItemContent {
       toReviewField('name', medication.name, 'required'),
       toReviewField('dose', medication.dose, 'required'),
       toReviewField('frequency', medication.frequency, 'required'),
-      toReviewField('instructions', medication.instructions, 'optional'),
       toReviewField('startOn', medication.startOn, 'required'),
+      // Unless it is asked, a finished course would appear as current on a sitter's care sheet.
+      toReviewField('endOn', ABSENT_FIELD, 'expected'),
       toReviewField('refillOn', medication.refillOn, 'optional'),
+      toReviewField('instructions', medication.instructions, 'optional'),
     ],
   }
 }

@@ -98,7 +98,7 @@ export function toItemDraft(
     }
     case 'medication': {
       const frequency = values.frequency as Frequency
-      return toMedicationDraft({ ...values, frequency, endOn: '', active: true }, petId)
+      return toMedicationDraft({ ...values, frequency, active: true }, petId)
     }
   }
 }

@@ -14,6 +14,7 @@ export type FieldName =
   | 'frequency'
   | 'instructions'
   | 'startOn'
+  | 'endOn'
   | 'refillOn'
 
 export type Question = FlagReason | 'unreadable' | 'missing'

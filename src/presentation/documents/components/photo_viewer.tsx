@@ -48,7 +48,7 @@ export function PhotoViewer({
           <Animated.View testID="zoomed-page" style={[styles.page, animatedStyle]}>
             <Image
               accessible
-              alt={pageLabel}
+              accessibilityLabel={pageLabel}
               source={{ uri: uris[pageIndex] }}
               contentFit="contain"
               // Downscaling to the view's size would blur the page when it is zoomed.

@@ -22,6 +22,7 @@ export function PhotoThumbnail({ uri, width }: { uri: string; width?: number }):
         recyclingKey={uri}
         cachePolicy="memory"
         contentPosition="top"
+        enforceEarlyResizing
         style={StyleSheet.absoluteFill}
       />
     </ThumbnailFrame>

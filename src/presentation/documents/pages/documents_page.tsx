@@ -106,7 +106,7 @@ function NoDocuments({ pet }: PetTabProps): ReactElement {
   const addAction = useAddAction(pet.id)
   const content = {
     artwork: <BadgedAvatar pet={pet} badge={RECORD_ICONS.document} />,
-    message: 'Keep certificates, lab results and insurance papers ready to show or send.',
+    message: 'Keep certificates, lab results and policies ready to show or send.',
   }
   if (tier === 'free') return <LockedState {...content} title="Every paper in one place" />
   return <EmptyState {...content} title="No documents yet" action={addAction} />

@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { listFiles, queuePickedPhotos } from '../../../../test/fakes/document_fakes'
-import { pressButton, runAndSettle, toggleSwitch } from '../../../../test/support/render_app'
+import { buildCat, buildPet } from '../../../../test/support/builders'
+import {
+  pressButton,
+  renderApp,
+  runAndSettle,
+  toggleSwitch,
+} from '../../../../test/support/render_app'
 import { buildCertificatePage } from '../../../../test/support/scan_builders'
 import { openScanTab } from '../../../../test/support/scan_steps'
 
@@ -24,6 +30,20 @@ it('turns on the torch', async () => {
   await toggleSwitch('Torch')
 
   expect(screen.getByTestId('camera-preview')).toHaveProp('isTorchOn', true)
+})
+
+it("opens the named pet after a scan that began on another pet's timeline", async () => {
+  const ports = await renderApp({ records: [buildPet(), buildCat()] })
+  ports.ocrReader.read.mockResolvedValue(buildCertificatePage())
+  await pressButton('Biscuit')
+  await pressButton('Add record')
+  await pressButton('Scan a document')
+  await pressButton('Take photo')
+  await pressButton('Read 1 page')
+
+  await pressButton('Confirm and save')
+
+  expect(screen.getByText('Certificate attached')).toBeOnTheScreen()
 })
 
 describe('with two pages taken', () => {

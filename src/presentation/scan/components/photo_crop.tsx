@@ -39,12 +39,21 @@ export function PhotoCrop({ label, pages, source }: PhotoCropProps): ReactElemen
     <Touchable
       aria-label={`Show ${label} in the photo`}
       onPress={() => openPhoto(source.pageIndex)}
-      style={styles.crop}
+      style={styles.frame}
     >
-      <View style={[styles.page, getPositionStyle(WHOLE_PAGE, region)]}>
-        <Image alt="" source={{ uri }} cachePolicy="memory" style={imageStyle} />
+      <View aria-hidden style={styles.region}>
+        <View style={[styles.page, getPositionStyle(WHOLE_PAGE, region)]}>
+          <Image
+            alt=""
+            // With a fixed source size and no downscaling, all crops of a page share one bitmap.
+            source={{ uri, width, height }}
+            allowDownscaling={false}
+            cachePolicy="memory"
+            style={imageStyle}
+          />
+        </View>
+        <View style={[styles.highlight, getPositionStyle(source.box, region)]} />
       </View>
-      <View style={[styles.highlight, getPositionStyle(source.box, region)]} />
     </Touchable>
   )
 }
@@ -65,15 +74,14 @@ function getPositionStyle(box: OcrBox, region: OcrBox): ViewStyle {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  crop: {
-    width: '100%',
-    aspectRatio: CROP_ASPECT_RATIO,
+  frame: {
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: 8,
     backgroundColor: colors.card,
   },
+  region: { width: '100%', aspectRatio: CROP_ASPECT_RATIO },
   page: { alignItems: 'center', justifyContent: 'center' },
   highlight: {
     borderRadius: 2,

@@ -26,6 +26,8 @@ const TEXT_INPUT_PROPS: Partial<Record<FieldName, TextInputProps>> = {
   instructions: { multiline: true, enterKeyHint: 'enter' },
 }
 
+const MARK_CLEARANCE = { paddingRight: 34 }
+
 interface ReviewInputProps extends FieldEditorProps {
   isInvalid: boolean
 }
@@ -67,7 +69,7 @@ function TypedInput({ label, field, isInvalid, onAnswer }: ReviewInputProps): Re
       style={[
         inputStyles.box,
         inputStyles.text,
-        styles.input,
+        MARK_CLEARANCE,
         inputProps?.multiline && inputStyles.multiline,
         isFocused && inputStyles.focused,
         isInvalid && inputStyles.invalid,
@@ -93,7 +95,7 @@ function PickedInput({ isInvalid, ...editorProps }: ReviewInputProps): ReactElem
       <Touchable
         aria-label={`${label}: ${text}`}
         onPress={() => setIsPicking(true)}
-        style={[inputStyles.box, styles.input, isInvalid && inputStyles.invalid]}
+        style={[inputStyles.box, MARK_CLEARANCE, isInvalid && inputStyles.invalid]}
       >
         <Text color={valueText ? 'text' : 'muted'}>{text}</Text>
       </Touchable>
@@ -120,7 +122,6 @@ function getPlaceholder(field: ReviewField, prompt: string): string {
 }
 
 const styles = StyleSheet.create({
-  input: { paddingRight: 34 },
   mark: {
     position: 'absolute',
     top: 0,

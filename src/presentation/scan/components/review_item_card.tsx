@@ -56,10 +56,7 @@ export const ReviewItemCard = memo(function ReviewItemCard({
         <SwitchRow
           leading={<IconCircle {...RECORD_ICONS[kind === 'reminder' ? 'customReminder' : kind]} />}
           title={name || ITEM_LABELS[kind]}
-          subtitle={joinDetails([
-            name && ITEM_LABELS[kind],
-            isIncluded ? 'Will be saved' : 'Left out',
-          ])}
+          subtitle={joinDetails([name && ITEM_LABELS[kind], isIncluded ? 'Included' : 'Left out'])}
           value={isIncluded}
           onChange={() => onChange({ ...item, isIncluded: !isIncluded })}
         />

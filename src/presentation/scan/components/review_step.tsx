@@ -24,6 +24,7 @@ import { Screen } from '../../components/screen/screen'
 import { Text } from '../../components/text'
 import { describeUnresolvedFields } from '../review_texts'
 import { useSaveScan } from '../use_save_scan'
+import { ManualEntryButton } from './manual_entry_button'
 import { PetMatchCard } from './pet_match_card'
 import { ReviewItemCard } from './review_item_card'
 import { ReviewSummary } from './review_summary'
@@ -101,7 +102,10 @@ export function ReviewStep({
           onSelect={(petId) => setReview(selectPet(review, petId, context))}
         />
         {review.items.length === 0 && (
-          <Notice message="We read the text, but found no vaccine, visit, weight or medication in it. You can still keep it in Docs." />
+          <>
+            <Notice message="We found no vaccine, visit, weight or medication in the text. You can still keep the document." />
+            <ManualEntryButton petId={pet?.id} />
+          </>
         )}
         {review.items.map((item) => (
           <ReviewItemCard
