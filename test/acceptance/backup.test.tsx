@@ -56,6 +56,15 @@ describe('creating a backup on the free tier', () => {
     expect(screen.getByText(/^Missing: Biscuit's photo, Blood panel\./)).toBeOnTheScreen()
   })
 
+  it('tells a family member that their private pets are left out', async () => {
+    await openBackupPage({
+      ...HOUSEHOLD,
+      settings: { openVault: { name: 'family', role: 'member' } },
+    })
+
+    expect(screen.getByText(/Pets you kept private aren't included/)).toBeOnTheScreen()
+  })
+
   it('names the limit when the vault exceeds it', async () => {
     const ports = await openBackupPage(HOUSEHOLD)
     jest.spyOn(ports.documentFiles, 'getSize').mockReturnValue(1_500_000_000)
@@ -123,7 +132,7 @@ describe('restoring a backup', () => {
   })
 
   it("is not offered in a removed member's read-only copy", async () => {
-    const openVault = { name: 'personal', role: 'removedMember' }
+    const openVault = { name: 'family', role: 'removedMember' }
     await openBackupPage({ ...HOUSEHOLD, settings: { openVault } })
 
     await pressButton('Restore a backup')

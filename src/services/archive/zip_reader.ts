@@ -6,8 +6,8 @@ import { ZipError } from './zip_error'
 
 const STORED = 0
 const DEFLATED = 8
-/** Deflate expands its input about 1,000 times at most, so this bounds a chunk at about 4 MB. */
-const DEFLATED_CHUNK_BYTES = 4 * 1024
+/** Deflate expands its input about 1,000 times at most, so this bounds a chunk at 17 MB. */
+const DEFLATED_CHUNK_BYTES = 16 * 1024
 
 /** Yields the content of `entry`, never beyond its declared size. It does not verify the CRC. */
 export function* readEntryChunks(file: ZipFile, entry: ZipEntry): Generator<Uint8Array> {

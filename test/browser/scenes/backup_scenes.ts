@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs'
+import { expect } from '@playwright/test'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 import {
   chooseBackup,
@@ -51,8 +52,9 @@ async function restoreOnEmptyApp(app, digestOutcome, expectedText) {
   await app.waitForText(expectedText)
 }
 
-/** Leaves another screen of Settings for the Backup screen. */
+/** Leaves another screen of Settings for the Backup screen, once its toast has gone. */
 async function returnToBackup(app) {
+  await expect(app.getText(/^(Deleted|You joined the family)$/)).toBeHidden()
   await app.pressButton(/^Back$/)
   await app.pressButton('Backup and restore')
 }
@@ -61,12 +63,17 @@ async function deleteVetThenOpenBackup(app) {
   await app.pressButton('Okafor')
   await app.pressButton('Delete')
   await app.pressDialogButton('Delete')
+  await app.waitForText(/^Deleted$/)
   await returnToBackup(app)
 }
 
 export const SCENES = {
   backup: openBackup,
   backup_empty: openBackupOnEmptyApp,
+  backup_in_family: async (app) => {
+    await joinRobinsFamily(app)
+    await returnToBackup(app)
+  },
   backup_creating: async (app) => {
     await restoreOnEmptyApp(app, undefined, 'Backup restored')
     await app.pressButton(/^Back$/)

@@ -8,6 +8,7 @@ import { formatDate } from '@/domain/calendar/date_format'
 import { getVets } from '@/domain/vault/household'
 import { getHouseholdRecords } from '@/domain/vault/vault_index'
 import { useServices } from '@/hooks/app_context'
+import { useDeviceSettings } from '@/hooks/use_device_settings'
 import { useDisplayContext } from '@/hooks/use_display_context'
 import { useVault } from '@/hooks/use_vault'
 import { Button } from '../../components/button'
@@ -16,6 +17,7 @@ import { EmptyState } from '../../components/empty_state'
 import { HouseholdArtwork } from '../../components/household_artwork'
 import { IconCircle } from '../../components/icon_circle'
 import { ListRow } from '../../components/list_row'
+import { Notice } from '../../components/notice'
 import { Screen } from '../../components/screen/screen'
 import { useRootNavigation } from '../../navigation/routes'
 import { RestoreBackupButton } from './restore_backup_button'
@@ -24,6 +26,7 @@ export function BackupIntroScreen({ onCreate }: { onCreate(): void }): ReactElem
   const navigation = useRootNavigation()
   const { locale } = useDisplayContext()
   const { lastSharedAt } = useStore(useServices().backup.store)
+  const { role } = useDeviceSettings().openVault
   const isEmpty = useVault(
     (index) => getHouseholdRecords(index, 'pet').length === 0 && getVets(index).length === 0,
   )
@@ -53,6 +56,9 @@ export function BackupIntroScreen({ onCreate }: { onCreate(): void }): ReactElem
         </>
       }
     >
+      {role !== 'owner' && (
+        <Notice message="This backs up the family's records. Pets you kept private aren't included." />
+      )}
       <EmptyState
         artwork={<HouseholdArtwork />}
         title="Everything in one file"
