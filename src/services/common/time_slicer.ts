@@ -2,7 +2,7 @@ import type { Clock } from '@/ports/device/clock'
 
 const TIME_SLICE_MS = 50
 
-export interface TimeSlicer {
+interface TimeSlicer {
   /** Lets pending touches and renders run, if the current time slice has elapsed. */
   yieldIfDue(): Promise<void>
 }
