@@ -1,7 +1,7 @@
 import { normalizeText } from '../../../common/text'
 import type { FieldSource } from '../../parsed_scan'
 
-export interface HorizontalRange {
+interface HorizontalRange {
   left: number
   right: number
 }

@@ -4,7 +4,7 @@ import { FIELD_LABEL } from '../vocabulary/field_labels'
 import { SENTENCE_WORD } from '../vocabulary/grammar'
 import { SECTION_RULES, type Section } from '../vocabulary/sections'
 import { classifyText } from '../vocabulary/term_pattern'
-import { VACCINE_TERM } from '../vocabulary/vaccines'
+import { VACCINE_FIELD_WORD, VACCINE_TERM } from '../vocabulary/vaccines'
 import { getBounds, type Bounds, type Cell } from './cell'
 import type { CellGrid } from './cell_grid'
 
@@ -82,7 +82,7 @@ function isLabelRow(cells: readonly Cell[]): boolean {
 }
 
 function isVaccineName({ foldedText }: Cell): boolean {
-  return VACCINE_TERM.test(foldedText) && !/\b(?:date|due|tag|exp)/.test(foldedText)
+  return VACCINE_TERM.test(foldedText) && !VACCINE_FIELD_WORD.test(foldedText)
 }
 
 function isWrappedHeaderLine(cells: readonly Cell[], header: CellGrid): boolean {

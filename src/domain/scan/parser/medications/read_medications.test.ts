@@ -76,6 +76,10 @@ describe('readMedications', () => {
     expect(parseText(text).medications).toEqual([])
   })
 
+  it('flags a drug that only general advice mentions', () => {
+    expect(readMedication('For swelling, give Benadryl every 12 hours.').name.flagged).toBe(true)
+  })
+
   it('keeps an unknown drug that has a strength, flagged', () => {
     expect(readMedication('Libeo 40 mg').name).toMatchObject({ value: 'Libeo', flagged: true })
   })

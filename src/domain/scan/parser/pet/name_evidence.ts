@@ -36,10 +36,10 @@ const ENDS_WITH_INTRODUCTION = concatPatterns(
 const STARTS_WITH_PROPER_NOUN = concatPatterns(
   /^,? (?:[a-z&]{1,12} )?/,
   compileTerms(`
-    street, st, road, rd, lane, ln, avenue, ave, close, court, ct, drive, way, place, park, hills?,
-    creek, valley, ridge, grove, terrace, crescent, boulevard, blvd, county, farm, kennels?, cattery,
-    vets?, veterinary, animal, pet, clinic, hospital, pharmacy, family, household, dvm, vmd, mrcvs,
-    bvsc, mvb, rvn, ltd, llc, inc`),
+    street, st, road, rd, lane, ln, avenue, ave, close, court, ct, drive, way, place, park,
+    hills?, creek, valley, ridge, grove, terrace, crescent, boulevard, blvd, county, farm,
+    kennels?, cattery, vets?, veterinary, animal, pet, clinic, hospital, pharmacy, family,
+    household, dvm, vmd, mrcvs, bvsc, mvb, rvn, ltd, llc, inc`),
 )
 const STARTS_WITH_PREDICATE =
   /^(?:'s| is| was| has| had| needs| received| got| came| weigh[a-z]+|, it's|, \d+)\b/

@@ -3,7 +3,7 @@ import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
 import { areInSameSection } from '../layout/rows'
 import { isInHeader, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
-import { VACCINATION_WORD } from '../vocabulary/vaccines'
+import { SINGLE_DISEASE, VACCINATION_WORD, VACCINE_FIELD_WORD } from '../vocabulary/vaccines'
 import { findLotNumbers } from './lot_numbers'
 import type { Subject } from './subjects'
 import { canBeSameVaccine, createEntries, type VaccineEntry } from './vaccine_entries'
@@ -47,17 +47,25 @@ function assignDates(entries: readonly VaccineEntry[], page: ScanPage): void {
     const isOnlyVaccinationDate =
       date.role === 'given' && namesVaccination(date) && hasOneVaccine(entries)
     for (const owner of owners) {
-      const isInRow = owner.span.row === date.span.row
-      const isCertain = isInRow || isOnlyVaccinationDate
+      const isCertain = owner.span.row === date.span.row || isOnlyVaccinationDate
       owner.dates.push({ ...date, field: flagIf(!isCertain, date.field, 'uncertainLabel') })
-
-      // Names that share a date and have no lots of their own may be a preprinted list.
-      const isShared =
-        owners.length > 1 && owners.some(({ span }) => span.cell !== owner.span.cell || !isInRow)
-      if (isShared && owner.lots.every(({ field }) => field.flagReason === 'uncertainLabel'))
-        owner.isDoubtful = true
+      const hasOwnLot = owner.lots.some(({ field }) => field.flagReason !== 'uncertainLabel')
+      if (!hasOwnLot && mayNotBeDoses(owners, date)) owner.isDoubtful = true
     }
   }
+}
+
+/** Names that share a date can be a preprinted list of options, or the diseases of one product. */
+function mayNotBeDoses(owners: readonly Subject[], date: LabelledDate): boolean {
+  return (
+    owners.length > 1 &&
+    owners.some(
+      ({ span }) =>
+        span.cell !== owners[0]?.span.cell ||
+        span.row !== date.span.row ||
+        SINGLE_DISEASE.test(span.foldedText),
+    )
+  )
 }
 
 /** On a certificate for one vaccine, only an item next to `value` can take it from the vaccine. */
@@ -91,12 +99,14 @@ function canOwnDate({ span, kind }: Subject, date: LabelledDate, page: ScanPage)
   const { role, position } = date
   if (isNamedByHeader(span, date)) return true
   // A header such as "Rabies due" owns only its column.
-  if (isInHeader(span) && /date|due|exp/.test(span.cell.foldedText))
+  if (isInHeader(span) && VACCINE_FIELD_WORD.test(span.cell.foldedText)) {
     return VACCINATION_WORD.test(date.labelText) || date.span.row.index === span.row.index + 1
+  }
   if (span.row === date.span.row || role === 'given' || namesVaccination(date)) return true
   if (role === 'visit' || page.isEstimate) return false
-  if (position === 'column')
+  if (position === 'column') {
     return role === 'due' || isTableTitle(span, page) || areInSameSection(span.row, date.span.row)
+  }
   // On an invoice, a due date that is apart from the vaccine is the payment's.
   if (role === 'due' || role === 'expiry') return !page.hasPrices || followsClosely(date.span, span)
 

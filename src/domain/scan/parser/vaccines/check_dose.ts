@@ -29,5 +29,6 @@ export function checkDose(dose: Dose, today: CalendarDate, birthDate: CalendarDa
   const isSupported =
     interval === 'exact' ||
     [givenOn, expiresOn, dose.lotNo].some(({ value, flagged }) => value && !flagged)
-  return { ...dose, givenOn, expiresOn, isDoubtful: dose.isDoubtful || !isSupported }
+  const isDoubtful = dose.isDoubtful || !isSupported || dose.families.length === 0
+  return { ...dose, givenOn, expiresOn, isDoubtful }
 }

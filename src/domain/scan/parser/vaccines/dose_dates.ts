@@ -17,49 +17,52 @@ interface DoseDates {
 
 /** Sorts the dates of `entry` into given and due. A role that no label states is flagged. */
 export function resolveDoseDates(entry: VaccineEntry, today: CalendarDate): DoseDates {
-  const givenDates = filterByRole(entry.dates, 'given')
-  const dueDates = filterByRole(entry.dates, 'due', 'expiry')
-  const openDates = listOpenDates(entry)
-  const isFuture = ({ field }: LabelledDate): boolean => (field.value ?? '') > today
-
-  if (givenDates.length > 0) {
-    const isAnniversary = ({ field }: LabelledDate): boolean =>
-      givenDates.some((given) => classifyInterval(given.field.value, field.value) === 'exact')
-    const laterDates =
-      dueDates.length > 0 ? [] : openDates.filter((date) => isFuture(date) || isAnniversary(date))
-    // A schedule prints its planned doses like the given ones.
-    const plannedDates = givenDates.filter((date) => isFuture(date) && !date.field.readings)
-    if (dueDates.length > 0 || plannedDates.length === 0) {
-      return { givenDates, dueDates: [...dueDates, ...laterDates.map(markUncertain)] }
-    }
-    return {
-      givenDates: givenDates.filter((date) => !plannedDates.includes(date)),
-      dueDates: plannedDates.map(markUncertain),
-    }
+  const labelled = {
+    givenDates: filterByRole(entry.dates, 'given'),
+    dueDates: filterByRole(entry.dates, 'due', 'expiry'),
   }
+  const openDates = listOpenDates(entry)
+  if (labelled.givenDates.length > 0) return inferDueDates(labelled, openDates, today)
 
-  const [first, ...others] = openDates
-  if (!first) return { givenDates, dueDates }
-  const isDateColumn = openDates.every(({ role }) => role === 'generic')
-  const hasDueDate = filterByRole(dueDates, 'due').some(
+  const hasOwnDueDate = filterByRole(entry.dates, 'due').some(
     ({ span, position }) => span.row === entry.span.row || position === 'column',
   )
-  if (others.length > 0 && !isDateColumn && !hasDueDate) {
+  const isDateColumn = openDates.every(({ role }) => role === 'generic')
+  if (openDates.length > 1 && !isDateColumn && !hasOwnDueDate) {
     const inferred = inferFromOrder(openDates.map(markUncertain), today)
-    return { ...inferred, dueDates: [...dueDates, ...inferred.dueDates] }
+    return { ...inferred, dueDates: [...labelled.dueDates, ...inferred.dueDates] }
   }
 
-  const hasDueStatus = dueDates.length === 0 && DUE_STATUS.test(entry.span.row.foldedText)
-  if (hasDueStatus && !hasAdministrationEvidence(entry)) {
-    return { givenDates, dueDates: openDates.map(markUncertain) }
+  const wasAdministered = hasAdministrationEvidence(entry)
+  const hasDueStatus = labelled.dueDates.length === 0 && DUE_STATUS.test(entry.span.row.foldedText)
+  if (hasDueStatus && !wasAdministered) {
+    return { givenDates: [], dueDates: openDates.map(markUncertain) }
   }
 
-  const isGiven =
-    hasAdministrationEvidence(entry) || (isDateColumn && getSection(entry.span) === 'history')
-  const pastDates = openDates.filter((date) => !isFuture(date))
+  const isGiven = wasAdministered || (isDateColumn && getSection(entry.span) === 'history')
+  const pastDates = openDates.filter((date) => !isFuture(date, today))
+  const givenDates = isGiven ? pastDates : pastDates.map(markUncertain)
+  return inferDueDates({ ...labelled, givenDates }, openDates, today)
+}
+
+/** Without a labelled due date, a future date or the anniversary of a dose stands in for one. */
+function inferDueDates(
+  { givenDates, dueDates }: DoseDates,
+  openDates: readonly LabelledDate[],
+  today: CalendarDate,
+): DoseDates {
+  if (dueDates.length > 0) return { givenDates, dueDates }
+
+  const isAnniversary = ({ field }: LabelledDate): boolean =>
+    filterByRole(givenDates, 'given').some(
+      (given) => classifyInterval(given.field.value, field.value) === 'exact',
+    )
+  const laterDates = openDates.filter((date) => isFuture(date, today) || isAnniversary(date))
+  // A schedule prints its planned doses like the given ones.
+  const plannedDates = givenDates.filter((date) => isFuture(date, today) && !date.field.readings)
   return {
-    givenDates: isGiven ? pastDates : pastDates.map(markUncertain),
-    dueDates: dueDates.length > 0 ? dueDates : openDates.filter(isFuture).map(markUncertain),
+    givenDates: givenDates.filter((date) => !plannedDates.includes(date)),
+    dueDates: [...plannedDates, ...laterDates].map(markUncertain),
   }
 }
 
@@ -78,15 +81,18 @@ function inferFromOrder(dates: readonly LabelledDate[], today: CalendarDate): Do
   const firstValue = sorted[0]?.field.value ?? null
   const lastValue = sorted[sorted.length - 1]?.field.value ?? null
   const hasSharedHeader = dates.every(({ position }) => position === 'column')
-
-  if (
-    hasSharedHeader ||
-    (dates.length === 2 && classifyInterval(firstValue, lastValue) === 'exact')
-  ) {
+  const isExactPair = dates.length === 2 && classifyInterval(firstValue, lastValue) === 'exact'
+  if (hasSharedHeader || isExactPair) {
     return { givenDates: sorted.slice(0, 1), dueDates: sorted.slice(-1) }
   }
-  const givenDates = sorted.filter(({ field }) => (field.value ?? '') <= today)
-  return { givenDates, dueDates: sorted.filter((date) => !givenDates.includes(date)) }
+  return {
+    givenDates: sorted.filter((date) => !isFuture(date, today)),
+    dueDates: sorted.filter((date) => isFuture(date, today)),
+  }
+}
+
+function isFuture({ field }: LabelledDate, today: CalendarDate): boolean {
+  return field.value !== null && field.value > today
 }
 
 function markUncertain(date: LabelledDate): LabelledDate {

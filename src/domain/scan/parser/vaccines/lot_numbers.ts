@@ -14,9 +14,15 @@ export interface LotNumber {
   field: ParsedField<string>
 }
 
-/** Letters and digits with at least two digits, or two such groups, as in "A712 C01". */
-const CODE =
-  /(?:(?<=\blot)|(?<![a-z\d$£€]|\d[.,])(?!lot))(?:[a-z]{1,4}-)?[a-z\d]{0,8}\d[a-z]{0,2}\d[a-z\d]{0,10}(?:[/-][a-z\d]{1,8}){0,2}(?: [a-z]?\d{2,4}[a-z]?$| [a-z]$)?(?![a-z\d]|[.,]\d)/
+/** Letters with at least two digits, as in "18577A", "24-0917" or "A712 C01". */
+const CODE = concatPatterns(
+  // OCR can drop the space after "Lot".
+  /(?<=\blot)|(?<![a-z\d$£€]|\d[.,])(?!lot)/,
+  /(?:[a-z]{1,4}-)?[a-z\d]{0,8}\d[a-z]{0,2}\d[a-z\d]{0,10}/,
+  /(?:[/-][a-z\d]{1,8}){0,2}/,
+  /(?: [a-z]?\d{2,4}[a-z]?$| [a-z]$)?/,
+  /(?![a-z\d]|[.,]\d)/,
+)
 const ENDS_WITH_LOT_LABEL = concatPatterns(
   LOT_LABEL,
   /(?:\W{0,3}(?:number|nummer|num|no|nr|n|id|is|was)\b)?\W{0,4}$/,
@@ -35,9 +41,8 @@ export function findLotNumbers(page: ScanPage): LotNumber[] {
     .flatMap((span) => {
       const label = findLotLabel(span, page)
       if (label) return [{ span, field: createLotField(span, label) }]
-      return isBesideLotLabelOrProduct(span, page)
-        ? [{ span, field: createLotField(span, '') }]
-        : []
+      const isLikely = followsProduct(span, page) || hasLotCaption(span, page)
+      return isLikely ? [{ span, field: createLotField(span, '') }] : []
     })
 }
 
@@ -58,23 +63,20 @@ function findLotLabel(span: Span, page: ScanPage): string | undefined {
   return label && (LOT_LABEL.test(label) || STICKER_LABEL.test(label)) ? label : undefined
 }
 
-/** Finds a caption on a form that otherwise has labels above, or a sticker without the word "Lot". */
-function isBesideLotLabelOrProduct(span: Span, page: ScanPage): boolean {
-  const before = getTextBefore(span)
-  if (before !== '')
-    return ENDS_WITH_VACCINE.test(before) && /\d{3}.{2}|[a-z]\d{3}/.test(span.foldedText)
-  if (span.text !== span.cell.text) return false
-  const above = findNeighbor(span, page, ABOVE)?.foldedText ?? ''
-  const below = findNeighbor(span, page, BELOW)?.cell
-  return (
-    VACCINE_PRODUCT.test(above) ||
-    Boolean(
-      below &&
-      isLabelCell(below) &&
-      LOT_LABEL.test(below.foldedText) &&
-      findLabels(span, page).every(({ text }) => !OTHER_NUMBER_LABEL.test(text)),
-    )
-  )
+/** A sticker can print its lot after or below the product, without the word "Lot". */
+function followsProduct(span: Span, page: ScanPage): boolean {
+  if (span.text === span.cell.text) {
+    return VACCINE_PRODUCT.test(findNeighbor(span, page, ABOVE)?.foldedText ?? '')
+  }
+  return ENDS_WITH_VACCINE.test(getTextBefore(span)) && /\d{3}.{2}|[a-z]\d{3}/.test(span.foldedText)
+}
+
+/** Finds a caption below `span` on a form that otherwise has its labels above. */
+function hasLotCaption(span: Span, page: ScanPage): boolean {
+  const caption = findNeighbor(span, page, BELOW)?.cell
+  if (!caption || span.text !== span.cell.text) return false
+  const hasOtherLabel = findLabels(span, page).some(({ text }) => OTHER_NUMBER_LABEL.test(text))
+  return isLabelCell(caption) && LOT_LABEL.test(caption.foldedText) && !hasOtherLabel
 }
 
 function createLotField(span: Span, label: string): ParsedField<string> {

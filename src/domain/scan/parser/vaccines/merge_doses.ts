@@ -1,3 +1,4 @@
+import { countDays } from '../../../calendar/calendar_date'
 import { sortDescending } from '../../../common/collections'
 import type { ParsedField } from '../../parsed_scan'
 import { mergeFields } from '../fields'
@@ -7,6 +8,8 @@ import { SINGLE_DISEASE } from '../vocabulary/vaccines'
 import type { Dose } from './doses'
 import { shareFamily } from './vaccine_names'
 
+const MIN_DAYS_BETWEEN_DOSES = 10
+
 /** Joins the printings of each dose, such as its invoice line, its reminder and its lot. */
 export function mergeDoses(doses: readonly Dose[]): Dose[] {
   const merged: Dose[] = []
@@ -14,11 +17,21 @@ export function mergeDoses(doses: readonly Dose[]): Dose[] {
   const otherDoses = doses.filter(({ givenOn }) => !givenOn.source)
   for (const dose of [...givenDoses, ...otherDoses]) {
     const match = findSameDose(dose, merged)
-    if (!match) merged.push(dose)
-    else if (areSeparateRows(match, dose)) merged.push({ ...dose, isDoubtful: true })
+    if (!match || areSeparateRows(match, dose)) merged.push(dose)
     else merged[merged.indexOf(match)] = joinDoses(match, dose)
   }
-  return merged
+  return merged.map((dose) =>
+    merged.some((other) => other !== dose && mayBeDuplicate(dose, other))
+      ? { ...dose, isDoubtful: true }
+      : dose,
+  )
+}
+
+/** Finds doses that are too close to be two, and a reminder that contradicts its dose. */
+function mayBeDuplicate(dose: Dose, other: Dose): boolean {
+  if (!shareFamily(dose, other) || !other.givenOn.value) return false
+  if (!dose.givenOn.value) return dose.givenOn.source === null
+  return Math.abs(countDays(dose.givenOn.value, other.givenOn.value)) < MIN_DAYS_BETWEEN_DOSES
 }
 
 function findSameDose(dose: Dose, others: readonly Dose[]): Dose | undefined {

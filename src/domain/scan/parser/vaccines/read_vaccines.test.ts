@@ -60,6 +60,12 @@ describe('doses', () => {
     expect(vaccines.map(({ name }) => name.flagged)).toEqual([true, true])
   })
 
+  it('are flagged when two are too close to be separate', () => {
+    const { vaccines } = parseText('Rabies given 10/21/2026\nImrab given 10/22/2026')
+
+    expect(vaccines.map(({ givenOn }) => givenOn.flagged)).toEqual([true, true])
+  })
+
   it('keep an unknown name from a vaccine column, flagged', () => {
     const [vaccine] = parseText('Vaccine    Date given\nGiardia    4/22/2026').vaccines
 

@@ -50,7 +50,7 @@ export function shareFamily(
 }
 
 /** `species` decides a term such as "distemper", which is DHPP in a dog and FVRCP in a cat. */
-function getFamilies(term: string, species?: Species): string[] {
+function getFamilies(term: string, species: Species = 'dog'): string[] {
   const families = VACCINE_FAMILIES.filter(({ pattern }) => {
     const match = pattern.exec(term)
     return match?.index === 0 && match[0].length >= term.length - 1
@@ -71,8 +71,10 @@ function isSameProduct(name: VaccineName, term: VaccineName): boolean {
     return gap === ' ' && name.families.length === 0
   }
   if (shareFamily(name, term) || name.families.length === 0) return true
-  if (term.families.length === 0)
+  if (term.families.length === 0) {
+    // Parainfluenza continues any list. After "and", a product line starts the next vaccine.
     return !VACCINE_PRODUCT.test(term.span.foldedText) || !/and|;/.test(gap)
+  }
 
   const families = [...name.families, ...term.families]
   if (families.every((family) => RABBIT_FAMILIES.includes(family))) return true

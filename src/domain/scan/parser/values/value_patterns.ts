@@ -31,7 +31,10 @@ export const DATE_PATTERN = concatPatterns(
 
 /** An amount of money with cents, or a whole amount after a currency sign. */
 export const AMOUNT_PATTERN = unionPatterns(
-  /(?<![\d.,/])(?:\d{1,3}(?:[,.']\d{3}){1,2}|\d{1,6})(?:\. ?|,)\d\d(?![.,/:]?\d| ?(?:%|k?g|m[gl]|[il|1]bs?\b|pound|kilo))/,
+  concatPatterns(
+    /(?<![\d.,/])(?:\d{1,3}(?:[,.']\d{3}){1,2}|\d{1,6})(?:\. ?|,)\d\d/,
+    /(?![.,/:]?\d| ?(?:%|k?gs?\b|m[gl]|[il|1]bs?\b|pound|kilo))/,
+  ),
   /(?<=[$£€] ?)\d{1,3}(?:,?\d{3})?(?![.,]?\d)/,
 )
 

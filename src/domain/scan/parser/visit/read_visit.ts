@@ -45,10 +45,8 @@ function rateVisitEvidence(
   hasTotal: boolean,
 ): 'strong' | 'weak' | 'none' {
   const hasVisitTitle = hasTitle(pages, VISIT_DOCUMENT)
-  const isOtherDocument = hasTitle(pages, NON_VISIT_DOCUMENT)
-  if (hasTitle(pages, SUMMARY_TITLE)) {
-    return isOtherDocument || hasTitle(pages, HISTORY_TITLE) ? 'weak' : 'strong'
-  }
+  const isOtherDocument = hasTitle(pages, NON_VISIT_DOCUMENT) || hasTitle(pages, HISTORY_TITLE)
+  if (hasTitle(pages, SUMMARY_TITLE)) return isOtherDocument ? 'weak' : 'strong'
   if (!hasTotal) {
     const hasVisitDate = pages.some(({ dates }) => filterByRole(dates, 'visit').length > 0)
     const isRecord = isOtherDocument || hasTitle(pages, RECORD_TITLE)

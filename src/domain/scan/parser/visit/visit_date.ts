@@ -18,21 +18,25 @@ export function findVisitDate(
   const formDates = pastDates.filter(({ span }) => !VACCINE_TERM.test(span.row.foldedText))
   const openDates = filterByRole(pastDates, 'generic', 'unlabelled', 'visit')
   const chargeDates = openDates.filter(({ span }) => AMOUNT_PATTERN.test(span.row.foldedText))
-  const bareDates = filterByRole(formDates, 'unlabelled')
+  const labelledDates = [
+    ...filterByRole(formDates, 'visit'),
+    ...filterByRole(formDates, 'invoice'),
+    ...filterByRole(formDates, 'generic').filter(({ position }) => position !== 'column'),
+    ...chargeDates,
+  ]
+  if (labelledDates.length > 0) return mergeDates(labelledDates)
 
-  const genericDates = filterByRole(formDates, 'generic')
-  const reliableDates = [
-    [
-      ...filterByRole(formDates, 'visit'),
-      ...filterByRole(formDates, 'invoice'),
-      ...genericDates.filter(({ position }) => position !== 'column'),
-      ...chargeDates,
-    ],
-    bareDates.filter(({ span }) => !isSentence(span.cell)),
-  ].find(({ length }) => length > 0)
-  if (reliableDates) return mergeFields(reliableDates.map(({ field }) => field))
+  // A till receipt or a letterhead prints its date without a label.
+  const bareDates = filterByRole(formDates, 'unlabelled').filter(
+    ({ span }) => !isSentence(span.cell),
+  )
+  if (bareDates.length > 0) return mergeDates([...bareDates, ...filterByRole(formDates, 'issue')])
 
   const weakDates = filterByRole(pastDates, 'issue', 'given', 'start', 'generic', 'unlabelled')
   const latestFirst = sortDescending(weakDates, ({ field }) => field.value ?? '')
-  return flagIf(true, mergeFields(latestFirst.map(({ field }) => field)), 'uncertainLabel')
+  return flagIf(true, mergeDates(latestFirst), 'uncertainLabel')
+}
+
+function mergeDates(dates: readonly LabelledDate[]): ParsedField<CalendarDate> {
+  return mergeFields(dates.map(({ field }) => field))
 }

@@ -20,42 +20,40 @@ export type DateRole =
   | 'unlabelled'
 
 const BIRTH = `
-  born, birth*, d o b, b day, whelp*, hatch*, geb, geboren, geburt*, geboorte*, naissance, nee? le,
-  nacimiento, nascita, nascimento, urodzenia, fodd`
+  born, birth*, d o b, b day, whelp*, hatch*, geb, geboren, geburt*, geboorte*, naissance,
+  nee? le, nacimiento, nascita, nascimento, urodzenia, fodd`
 
 const UNUSED = `
-  valid from, valid as of, effective, gultig ab, a partir, valid* desde, valid* dal, geldig vanaf,
-  lot exp*, use by, use before, best before, discard*, do not use, beyond use, shelf life, manufactured,
-  manufacture, mfg date, mfd, verw* bis, haltbar*, peremption, cad, caducidad, payment, pay by,
-  payable, balance, terms, zahlbar, echeance, vervaldatum, appointment on, next appointment,
-  next appt, re check, follow up, sutures?, intake, adopt*, implant*, inserted, microchipped,
-  transponder, tattoo, check in, check out, arrival, departure, drop off, pick up, travel*, sampl*,
-  collected, collection, drawn, since, policy, rev, revised, end date, ends, ended, discontinued, stop date, stopped,
-  spay date, neuter date, desexed on, registered, registration`
+  valid from, valid as of, effective, gultig ab, a partir, valid* desde, valid* dal,
+  geldig vanaf, lot exp*, use by, use before, best before, discard*, do not use, beyond use,
+  shelf life, manufactured, manufacture, mfg date, mfd, verw* bis, haltbar*, peremption, cad,
+  caducidad, payment, pay by, payable, balance, terms, zahlbar, echeance, vervaldatum,
+  appointment on, next appointment, next appt, re check, follow up, sutures?, intake, adopt*,
+  implant*, inserted, microchipped, transponder, tattoo, check in, check out, arrival, departure,
+  drop off, pick up, travel*, sampl*, collected, collection, drawn, since, policy, rev, revised,
+  end date, ends, ended, discontinued, stop date, stopped, spay date, neuter date, desexed on,
+  registered, registration`
 
 const ISSUE = `
-  print*, generated, created, issued?, signed, signature, as of, as at, report date, statement date,
-  certificate date, updated, exported, sent, ausgestellt, ausstellung*, gedruckt, fait a, fait le,
-  emision, expedicion, rilascio`
+  print*, generated, created, issued?, signed, signature, as of, as at, report date,
+  statement date, certificate date, updated, exported, sent, ausgestellt, ausstellung*, gedruckt,
+  fait a, fait le, emision, expedicion, rilascio`
 
 export const DUE_TERMS = `
-  due, due date, date due, next due, overdue, next,
-  re vacc*, re vax, re immuni*,
-  renew*, remind*, until, till, thru, through, valid to,
-  valid up to, validity, good to, booster by, booster required,
-  booster needed, repeat, return, needs?, upcoming, scheduled, laps*, runs out, no later than,
-  gultig bis, fallig*, nachste*, wiederhol*, auffrisch*, nachimpf*, rappel*, prochain*, jusqu*,
-  proxim*, hasta, revacun*, revacin*, valid* ate, prossim*, richiamo, fino al, geldig tot,
-  volgende, herhal*, wazne do, nastepn*, nasta`
+  due, due date, date due, next due, overdue, next, re vacc*, re vax, re immuni*, renew*,
+  remind*, until, till, thru, through, valid to, valid up to, validity, good to, booster by,
+  booster required, booster needed, repeat, return, needs?, upcoming, scheduled, laps*, runs out,
+  no later than, gultig bis, fallig*, nachste*, wiederhol*, auffrisch*, nachimpf*, rappel*,
+  prochain*, jusqu*, proxim*, hasta, revacun*, revacin*, valid* ate, prossim*, richiamo, fino al,
+  geldig tot, volgende, herhal*, wazne do, nastepn*, nasta`
 
 const EXPIRY = 'exp, exp date, expir*, expn, ablauf*, verfall*, vence, vencimiento, scad*, validade'
 
-export const GIVEN_TERMS = `
-  given, date given, last given, gave,
-  administered, administration, admin, vaccinated, immuni?z?s?ed, inoculated, injected,
-  received, done, performed, completed, applied, boosted, last, most recent, geimpft, impfdatum,
-  verabreicht, vaccinee? le, administre*, vacunad*, aplica*, vaccinat?o, somministra*, gevaccineerd,
-  vaccinatiedatum, entdatum, toegediend`
+const GIVEN_TERMS = `
+  given, date given, last given, gave, administered, administration, admin, vaccinated,
+  immuni?z?s?ed, inoculated, injected, received, done, performed, completed, applied, boosted,
+  last, most recent, geimpft, impfdatum, verabreicht, vaccinee? le, administre*, vacunad*,
+  aplica*, vaccinat?o, somministra*, gevaccineerd, vaccinatiedatum, entdatum, toegediend`
 
 export const VACCINATION_TERMS = `
   vacc*, vax, vacs?, immuni*, inoculation*, shots?, jabs?, boosters?, impf*, vacun*, vacin*,
@@ -65,19 +63,18 @@ const DOSE_NUMBER =
   'first, second, third, 1st, ist, 2nd, 3rd, 4th, dose, primary, initial, w?ks, weeks'
 
 const REFILL = `
-  refills?, re order*, order more, order again,
-  next fill, next supply, next dispens*, next ship*, next deliver*, next order,
-  next auto ship*, repeat prescription, repeat rx, next repeat, resupply, herhaalrecept,
-  renouvel*, folgerezept`
+  refills?, re order*, order more, order again, next fill, next supply, next dispens*,
+  next ship*, next deliver*, next order, next auto ship*, repeat prescription, repeat rx,
+  next repeat, resupply, herhaalrecept, renouvel*, folgerezept`
 
 const START = `
   filled, fill date, dispensed, disp, prescribed, start*, begin*, written, rx date, shipped`
 
 const VISIT = `
   visit*, service, dos, consult*, exam*, seen, saw, bringing, brought, came in, attended,
-  presented, admitted, admission, discharge*,
-  encounter, appointment, appt, surgery date, procedure date, date of surgery, date of procedure,
-  treatment date, date of treatment, behandlung*, behandeldatum`
+  presented, admitted, admission, discharge*, encounter, appointment, appt, surgery date,
+  procedure date, date of surgery, date of procedure, treatment date, date of treatment,
+  behandlung*, behandeldatum`
 
 const INVOICE = `
   invoice*, inv, receipt, transaction, bill date, billing date, sale, tax point, order date,

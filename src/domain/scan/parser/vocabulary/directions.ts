@@ -10,7 +10,16 @@ export const IN_CLINIC_TREATMENT = compileTerms(`
 
 export const STOPPED = compileTerms(`
   discontinued, stopped, inactive, finished, completed, ended, no longer, allerg*c, allergies,
-  allergy to, reaction, intoleran*, avoid, do not give, previously, instead of, withdrawn`)
+  allergy to, reaction, intoleran*, avoid, do not give, never, previously, instead of, withdrawn`)
+
+export const END_LABEL = compileTerms('end, ends, ended, stop*, discontinued')
+
+export const PRESCRIBED = compileTerms('rx, prescri*, dispens*, continue, sent home')
+
+/** Invoice items that are often one dose in the clinic, a supplement or a shampoo. */
+export const NON_PRESCRIPTION_ITEM = compileTerms(`
+  pyrantel, strongid, nemex, capstar, administered, given, cosequin, dasuquin, yumove,
+  fortiflora, proviable, pro kolin, shampoo, wipes`)
 
 export const TAKE_HOME = compileTerms(`
   rx, prescri*, dispens*, refills?, repeats?, sent home, take home, go home, continue, start,
@@ -27,9 +36,9 @@ export const FREQUENCY_RULES: ClassificationRules<Frequency | 'unsupported'> = [
     compileTerms(`
       three times daily, three times a day, 3 times daily, 3 times a day, 3 x daily, 3 x taglich,
       four times daily, four times a day, 4 times daily, 4 times a day, tid, qid, q 8 h*, q 6 h*,
-      q 48 h*, 8 hours, 6 hours, 48 hours, 8 12 hours, 8 to 12 hours, every other, alternate days,
-      eod, twice weekly, twice a week, times weekly, times a week, twice monthly, every 2 weeks,
-      every 12 weeks, every 3 months, every three months, 3 monthly`),
+      q 48 h*, 8 hours, 6 hours, 48 hours, 8 12 hours, 8 to 12 hours, every other,
+      alternate days, eod, twice weekly, twice a week, times weekly, times a week, twice monthly,
+      every 2 weeks, every 12 weeks, every 3 months, every three months, 3 monthly`),
   ],
   [
     'twiceDaily',
@@ -42,10 +51,9 @@ export const FREQUENCY_RULES: ClassificationRules<Frequency | 'unsupported'> = [
   [
     'daily',
     compileTerms(`
-      daily, once daily, once a day,
-      once per day, every day, each day, every 24 h*, q 24 h*, s i d, nightly,
-      every morning, every evening, every night, taglich, 1 fois par jour, une fois par jour,
-      cada 24 horas, una vez al dia, daags`),
+      daily, once daily, once a day, once per day, every day, each day, every 24 h*, q 24 h*,
+      s i d, nightly, every morning, every evening, every night, taglich, 1 fois par jour,
+      une fois par jour, cada 24 horas, una vez al dia, daags`),
   ],
   [
     'weekly',
@@ -54,8 +62,8 @@ export const FREQUENCY_RULES: ClassificationRules<Frequency | 'unsupported'> = [
   [
     'monthly',
     compileTerms(`
-      monthly, once a month, once per month, every month, each month, every 30 days, every 4 weeks,
-      once monthly, q 30 d*, monatlich, par mois, mensual, maandelijks`),
+      monthly, once a month, once per month, every month, each month, every 30 days,
+      every 4 weeks, once monthly, q 30 d*, monatlich, par mois, mensual, maandelijks`),
   ],
   ['asNeeded', compileTerms('as needed, as required, when needed, when required, if needed, prn')],
 ]

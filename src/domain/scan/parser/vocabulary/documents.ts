@@ -1,5 +1,5 @@
 import type { Species } from '../../../pets/pet'
-import { compileTerms, unionPatterns, type ClassificationRules } from './term_pattern'
+import { compileTerms, type ClassificationRules } from './term_pattern'
 
 const DOG =
   'dog, canine, k9, puppy, bitch, hund, hundin, chien, chienne, perro, canin?a?o?, hond, cane'
@@ -16,17 +16,18 @@ export const SPECIES_RULES: ClassificationRules<Species> = [
   ['reptile', compileTerms(REPTILE)],
 ]
 
-const SIGNALMENT_TERMS = `${DOG}, ${CAT}, ${RABBIT}, ${BIRD}, ${REPTILE}, ferret, guinea pig,
-  spayed, neutered, desexed, shorthair, longhair, terrier, retriever, labrador, spaniel, collie,
-  shepherd, beagle, poodle, bulldog, dachshund, siamese, lop`
+const SIGNALMENT_TERMS = `
+  ${DOG}, ${CAT}, ${RABBIT}, ${BIRD}, ${REPTILE}, ferret, guinea pig, spayed, neutered, desexed,
+  shorthair, longhair, terrier, retriever, labrador, spaniel, collie, shepherd, beagle, poodle,
+  bulldog, dachshund, siamese, lop`
 
 /** Describes an animal: its species, breed or neuter status. */
 export const SIGNALMENT = compileTerms(SIGNALMENT_TERMS)
 
 const PRACTICE_TERMS = `
-  vets?, veterin*, dvm, vmd, mrcvs, bvsc, bvms, mvb, animal hospital, animal clinic, animal medical,
-  animal emergency, pet hospital, pet clinic, cat clinic, cat hospital, vaccine clinic, spay,
-  tierarzt*, tierklinik, kleintier*, dierenarts*, dierenkliniek, weteryn*`
+  vets?, veterin*, dvm, vmd, mrcvs, bvsc, bvms, mvb, animal hospital, animal clinic,
+  animal medical, animal emergency, pet hospital, pet clinic, cat clinic, cat hospital,
+  vaccine clinic, spay, tierarzt*, tierklinik, kleintier*, dierenarts*, dierenkliniek, weteryn*`
 
 export const VETERINARY_PRACTICE = compileTerms(PRACTICE_TERMS)
 
@@ -34,9 +35,9 @@ export const VETERINARY_PRACTICE = compileTerms(PRACTICE_TERMS)
 export const ANIMAL_WORD = compileTerms(
   PRACTICE_TERMS,
   SIGNALMENT_TERMS,
-  `animals?, pets?, dogs, cats, species, breed, microchip, transponder, kennels?, cattery, humane,
-  r?spca, rabies, distemper, parvo*, bordetella, lepto*, dhpp?i?, da2pp, dapp, fvrcp, felv, myxo*,
-  heartworm, tollwut*, tierart`,
+  `animals?, pets?, dogs, cats, species, breed, microchip, transponder, kennels?, cattery,
+  humane, r?spca, rabies, distemper, parvo*, bordetella, lepto*, dhpp?i?, da2pp, dapp, fvrcp,
+  felv, myxo*, heartworm, tollwut*, tierart`,
 )
 
 /** A document about one animal has one of these fields. A leaflet has none. */
@@ -64,30 +65,28 @@ export const VISIT_DOCUMENT = compileTerms(
 )
 
 /** A record of many visits. */
-export const HISTORY_TITLE = compileTerms(
-  'medical history, clinical history, patient history, chart',
-)
+export const HISTORY_TITLE = compileTerms(`
+  medical history, clinical history, patient history, vaccination history, prescription history,
+  visit history, account history, purchase history, transaction history, chart`)
 
 /** These print the date of an examination without being its summary. */
-export const RECORD_TITLE = unionPatterns(
-  HISTORY_TITLE,
-  compileTerms('certifica*, passport, vaccination record, vaccination history, reminder'),
-)
+export const RECORD_TITLE = compileTerms('certifica*, passport, vaccination record, reminder')
 
 /** The title of a document that prices work which has not been done. */
 export const ESTIMATE_TITLE = compileTerms(`
-  estimate, quote, quotation, treatment plan, pro forma,
-  kostenvoranschlag, devis, presupuesto, preventivo, offerte`)
+  estimate, quote, quotation, treatment plan, pro forma, kostenvoranschlag, devis, presupuesto,
+  preventivo, offerte`)
 
 /** Documents that have a date and a total, and may not record a visit to a vet. */
 export const NON_VISIT_DOCUMENT = compileTerms(`
   statement, licen?s?c?e fee, licen?s?c?ing, dog licen*, pet licen*, registration fee, adoption,
-  premium, claim, boarding, grooming, day care, pharmacy, shipping, packing slip, order, membership,
-  reservation, booking`)
+  premium, claim, boarding, grooming, day care, pharmacy, shipping, packing slip, order,
+  membership, reservation, booking`)
 
 export const CLINICAL_SERVICE = compileTerms(`
-  exam*, consult*, check up, health check, office visit, office call, recheck, dental, surgery fee,
-  spay, neuter, castrat*, emergency fee, untersuchung, allgemeine untersuchung, visita`)
+  exam*, consult*, check up, health check, office visit, office call, recheck, dental,
+  surgery fee, spay, neuter, castrat*, emergency fee, untersuchung, allgemeine untersuchung,
+  visita`)
 
 export const REASON_LABEL = compileTerms(`
   reason for visit, reason for consultation, reason for appointment, visit reason, reason,

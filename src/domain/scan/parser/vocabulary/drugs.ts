@@ -78,10 +78,11 @@ const INGREDIENTS = `
   .split('\n')
 
 const OTHER_DRUGS = `
-  amantadine, atenolol, cisapride, dexamethasone, hydroxyzine, lactulose, methocarbamol, paracetamol,
-  ponazuril, potassium bromide, pregabalin, spironolactone, terbinafine, toltrazuril, tramadol,
-  trazodone, ursodiol, zonisamide, animax, aurizon, cosequin, dasuquin, denamarin, fortiflora,
-  incurin, pexion, posatex, pro kolin, proviable, sileo, tresaderm, vectra, yumove`
+  amantadine, atenolol, cisapride, dexamethasone, hydroxyzine, lactulose, methocarbamol,
+  paracetamol, ponazuril, potassium bromide, pregabalin, spironolactone, terbinafine,
+  toltrazuril, tramadol, trazodone, ursodiol, zonisamide, animax, aurizon, cosequin, dasuquin,
+  denamarin, fortiflora, incurin, pexion, posatex, pro kolin, proviable, sileo, tresaderm,
+  vectra, yumove`
 
 export const INGREDIENT_PATTERNS = INGREDIENTS.map((names) => compileTerms(names))
 

@@ -3,7 +3,7 @@ import { memoizeByReference } from '../../../common/memoize'
 /** The first rule whose pattern matches decides. */
 export type ClassificationRules<Kind> = readonly (readonly [Kind, RegExp])[]
 
-export function splitTerms(termList: string): string[] {
+function splitTerms(termList: string): string[] {
   return termList.split(',').flatMap((term) => term.trim() || [])
 }
 

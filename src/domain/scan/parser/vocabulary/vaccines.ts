@@ -10,20 +10,23 @@ import { compileTerms } from './term_pattern'
 const RELATED_TERMS: Record<string, string> = {
   Rabies:
     'rabie*, rables, rabic*, anti r?rab*, rage, rv, tollwut*, nobivac t, biocan r, wscieklizn*',
-  DHPP: `distemper, parvo*, adeno*, hepatitis, cdv, cpv, cav, dh?a?2?l?pp*, da2*, dazp*, dhp*, dap,
-    5 in 1, 6 in 1, 7 in 1, 5 way, staupe, shp*, carre, chp*, moquillo, polivalente, cimurro, cep*pi,
-    hondenziekte, esgana`,
-  Bordetella:
-    'bordet*, bordat*, bb, bbpi, tracheobronchitis, kennelhoest, zwingerhusten, toux de chenil',
+  DHPP: `
+    distemper, parvo*, adeno*, hepatitis, cdv, cpv, cav, dh?a?2?l?pp*, da2*, dazp*, dhp*, dap,
+    5 in 1, 6 in 1, 7 in 1, 5 way, staupe, shp*, carre, chp*, moquillo, polivalente, cimurro,
+    cep*pi, hondenziekte, esgana`,
+  Bordetella: `
+    bord, bordet*, bordat*, bb, bbpi, tracheobronchitis, kennelhoest, zwingerhusten,
+    toux de chenil`,
   Leptospirosis: 'lepto*, dh?a?2?ppi?v?l, dh?a?2?lpp*, chppi?l*, shppi?l*',
   Influenza: 'flu',
   Lyme: 'borreli*',
   Coronavirus: 'corona*',
   Leishmaniasis: 'leishman*, letifend, canileish',
   Rattlesnake: 'rattlesnake, crotalus',
-  FVRCP: `fvrc*, fvr, rcp*, distemper, panleu*, calici*, rhinotrach*, herpes*, enteritis, cat flu,
-    flu, influenza, fpv, fcv, fhv, chlamyd*, 3 in 1, katzenschnupfen, katzenseuche, typhus, coryza,
-    trivalente, kattenziekte, niesziekte`,
+  FVRCP: `
+    fvrc*, fvr, rcp*, distemper, panleu*, calici*, rhinotrach*, herpes*, enteritis, cat flu, flu,
+    influenza, parvo*, crp, cvr, felocell 3, felocell 4, fpv, fcv, fhv, chlamyd*, 3 in 1,
+    katzenschnupfen, katzenseuche, typhus, coryza, trivalente, kattenziekte, niesziekte`,
   FeLV: 'fel*v, leuk?c?a?emi*, leucose, leukose',
   FIV: 'fiv',
   RHD: 'rvhd, ha?emorrhagic disease, calici*',
@@ -77,13 +80,16 @@ export const SINGLE_DISEASE = compileTerms(`
   distemper, parvo*, adeno*, hepatitis, panleu*, calici*, rhinotrach*, herpes*, enteritis, flu,
   chlamyd*`)
 
+/** Turns a vaccine's name into the label of a field, as in "Rabies due". */
+export const VACCINE_FIELD_WORD = compileTerms('date*, due, tag, exp*, last, next')
+
 export const VACCINATION_WORD = compileTerms(VACCINATION_TERMS)
 
 /** Words that belong to a vaccine's name when they are next to a `VACCINE_TERM`. */
 export const NAME_QUALIFIER = compileTerms(`
-  canine, feline, oral, intra nasal, nasal, injectable, bivalent, killed, mlv, recombinant, virus,
-  plus, trio, combo, tf, 1 tf, 3 tf, 2 way, 4 way, 1 years?, 2 years?, 3 years?, 1 yrs?, 2 yrs?,
-  3 yrs?`)
+  canine, feline, oral, intra nasal, nasal, injectable, bivalent, killed, mlv, recombinant,
+  virus, plus, trio, combo, tf, 1 tf, 3 tf, 2 way, 4 way, 1 years?, 2 years?, 3 years?, 1 yrs?,
+  2 yrs?, 3 yrs?`)
 
 export const MANUFACTURER = compileTerms(`
   zoetis, pfizer, merck, msd, intervet, boehringer, ingelheim, merial, elanco, virbac, bioveta,

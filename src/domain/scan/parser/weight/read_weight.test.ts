@@ -32,6 +32,12 @@ describe('readWeight', () => {
     expect(parseText('Weight: 314 lbs').weight.grams.flagReason).toBe('implausibleValue')
   })
 
+  it('flags two undated weights that differ', () => {
+    const { weight } = parseText('Weight: 31.8 lb\nWeight: 31.2 lb')
+
+    expect(weight.grams.flagReason).toBe('conflictingValues')
+  })
+
   it('flags a weight without a label', () => {
     expect(parseText('Beagle, 14.2 kg').weight.grams.flagReason).toBe('uncertainLabel')
   })

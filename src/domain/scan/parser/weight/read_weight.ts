@@ -39,9 +39,9 @@ const WEIGHT = unionPatterns(
 )
 
 const NOT_CURRENT = compileTerms(`
-  previous*, prev, prior, last visit, last year, was, from, target, ideal, goal, optimal, healthy,
-  birth, adult, expected, gain*, lost, loss, lose, change, up, down, over, under, to, max*, min,
-  limit, net, shipping, zielgewicht, idealgewicht`)
+  previous*, prev, prior, last visit, last year, was, from, target, ideal, goal, optimal,
+  healthy, birth, adult, standard, expected, gain*, lost, loss, lose, change, up, down, over,
+  under, to, max*, min, limit, net, shipping, zielgewicht, idealgewicht`)
 const POSSIBLY_EARLIER = compileTerms('last, intake, admi*, arrival, initial, start*')
 const PRESENT = compileTerms('today*, now, current*, weighs')
 const RANGE_BEFORE = /(?:\d ?-|[<>+]) ?$/
@@ -81,7 +81,7 @@ export function readWeight(
   const { grams, span, isLabelled, date } = current
   const hasRival = candidates
     .filter((other) => !date || other.date?.value === date.value || other.date?.flagged)
-    .some((other) => Math.abs(other.grams - grams) > grams * ROUNDING_TOLERANCE)
+    .some((other) => !isSameWeight(other, current))
 
   const mayBeEarlier = isSentence(span.cell) && !PRESENT.test(span.cell.foldedText)
 
@@ -90,6 +90,12 @@ export function readWeight(
   field = flagIf(hasRival, field, 'conflictingValues')
   field = flagIf(!isLabelled || mayBeEarlier || isPatientUncertain, field, 'uncertainLabel')
   return { grams: field, date: date ?? visit?.date ?? ABSENT_FIELD }
+}
+
+function isSameWeight(first: Weighing, second: Weighing): boolean {
+  const haveSameUnit = POUND.test(first.span.foldedText) === POUND.test(second.span.foldedText)
+  const tolerance = haveSameUnit ? 0 : first.grams * ROUNDING_TOLERANCE
+  return Math.abs(first.grams - second.grams) <= tolerance
 }
 
 /** An undated weight is the current one, so it sorts after every date. */
