@@ -39,7 +39,8 @@ function findLeftLabel({ row, cell }: Span): Cell | undefined {
   if (!label || !isLabelCell(label)) return undefined
   const skippedCells = leftCells.slice(leftCells.indexOf(label) + 1)
   const isAdjacent = !skippedCells.some(({ foldedText }) => containsValue(foldedText))
-  return isAdjacent || label === leftCells[0] ? label : undefined
+  const isRowLabel = label === leftCells[0] && !label.text.endsWith(':')
+  return isAdjacent || isRowLabel ? label : undefined
 }
 
 function isBareValue({ foldedText, words }: Cell): boolean {

@@ -43,6 +43,9 @@ const STARTS_WITH_PROPER_NOUN = concatPatterns(
 )
 const STARTS_WITH_PREDICATE =
   /^(?:'s| is| was| has| had| needs| received| got| came| weigh[a-z]+|, it's|, \d+)\b/
+const OTHER_PARTY_HEADING = compileTerms(
+  'owner*, client, customer, adopter, mother, father, sire, dam',
+)
 const MAX_HEADING_DISTANCE_IN_ROWS = 4
 
 const getNamePattern = memoizeByKey((name: string) => {
@@ -111,7 +114,7 @@ function classifyNameField(span: Span, page: ScanPage): NameEvidence | undefined
     .filter(({ cells }) => cells.every(isLabelCell))
     .flatMap(({ cells }) => cells.filter((cell) => getOverlap(cell, field) > 0))
     .pop()
-  return /owner|client|customer|adopter/.test(heading?.foldedText ?? '') ? undefined : 'described'
+  return OTHER_PARTY_HEADING.test(heading?.foldedText ?? '') ? undefined : 'described'
 }
 
 /** "Moss, Gordon" */

@@ -46,6 +46,12 @@ describe('readVisit', () => {
     expect(getValues(visit)).toMatchObject({ costCents: 115663, currency })
   })
 
+  it('flags a negative total', () => {
+    expect(parseText('Invoice\nTotal   -$74.00').visit.costCents.flagReason).toBe(
+      'implausibleValue',
+    )
+  })
+
   it('flags the date of a stay of several days', () => {
     const { visit } = parseText('Discharge summary\nAdmitted: 11/13/2026\nDischarged: 11/15/2026')
 

@@ -19,6 +19,7 @@ interface Amount {
 /** A till's decimal point is faint, and OCR reads "78.99" as "78 99". */
 const AMOUNT_WITHOUT_POINT = /(?<=^[$£€]?)\d{1,4} \d\d$/
 const SPACE_GROUPED_AMOUNT = /(?<=^|[$£€:] ?)\d{1,2} \d{3},\d\d/
+const NEGATIVE_SIGN = /[-(][$£€]?$/
 const PRINTED_AMOUNT = unionPatterns(AMOUNT_WITHOUT_POINT, SPACE_GROUPED_AMOUNT, AMOUNT_PATTERN)
 
 /** Returns the total including tax, flagged unless the other amounts agree with it. */
@@ -37,6 +38,7 @@ export function readTotalCost(pages: readonly ScanPage[], locale: string): Parse
   let field = createField(total.cents, total.span)
   field = flagIf(AMOUNT_WITHOUT_POINT.test(total.span.text), field, 'unclearText')
   field = flagIf(hasRival && !isSum, field, 'conflictingValues')
+  field = flagIf(NEGATIVE_SIGN.test(getTextBefore(total.span)), field, 'implausibleValue')
   return flagIf(!isSupported, field, 'uncertainLabel')
 }
 

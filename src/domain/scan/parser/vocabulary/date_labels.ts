@@ -45,7 +45,7 @@ export const DUE_TERMS = `
   booster required, booster needed, repeat, return, needs?, upcoming, scheduled, laps*, runs out,
   no later than, gultig bis, fallig*, nachste*, wiederhol*, auffrisch*, nachimpf*, rappel*,
   prochain*, jusqu*, proxim*, hasta, revacun*, revacin*, valid* ate, prossim*, richiamo, fino al,
-  geldig tot, volgende, herhal*, wazne do, nastepn*, nasta`
+  geldig tot, volgende, herhal*, wazne do, nastepn*, nasta, giltig till, to do`
 
 const EXPIRY = 'exp, exp date, expir*, expn, ablauf*, verfall*, vence, vencimiento, scad*, validade'
 

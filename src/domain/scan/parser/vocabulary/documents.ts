@@ -81,7 +81,7 @@ export const ESTIMATE_TITLE = compileTerms(`
 export const NON_VISIT_DOCUMENT = compileTerms(`
   statement, licen?s?c?e fee, licen?s?c?ing, dog licen*, pet licen*, registration fee, adoption,
   premium, claim, boarding, grooming, day care, pharmacy, shipping, packing slip, order,
-  membership, reservation, booking`)
+  membership, reservation, booking, credit memo, credit note, refund, voided, gutschrift, avoir`)
 
 export const CLINICAL_SERVICE = compileTerms(`
   exam*, consult*, check up, health check, office visit, office call, recheck, dental,

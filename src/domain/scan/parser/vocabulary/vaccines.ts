@@ -81,7 +81,7 @@ export const SINGLE_DISEASE = compileTerms(`
   chlamyd*`)
 
 /** Turns a vaccine's name into the label of a field, as in "Rabies due". */
-export const VACCINE_FIELD_WORD = compileTerms('date*, due, tag, exp*, last, next')
+export const VACCINE_FIELD_WORD = compileTerms('date*, due, tag, exp*, last, next, given, valid*')
 
 export const VACCINATION_WORD = compileTerms(VACCINATION_TERMS)
 

@@ -41,7 +41,7 @@ const WEIGHT = unionPatterns(
 const NOT_CURRENT = compileTerms(`
   previous*, prev, prior, last visit, last year, was, from, target, ideal, goal, optimal,
   healthy, birth, adult, standard, expected, gain*, lost, loss, lose, change, up, down, over,
-  under, to, max*, min, limit, net, shipping, zielgewicht, idealgewicht`)
+  under, to, max*, min, limit, net, total, crate, carrier, shipping, zielgewicht, idealgewicht`)
 const POSSIBLY_EARLIER = compileTerms('last, intake, admi*, arrival, initial, start*')
 const PRESENT = compileTerms('today*, now, current*, weighs')
 const RANGE_BEFORE = /(?:\d ?-|[<>+]) ?$/
