@@ -6,7 +6,7 @@ const ROTATIONS = [0, 90, 180, 270] as const
 /** Clockwise degrees from upright. */
 export type Rotation = (typeof ROTATIONS)[number]
 
-export interface AngledOcrLine extends OcrLine {
+interface AngledOcrLine extends OcrLine {
   /** The direction of reading, in clockwise degrees from left-to-right. */
   angle: number
 }

@@ -22,7 +22,7 @@ export async function openScanTab(app, devSwitchLabel) {
   await app.pressTab('Scan')
 }
 
-export function waitForScanOutcome(app, heading = 'Review scan') {
+function waitForScanOutcome(app, heading = 'Review scan') {
   return app.getText(heading).waitFor({ timeout: OCR_TIMEOUT_MS })
 }
 

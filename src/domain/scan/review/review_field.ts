@@ -65,7 +65,7 @@ function findQuestion(
   return presence === 'optional' ? undefined : 'missing'
 }
 
-export function hasOpenQuestion({ question, isAnswered }: ReviewField): boolean {
+function hasOpenQuestion({ question, isAnswered }: ReviewField): boolean {
   return question !== undefined && !isAnswered
 }
 
