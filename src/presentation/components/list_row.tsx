@@ -24,7 +24,7 @@ export function RowContent({ title, subtitle, leading, trailing }: RowContentPro
   return (
     <Row gap="md">
       {leading}
-      <Row isFlexible canWrap style={{ columnGap: SPACING.sm }}>
+      <Row isFlexible canWrap style={{ columnGap: SPACING.sm, rowGap: SPACING.xs }}>
         <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
           <Text variant="rowTitle">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

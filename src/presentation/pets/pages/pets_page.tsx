@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { getDeletedPets, getPets } from '@/domain/vault/household'
 import { useAddPetDenial } from '@/hooks/use_access'
 import { useVault } from '@/hooks/use_vault'
+import { RestoreBackupButton } from '../../backup/components/restore_backup_button'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
 import { HouseholdArtwork } from '../../components/household_artwork'
@@ -35,6 +36,7 @@ export function PetsPage(): ReactElement {
             {denial !== 'readOnlyVault' && (
               <Button variant="dashed" icon={Plus} label="Add pet" onPress={addPet} />
             )}
+            {pets.length === 0 && !denial && <RestoreBackupButton />}
           </>
         }
         sections={[
