@@ -5,15 +5,23 @@ import { asyncKeyValueStorage } from '@/adapters/device/async_key_value_storage'
 import { readDeviceLocale } from '@/adapters/device/device_locale'
 import { systemClock } from '@/adapters/device/system_clock'
 import { registerAndroidWidgetTask } from '@/adapters/widget/android_widget_task'
+import type { Ports } from '@/ports/ports'
+import type { StandIns } from './panel/dev_controls'
 
-// These imports are dynamic: the phone's adapters throw in a browser, and Skia must be loaded there
-// before any screen is.
+/** Only one side is imported, because the phone's adapters throw in a browser. */
+async function loadStandIns(): Promise<StandIns<Ports>> {
+  if (process.env.EXPO_OS === 'web') {
+    const { createBrowserStandIns } = await import('./browser/browser_stand_ins')
+    return createBrowserStandIns()
+  } else {
+    const { createPhoneStandIns } = await import('./phone/phone_stand_ins')
+    return createPhoneStandIns()
+  }
+}
+
+// In a browser the stand-ins load Skia, which must precede every module of the app.
 const DevRoot = lazy(async () => {
-  const { createStandIns } =
-    process.env.EXPO_OS === 'web'
-      ? await import('./browser/browser_stand_ins')
-      : await import('./phone/phone_stand_ins')
-  const standIns = await createStandIns()
+  const standIns = await loadStandIns()
   const { createDevApp } = await import('./panel/dev_app')
   return { default: await createDevApp(standIns) }
 })

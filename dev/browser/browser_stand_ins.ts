@@ -5,13 +5,13 @@ import { createDocumentBrowserStandIns } from '../documents/document_browser_sta
 import { createExportBrowserStandIns } from '../export/export_browser_stand_ins'
 import { createInsightsStandIns } from '../insights/insights_stand_ins'
 import { createScanBrowserStandIns } from '../scan/scan_browser_stand_ins'
-import { createSyncBrowserStandIns } from '../sync/sync_browser_stand_ins'
+import { createSyncStandIns } from '../sync/sync_stand_ins'
 import { createWalletBrowserStandIns } from '../wallet/wallet_browser_stand_ins'
 import { createWidgetBrowserStandIns } from '../widget/widget_browser_stand_ins'
 import { collectControls, type StandIns } from '../panel/dev_controls'
 import { createBrowserDevice } from './browser_device'
 
-export async function createStandIns(): Promise<StandIns<Ports>> {
+export async function createBrowserStandIns(): Promise<StandIns<Ports>> {
   const [device] = await Promise.all([
     createBrowserDevice(),
     LoadSkiaWeb({ locateFile: (name) => `/${name}` }),
@@ -22,7 +22,7 @@ export async function createStandIns(): Promise<StandIns<Ports>> {
   const scan = createScanBrowserStandIns(device.ports)
   const printing = createExportBrowserStandIns(device.ports)
   const wallet = createWalletBrowserStandIns(device.ports)
-  const sync = createSyncBrowserStandIns(device.ports)
+  const sync = createSyncStandIns(device.ports)
   const insights = createInsightsStandIns()
   return {
     ports: {

@@ -66,7 +66,7 @@ const vaultArbitrary = recordsArbitrary.chain((records) => {
   })
 })
 
-it('backup, then restore on an empty device, gives an equal vault', async () => {
+it('restoring a backup on an empty device gives an equal vault', async () => {
   const property = fc.asyncProperty(vaultArbitrary, async (vault) => {
     const source = await openDevice(vault)
     const target = await openDevice({ tier: 'free' })

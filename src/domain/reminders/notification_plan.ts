@@ -5,7 +5,7 @@ import { getNextNotificationDate, toNotificationTime } from './notification_time
 import type { Reminder } from './reminder'
 
 /** iOS keeps 64 pending notifications and drops the rest. */
-export const MAX_PENDING_NOTIFICATIONS = 60
+const MAX_PENDING_NOTIFICATIONS = 60
 const OVERFLOW_NOTE = 'Open Tailkeep so that your later reminders arrive too.'
 
 export const NOTIFICATION_SLOTS = ['lead', 'due'] as const

@@ -8,8 +8,8 @@ import type { Draft, PetRecordMetadata } from '../vault/record_metadata'
 import { parseWeightGrams } from './weight_input'
 import { GRAMS_PER_UNIT, type MassUnit } from './weight_units'
 
-export const MIN_WEIGHT_GRAMS = 10
-export const MAX_WEIGHT_GRAMS = 150_000
+const MIN_WEIGHT_GRAMS = 10
+const MAX_WEIGHT_GRAMS = 150_000
 
 export interface WeightEntry extends PetRecordMetadata {
   type: 'weight'

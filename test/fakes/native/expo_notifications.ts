@@ -17,7 +17,7 @@ export const setNotificationCategoryAsync = jest.fn()
 export const dismissNotificationAsync = jest.fn(async () => undefined)
 export const addNotificationResponseReceivedListener = () => ({ remove: jest.fn() })
 export const getPermissionsAsync = async () => system.permission
-export const requestPermissionsAsync = getPermissionsAsync
+export const requestPermissionsAsync = async () => system.permission
 export const getLastNotificationResponse = () => system.lastResponse
 export const getAllScheduledNotificationsAsync = async () => [...system.requests.values()]
 export const scheduleNotificationAsync = async (request) =>

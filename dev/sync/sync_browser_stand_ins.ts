@@ -1,1 +1,0 @@
-export { createSyncStandIns as createSyncBrowserStandIns } from './sync_stand_ins'

@@ -1,1 +1,0 @@
-export { createSyncStandIns as createSyncPhoneStandIns } from './sync_stand_ins'
