@@ -8,7 +8,7 @@ import type { ComponentType, ReactElement } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useDeviceSettings } from '@/hooks/use_device_settings'
 import { useTheme } from '@/hooks/use_theme'
-import { ROOT_SCREENS } from './screens/root_screens'
+import { ROOT_SCREENS } from './root_screens'
 
 const Stack = createNativeStackNavigator()
 
