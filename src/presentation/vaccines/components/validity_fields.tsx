@@ -1,17 +1,16 @@
 import { useFormikContext } from 'formik'
 import type { ReactElement } from 'react'
 import type { Pet } from '@/domain/pets/pet'
-import { getExpiryOptions } from '@/domain/vaccines/expiry_options'
 import { getLatestDoses } from '@/domain/vaccines/latest_doses'
 import type { Vaccine, VaccineFormValues } from '@/domain/vaccines/vaccine'
 import { getLeadTimes } from '@/domain/vault/household'
 import { useDisplayContext } from '@/hooks/use_display_context'
 import { usePetRecords, useVault } from '@/hooks/use_vault'
-import { FieldChips } from '../../components/form/choice_field'
 import { DateField } from '../../components/form/date_field'
 import { FieldPair } from '../../components/form/field_frame'
 import { ReminderPreview } from '../../components/form/reminder_preview'
 import { Notice } from '../../components/notice'
+import { DurationChips } from './duration_chips'
 
 export function ValidityFields({
   pet,
@@ -38,7 +37,10 @@ export function ValidityFields({
         <DateField name="givenOn" label="Given" maximumDate={today} />
         <DateField name="expiresOn" label="Expires" isClearable />
       </FieldPair>
-      <FieldChips name="expiresOn" label="Valid for" options={getExpiryOptions(values.givenOn)} />
+      <DurationChips />
+      {!values.expiresOn && isLatestDose && !pet.deceasedOn && (
+        <Notice message="For a reminder, set Expires to the day the next dose is due." />
+      )}
       {hasValidExpiry && isLatestDose && (
         <ReminderPreview
           recordId={vaccine?.id}

@@ -5,6 +5,7 @@ import {
   openPetTab,
   pickDate,
   pressButton,
+  pressTab,
   renderApp,
   selectOption,
 } from '../../../../test/support/render_app'
@@ -25,6 +26,22 @@ it('schedules a suggested vaccine in six taps from the Pets list', async () => {
   })
 })
 
+it('keeps the earlier dose when a booster is recorded from its reminder', async () => {
+  const ports = await renderApp({
+    records: [buildPet(), buildVaccine({ givenOn: '2026-12-19', expiresOn: '2027-01-09' })],
+  })
+  await pressTab('Reminders')
+  await pressButton('Rabies')
+
+  await pressButton('Record new dose')
+  await pressButton('Save vaccine')
+
+  expect(await readStoredRecords(ports, 'vaccine')).toMatchObject([
+    { name: 'Rabies', givenOn: '2026-12-19' },
+    { name: 'Rabies', givenOn: '2027-01-09' },
+  ])
+})
+
 describe('with a stored dose', () => {
   let ports
 
@@ -39,6 +56,39 @@ describe('with a stored dose', () => {
     await selectOption('Rabies')
 
     expect(screen.getByRole('button', { name: 'Expires: Choose' })).toBeVisible()
+  })
+
+  it('moves the expiry of a chosen duration with the given date', async () => {
+    await pressButton('Add vaccine')
+    await selectOption('1 year')
+
+    await pickDate('Given', '2026-11-02')
+
+    expect(screen.getByRole('button', { name: 'Expires: Nov 2, 2027' })).toBeVisible()
+  })
+
+  it('keeps a picked expiry when the given date changes', async () => {
+    await pressButton('Add vaccine')
+    await selectOption('1 year')
+    await pickDate('Expires', '2027-12-01')
+
+    await pickDate('Given', '2026-11-02')
+
+    expect(screen.getByRole('button', { name: 'Expires: Dec 1, 2027' })).toBeVisible()
+  })
+
+  it('keeps a stored expiry when the given date changes', async () => {
+    await pressButton('Rabies')
+
+    await pickDate('Given', '2026-06-10')
+
+    expect(screen.getByRole('button', { name: 'Expires: Jun 15, 2027' })).toBeVisible()
+  })
+
+  it('says that a reminder needs an expiry', async () => {
+    await pressButton('Add vaccine')
+
+    expect(screen.getByText(/^For a reminder, set Expires/)).toBeVisible()
   })
 
   it('says when the reminder will arrive', async () => {

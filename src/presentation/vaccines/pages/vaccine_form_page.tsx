@@ -15,6 +15,7 @@ import { VetField } from '../../components/form/vet_field'
 import { CertificateField } from '../../documents/components/certificate_field'
 import type { PageProps } from '../../navigation/routes'
 import { MissingPetPage } from '../../pets/pages/missing_pet_page'
+import { DueDoseNotice } from '../components/due_dose_notice'
 import { ValidityFields } from '../components/validity_fields'
 
 export function VaccineFormPage({ route }: PageProps<'VaccineForm'>): ReactElement {
@@ -53,6 +54,7 @@ export function VaccineFormPage({ route }: PageProps<'VaccineForm'>): ReactEleme
       }
     >
       <PetCaption petId={petId} />
+      {vaccine && <DueDoseNotice vaccine={vaccine} />}
       <Card>
         <TextField name="name" label="Vaccine" autoCapitalize="words" autoCorrect={false} />
         <SuggestionChips name="name" suggestions={getVaccineSuggestions(pet.species)} />
