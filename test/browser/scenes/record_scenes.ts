@@ -20,6 +20,11 @@ export const SCENES = {
     await app.selectOption('Rabies')
     await app.selectOption('3 years')
   },
+  vaccine_form_no_expiry: async (app) => {
+    await openVaccineForm(app)
+    await app.scrollToText('For a reminder')
+  },
+  vaccine_form_due_dose: createFormScene('Biscuit', 'Vaccines', 'Bordetella'),
   vaccine_form_date: async (app) => {
     await openVaccineForm(app)
     await app.pressButton('Given:')
@@ -37,7 +42,7 @@ export const SCENES = {
   weight_one_entry: (app) => app.openPet('Clover', 'Weight'),
   weight_grams: async (app) => {
     await app.openPet('Kiwi', 'Weight')
-    await app.selectOption('kg')
+    await app.selectOption(/^g$/)
   },
   weight_3000_entries: async (app) => {
     await app.launchWithSample('Load it with 3,000 weights')

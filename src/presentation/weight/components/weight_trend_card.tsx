@@ -51,7 +51,7 @@ export function WeightTrendCard({ entries, latestEntry }: WeightTrendCardProps):
       <Column>
         <Row canWrap justify="space-between">
           <Text variant="display">{formatWeight(shownEntry.grams, weightUnit, locale)}</Text>
-          <WeightUnitToggle />
+          <WeightUnitToggle grams={shownEntry.grams} />
         </Row>
         <Text variant="caption">
           {selectedEntry ? describeTrend(selectedEntry, selectedEntry, context) : trend}

@@ -1,10 +1,17 @@
 import { screen } from '@testing-library/react-native'
 import { buildPet, buildWeight } from '../../../../test/support/builders'
 import { readStoredRecords } from '../../../../test/support/launch_services'
-import { fillField, pickDate, pressButton, renderApp } from '../../../../test/support/render_app'
+import {
+  fillField,
+  openPetTab,
+  pickDate,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '../../../../test/support/render_app'
 
-async function logWeight(text, earlierEntries = []) {
-  const ports = await renderApp({ records: [buildPet(), ...earlierEntries] })
+async function logWeight(text, options = {}) {
+  const ports = await renderApp({ records: [buildPet()], ...options })
   await pressButton('Biscuit')
   await pressButton('Add record')
   await pressButton('Weight')
@@ -18,7 +25,30 @@ it('logs a weight in four taps from the Pets list', async () => {
 })
 
 it('takes grams for a pet that weighed under 1 kg last time', async () => {
-  expect(await logWeight('30', [buildWeight({ grams: 34 })])).toMatchObject({ grams: 30 })
+  const records = [buildPet(), buildWeight({ grams: 34 })]
+
+  expect(await logWeight('30', { records })).toMatchObject({ grams: 30 })
+})
+
+describe('a small bird on a phone set to lb', () => {
+  const bird = buildPet({ species: 'bird' })
+  const settings = { weightUnit: 'lb' }
+
+  it.each([
+    ['first', [bird]],
+    ['next', [bird, buildWeight({ grams: 35 })]],
+  ])('has its %s weight read as grams', async (_name, records) => {
+    expect(await logWeight('34', { records, settings })).toMatchObject({ grams: 34 })
+  })
+
+  it('can have its chart switched to grams', async () => {
+    await renderApp({ records: [bird, buildWeight({ grams: 34 })], settings })
+    await openPetTab('Weight')
+
+    await selectOption('g')
+
+    expect(screen.getByRole('img', { name: /Latest 34 g/ })).toBeVisible()
+  })
 })
 
 it('says what to type in place of an unreadable weight', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { formatDate } from '@/domain/calendar/date_format'
+import type { Species } from '@/domain/pets/pet'
 import {
   createWeightSchema,
   findLatestWeight,
@@ -7,10 +8,15 @@ import {
   toWeightFormValues,
   type WeightFormValues,
 } from '@/domain/weight/weight_entry'
-import { formatWeight, getDisplayUnit } from '@/domain/weight/weight_units'
+import {
+  formatMass,
+  getDisplayUnit,
+  type MassUnit,
+  type WeightUnit,
+} from '@/domain/weight/weight_units'
 import { useServices } from '@/hooks/app_context'
 import { useDisplayContext } from '@/hooks/use_display_context'
-import { useInitialRecord, usePetRecords } from '@/hooks/use_vault'
+import { useInitialRecord, usePet, usePetRecords } from '@/hooks/use_vault'
 import { Card } from '../../components/card'
 import { toOptions } from '../../components/chip_group'
 import { FieldChips } from '../../components/form/choice_field'
@@ -29,12 +35,12 @@ export function WeightFormPage({ route }: PageProps<'WeightForm'>): ReactElement
   const { today, locale, weightUnit } = useDisplayContext()
   const entry = useInitialRecord('weight', recordId)
   const latestEntry = findLatestWeight(usePetRecords(petId, 'weight'))
-  const referenceEntry = entry ?? latestEntry
-  const unit = referenceEntry ? getDisplayUnit(referenceEntry.grams, weightUnit) : weightUnit
+  const species = usePet(petId)?.species
+  const unit = getInitialUnit(species, (entry ?? latestEntry)?.grams, weightUnit)
   const initialValues = toWeightFormValues(entry ?? { date: today }, unit, locale)
   const latestText =
     latestEntry &&
-    `Last: ${formatWeight(latestEntry.grams, weightUnit, locale)} on ${formatDate(latestEntry.date, locale)}`
+    `Last: ${formatMass(latestEntry.grams, unit, locale)} on ${formatDate(latestEntry.date, locale)}`
 
   async function saveEntry(values: WeightFormValues): Promise<void> {
     const draft = toWeightDraft(values, petId, locale)
@@ -78,4 +84,15 @@ export function WeightFormPage({ route }: PageProps<'WeightForm'>): ReactElement
       </Card>
     </FormScreen>
   )
+}
+
+/** Small birds are weighed in grams in every country, so "34" must not mean 34 kg, lb or oz. */
+function getInitialUnit(
+  species: Species | undefined,
+  knownGrams: number | undefined,
+  weightUnit: WeightUnit,
+): MassUnit {
+  if (knownGrams === undefined) return species === 'bird' ? 'g' : weightUnit
+  const displayUnit = getDisplayUnit(knownGrams, weightUnit)
+  return species === 'bird' && displayUnit === 'oz' ? 'g' : displayUnit
 }
