@@ -1,3 +1,4 @@
+import { findEditDenial } from '@/domain/access/access'
 import { formatCompactDate } from '@/domain/calendar/date_format'
 import type { Reminder, ReminderSubject } from '@/domain/reminders/reminder'
 import type { SnoozeDays } from '@/domain/reminders/reminder_actions'
@@ -17,7 +18,7 @@ interface ReminderActions {
 
 export function useReminderActions(): ReminderActions {
   const { haptics } = usePorts()
-  const { reminders } = useServices()
+  const { reminders, settings, vault } = useServices()
   const { today, locale } = useDisplayContext()
   const navigation = useRootNavigation()
   const runTask = useRunTask()
@@ -27,27 +28,28 @@ export function useReminderActions(): ReminderActions {
     runTask(() => reminders.undoDone(reminderId))
   }
 
+  async function markDone(reminder: Reminder): Promise<void> {
+    await reminders.markDone(reminder)
+    haptics.playFeedback('success')
+    const actions: Action[] = [{ label: 'Undo', onPress: () => undoDone(reminder.id) }]
+    const nextStep = findNextStep(reminder)
+    if (nextStep && !findEditDenial(vault.index, settings.getState(), reminder.petId)) {
+      const { label, destination } = nextStep
+      actions.push({ label, onPress: () => navigation.push(...destination) })
+    }
+    showToast(`${reminder.title} marked done`, actions)
+  }
+
+  async function snoozeReminder(reminder: Reminder, dayCount: SnoozeDays): Promise<void> {
+    const notifyOn = await reminders.snoozeReminder(reminder, dayCount)
+    haptics.playFeedback('success')
+    showToast(`Snoozed until ${formatCompactDate(notifyOn, today, locale)}`)
+  }
+
   return {
     undoDone,
-    markDone: (reminder) =>
-      runTask(async () => {
-        await reminders.markDone(reminder)
-        haptics.playFeedback('success')
-        const actions: Action[] = [{ label: 'Undo', onPress: () => undoDone(reminder.id) }]
-        const nextStep = findNextStep(reminder)
-        if (nextStep)
-          actions.push({
-            label: nextStep.label,
-            onPress: () => navigation.push(...nextStep.destination),
-          })
-        showToast(`${reminder.title} marked done`, actions)
-      }),
-    snoozeReminder: (reminder, dayCount) =>
-      runTask(async () => {
-        const notifyOn = await reminders.snoozeReminder(reminder, dayCount)
-        haptics.playFeedback('success')
-        showToast(`Snoozed until ${formatCompactDate(notifyOn, today, locale)}`)
-      }),
+    markDone: (reminder) => runTask(() => markDone(reminder)),
+    snoozeReminder: (reminder, dayCount) => runTask(() => snoozeReminder(reminder, dayCount)),
   }
 }
 

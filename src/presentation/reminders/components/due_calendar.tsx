@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { addDays, addMonths, type CalendarDate } from '@/domain/calendar/calendar_date'
 import {
   DAYS_PER_WEEK,
@@ -17,13 +18,16 @@ import { usePorts } from '@/hooks/app_context'
 import { useDisplayContext } from '@/hooks/use_display_context'
 import { useReminders } from '@/hooks/use_reminders'
 import { createStylesHook, useTheme } from '@/hooks/use_theme'
-import { SPACING } from '@/theme/geometry'
+import { SIZES, SPACING } from '@/theme/geometry'
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography'
 import { IconButton } from '../../components/icon_button'
 import { Row } from '../../components/stack'
 import { Text } from '../../components/text'
 import { Touchable } from '../../components/touchable'
 import { DayCell } from './day_cell'
+
+/** Reanimated skips the animation under Reduce Motion. */
+const EXPANSION_TIMING = { duration: 200 }
 
 interface DueCalendarProps {
   selectedDate: CalendarDate | undefined
@@ -43,6 +47,8 @@ export function DueCalendar({ selectedDate, onSelectDate }: DueCalendarProps): R
   const weeks = isMonth ? getMonthWeeks(anchorDate, firstWeekday) : [getWeekFrom(anchorDate)]
   const monthName = formatMonthYear(anchorDate, locale)
   const ToggleIcon = isMonth ? ChevronUp : ChevronDown
+  const gridHeight = weeks.length * SIZES.touchTarget
+  const gridStyle = useAnimatedStyle(() => ({ height: withTiming(gridHeight, EXPANSION_TIMING) }))
 
   function moveAnchor(step: 1 | -1): void {
     setAnchorDate(isMonth ? addMonths(anchorDate, step) : addDays(anchorDate, step * DAYS_PER_WEEK))
@@ -88,20 +94,22 @@ export function DueCalendar({ selectedDate, onSelectDate }: DueCalendarProps): R
           </Text>
         ))}
       </Row>
-      {weeks.map((week) => (
-        <Row key={week[0]}>
-          {week.map((date) => (
-            <DayCell
-              key={date}
-              date={date}
-              reminders={remindersByDate.get(date) ?? []}
-              isHighlighted={date === (selectedDate ?? today)}
-              isOutsideMonth={isMonth && getMonthStart(date) !== getMonthStart(anchorDate)}
-              onPress={() => onSelectDate(date === selectedDate ? undefined : date)}
-            />
-          ))}
-        </Row>
-      ))}
+      <Animated.View style={[styles.grid, gridStyle]}>
+        {weeks.map((week) => (
+          <Row key={week[0]}>
+            {week.map((date) => (
+              <DayCell
+                key={date}
+                date={date}
+                reminders={remindersByDate.get(date) ?? []}
+                isHighlighted={date === (selectedDate ?? today)}
+                isOutsideMonth={isMonth && getMonthStart(date) !== getMonthStart(anchorDate)}
+                onPress={() => onSelectDate(date === selectedDate ? undefined : date)}
+              />
+            ))}
+          </Row>
+        ))}
+      </Animated.View>
     </View>
   )
 }
@@ -125,4 +133,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: SPACING.md,
   },
   weekday: { flex: 1, paddingBottom: 2 },
+  grid: { overflow: 'hidden' },
 }))

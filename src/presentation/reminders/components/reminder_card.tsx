@@ -1,5 +1,4 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock'
-import Circle from 'lucide-react-native/icons/circle'
 import Repeat from 'lucide-react-native/icons/repeat'
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
@@ -9,7 +8,6 @@ import { formatDueLabel } from '@/domain/reminders/due_label'
 import { describeRepeat } from '@/domain/reminders/recurrence'
 import type { Reminder } from '@/domain/reminders/reminder'
 import { useDisplayContext } from '@/hooks/use_display_context'
-import { useTheme } from '@/hooks/use_theme'
 import { usePet } from '@/hooks/use_vault'
 import { SPACING } from '@/theme/geometry'
 import { BadgedAvatar } from '../../components/badged_avatar'
@@ -21,21 +19,25 @@ import { Text } from '../../components/text'
 import { Touchable } from '../../components/touchable'
 import { getReminderDestination } from '../../navigation/destinations'
 import { useRootNavigation } from '../../navigation/routes'
-import { useReminderActions } from '../use_reminder_actions'
+import { DoneCheckbox } from './done_checkbox'
 
 const MIN_WIDTH_WITH_AVATAR = 330
 
+interface ReminderCardProps {
+  reminder: Reminder
+  isChecked: boolean
+  onCheck(): void
+  onSnooze(): void
+}
+
 export function ReminderCard({
   reminder,
+  isChecked,
+  onCheck,
   onSnooze,
-}: {
-  reminder: Reminder
-  onSnooze(): void
-}): ReactElement {
+}: ReminderCardProps): ReactElement {
   const navigation = useRootNavigation()
-  const { colors } = useTheme()
   const { today, locale } = useDisplayContext()
-  const { markDone } = useReminderActions()
   const { width, fontScale } = useWindowDimensions()
   const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_WITH_AVATAR
   const pet = usePet(reminder.petId)
@@ -44,15 +46,11 @@ export function ReminderCard({
   const badge = repeat ? { ...REMINDER_ICONS[kind], icon: Repeat } : REMINDER_ICONS[kind]
   return (
     <Card tone={tone} style={styles.card}>
-      <Touchable
-        role="checkbox"
-        aria-checked={false}
-        aria-label={`Mark ${title} for ${petName} done`}
-        onPress={() => markDone(reminder)}
-        style={styles.checkbox}
-      >
-        <Circle size={30} strokeWidth={1.6} color={colors.inputBorder} />
-      </Touchable>
+      <DoneCheckbox
+        label={`Mark ${title} for ${petName} done`}
+        isChecked={isChecked}
+        onPress={onCheck}
+      />
       <Touchable
         onPress={() => navigation.navigate(...getReminderDestination(reminder))}
         style={styles.content}
@@ -81,6 +79,5 @@ export function ReminderCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
-  checkbox: { alignItems: 'center' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 10 },
 })

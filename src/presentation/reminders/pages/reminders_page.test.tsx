@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 import {
+  buildCat,
   buildMedication,
   buildPet,
   buildVaccine,
   buildVisit,
 } from '../../../../test/support/builders'
+import { readStoredRecords } from '../../../../test/support/launch_services'
 import {
   fillField,
   pressButton,
@@ -71,7 +73,39 @@ describe('done', () => {
 
     await pressButton('Undo')
 
-    expect(screen.getByRole('checkbox', { name: /Rabies/ })).toBeVisible()
+    expect(await screen.findByRole('checkbox', { name: /Rabies/, checked: false })).toBeVisible()
+  })
+
+  it('ignores the second tap of a double tap', async () => {
+    const pressFirstCheckbox = () => fireEvent.press(screen.getAllByRole('checkbox')[0])
+
+    await runAndSettle(pressFirstCheckbox)
+    await runAndSettle(pressFirstCheckbox)
+
+    expect(await readStoredRecords(ports, 'reminderCompletion')).toHaveLength(1)
+  })
+
+  it('removes the card within a second', async () => {
+    await pressCheckbox(/Rabies/)
+
+    await runAndSettle(() => jest.advanceTimersByTime(1000))
+
+    expect(screen.queryByRole('checkbox', { name: /Rabies/ })).toBeNull()
+  })
+
+  it('offers no form for a read-only pet', async () => {
+    screen.unmount()
+    await renderApp({
+      tier: 'free',
+      records: [buildPet(), buildCat(), buildVaccine({ petId: 'moss' })],
+    })
+    await pressTab('Reminders')
+
+    await pressCheckbox(/Rabies/)
+
+    expect(screen.getByRole('button', { name: /^(Undo|Record new dose)$/ })).toHaveTextContent(
+      'Undo',
+    )
   })
 
   it.each([
@@ -92,7 +126,7 @@ describe('done', () => {
     await selectOption('In 30 days')
     await pressButton('Save refill date')
 
-    expect(screen.getByRole('button', { name: 'Apoquel refill' })).toHaveTextContent(/Feb 8/)
+    expect(await screen.findByText('Biscuit · Feb 8')).toBeVisible()
   })
 })
 
@@ -125,4 +159,14 @@ it('shows a banner when notifications are refused', async () => {
 
 it('warns about app hibernation on Android only', () => {
   expect(screen.queryByText(/Android pauses apps/) !== null).toBe(Platform.OS === 'android')
+})
+
+it('leads to the pet form when there is no pet', async () => {
+  screen.unmount()
+  await renderApp()
+  await pressTab('Reminders')
+
+  await pressButton('Add a pet')
+
+  expect(screen.getByRole('button', { name: 'Save pet' })).toBeVisible()
 })

@@ -6,9 +6,8 @@ import { formatWeekdayDate } from '@/domain/calendar/date_format'
 import { groupBy } from '@/domain/common/collections'
 import { getUrgency, SOON_DAYS, type Urgency } from '@/domain/reminders/due_label'
 import type { Reminder } from '@/domain/reminders/reminder'
-import { useEditablePets } from '@/hooks/use_access'
+import { useAddPetDenial, useEditablePets } from '@/hooks/use_access'
 import { useDisplayContext } from '@/hooks/use_display_context'
-import { useReminders } from '@/hooks/use_reminders'
 import { AddButton } from '../../components/add_button'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
@@ -23,6 +22,7 @@ import { DeliveryNotice } from '../components/delivery_notice'
 import { DueCalendar } from '../components/due_calendar'
 import { ReminderCard } from '../components/reminder_card'
 import { SnoozeSheet } from '../components/snooze_sheet'
+import { useReminderChecklist } from '../use_reminder_checklist'
 
 const GROUP_TITLES: Record<Urgency, string> = {
   overdue: 'Overdue',
@@ -33,10 +33,14 @@ const GROUP_TITLES: Record<Urgency, string> = {
 export function RemindersPage(): ReactElement {
   const navigation = useRootNavigation()
   const { today, locale } = useDisplayContext()
-  const canAdd = useEditablePets().length > 0
+  const canAddReminder = useEditablePets().length > 0
+  const canAddPet = useAddPetDenial() === undefined
+  const checklist = useReminderChecklist()
   const [selectedDate, setSelectedDate] = useState<CalendarDate>()
   const [snoozeTarget, setSnoozeTarget] = useState<Reminder>()
-  const reminders = useReminders().filter(({ dueOn }) => !selectedDate || dueOn === selectedDate)
+  const reminders = checklist.reminders.filter(
+    ({ dueOn }) => !selectedDate || dueOn === selectedDate,
+  )
   const groups = groupBy(reminders, ({ dueOn }) =>
     selectedDate ? undefined : GROUP_TITLES[getUrgency(dueOn, today)],
   )
@@ -44,6 +48,9 @@ export function RemindersPage(): ReactElement {
     label: 'Add reminder',
     onPress: () => navigation.navigate('ReminderForm', { dueOn: selectedDate }),
   }
+  const addPetAction = canAddPet
+    ? { label: 'Add a pet', onPress: () => navigation.navigate('PetForm', {}) }
+    : undefined
 
   return (
     <Screen
@@ -79,18 +86,23 @@ export function RemindersPage(): ReactElement {
         sections={[...groups].map(([title, items]) => ({ title, items, layout: 'cards' }))}
         getKey={(reminder) => reminder.id}
         renderItem={(reminder) => (
-          <ReminderCard reminder={reminder} onSnooze={() => setSnoozeTarget(reminder)} />
+          <ReminderCard
+            reminder={reminder}
+            isChecked={checklist.checkedIds.includes(reminder.id)}
+            onCheck={() => checklist.checkReminder(reminder)}
+            onSnooze={() => setSnoozeTarget(reminder)}
+          />
         )}
         emptyState={
           <EmptyState
             artwork={<IconCircle icon={CalendarCheck} tone="medication" size={96} />}
             title={selectedDate ? 'Nothing due that day' : 'No reminders'}
             message="Vaccines, refills and annual exams appear here by themselves."
-            action={canAdd ? addAction : undefined}
+            action={canAddReminder ? addAction : addPetAction}
           />
         }
       />
-      {canAdd && reminders.length > 0 && <AddButton {...addAction} />}
+      {canAddReminder && reminders.length > 0 && <AddButton {...addAction} />}
       {snoozeTarget && (
         <SnoozeSheet reminder={snoozeTarget} onClose={() => setSnoozeTarget(undefined)} />
       )}
