@@ -9,5 +9,5 @@ export function EmergencyVetList(): ReactElement[] {
   const index = useVaultIndex()
   const emergencyVets = getEmergencyVets(index)
   const vets = emergencyVets.length > 0 ? emergencyVets : getVets(index)
-  return vets.map((vet) => <EmergencyVetCard key={vet.id} vet={vet} />)
+  return vets.map((vet) => <EmergencyVetCard key={vet.id} vet={vet} showsPets={vets.length > 1} />)
 }

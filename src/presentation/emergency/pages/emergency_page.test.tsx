@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { buildMedication, buildPet, buildVet } from '../../../../test/support/builders'
-import { pressButton, renderApp } from '../../../../test/support/render_app'
+import { buildCat, buildMedication, buildPet, buildVet } from '../../../../test/support/builders'
+import { pressButton, renderApp, selectOption } from '../../../../test/support/render_app'
 
 const secondVet = buildVet({ name: 'Night Clinic', phone: '+12025550199' })
 
@@ -49,4 +49,32 @@ it('lists only the active medications', async () => {
   await pressButton('SOS')
 
   expect(screen.getByText('Apoquel, 5.4 mg daily')).toBeVisible()
+})
+
+describe('opened from the list of several pets', () => {
+  beforeEach(async () => {
+    await renderApp({
+      records: [
+        buildVet(),
+        secondVet,
+        buildPet({ allergies: 'Chicken' }),
+        buildCat({ allergies: 'Penicillin', emergencyVetId: secondVet.id }),
+      ],
+    })
+    await pressButton('SOS')
+  })
+
+  it("shows no pet's details before one is chosen", () => {
+    expect(screen.queryByText('Allergies')).toBeNull()
+  })
+
+  it("shows the chosen pet's details", async () => {
+    await selectOption('Moss')
+
+    expect(screen.getByText('Penicillin')).toBeVisible()
+  })
+
+  it('says which pet a vet is for', () => {
+    expect(screen.getByText('Emergency vet · For Moss')).toBeVisible()
+  })
 })

@@ -1,29 +1,26 @@
 import PhoneCall from 'lucide-react-native/icons/phone-call'
 import type { ReactElement } from 'react'
 import { getEmergencyVets } from '@/domain/contacts/emergency_vets'
-import { getLivingPets, getVets } from '@/domain/vault/household'
+import { getVets } from '@/domain/vault/household'
 import { useVaultIndex } from '@/hooks/use_vault'
 import { Card } from '../../components/card'
 import { EmptyState } from '../../components/empty_state'
 import { IconCircle } from '../../components/icon_circle'
 import { CloseButton } from '../../components/screen/header'
 import { Screen } from '../../components/screen/screen'
-import { Section } from '../../components/section'
 import type { PageProps } from '../../navigation/routes'
 import { EmergencyVetCard } from '../components/emergency_vet_card'
-import { TriageCard } from '../components/triage_card'
+import { TriageSection } from '../components/triage_section'
 import { VetCallList } from '../components/vet_call_list'
 
 export function EmergencyPage({ navigation, route }: PageProps<'Emergency'>): ReactElement {
   const index = useVaultIndex()
-  const pets = getLivingPets(index)
-  const pet = pets.find(({ id }) => id === route.params.petId) ?? pets[0]
   const emergencyVets = getEmergencyVets(index, route.params.petId)
   const otherVets = getVets(index).filter((vet) => !emergencyVets.includes(vet))
   return (
     <Screen isEmergency title="Emergency" leading={<CloseButton />}>
       {emergencyVets.map((vet) => (
-        <EmergencyVetCard key={vet.id} vet={vet} />
+        <EmergencyVetCard key={vet.id} vet={vet} showsPets={emergencyVets.length > 1} />
       ))}
       {emergencyVets.length === 0 && (
         <>
@@ -41,11 +38,10 @@ export function EmergencyPage({ navigation, route }: PageProps<'Emergency'>): Re
           </Card>
         </>
       )}
-      {pet && (
-        <Section title="What the vet will ask">
-          <TriageCard pet={pet} onChangePet={(petId) => navigation.setParams({ petId })} />
-        </Section>
-      )}
+      <TriageSection
+        petId={route.params.petId}
+        onSelectPet={(petId) => navigation.setParams({ petId })}
+      />
       {emergencyVets.length > 0 && <VetCallList title="Other vets" vets={otherVets} />}
     </Screen>
   )
