@@ -19,7 +19,10 @@ interface RecordFormParams {
   recordId?: string
 }
 
-export type CoreRoutes = {
+type PaidDestination =
+  ['PetForm', { petId?: string }] | ['DocumentForm' | 'ScanFlow', { petId: string }]
+
+type CoreRoutes = {
   Onboarding: undefined
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined
   PetDetail: { petId: string; screen?: keyof PetTabRoutes }
@@ -42,7 +45,8 @@ export type CoreRoutes = {
   OwnerContactForm: undefined
   Privacy: undefined
   CrashLog: undefined
-  Paywall: undefined
+  /** `next` opens as soon as the user has Plus. */
+  Paywall: { next: PaidDestination } | undefined
 }
 
 export type RootRoutes = CoreRoutes &

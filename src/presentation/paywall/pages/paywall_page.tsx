@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { useTier } from '@/hooks/use_access'
 import { Button } from '../../components/button'
+import { useShowToast } from '../../components/feedback/toast'
 import { CloseButton } from '../../components/screen/header'
 import { Screen } from '../../components/screen/screen'
 import { Text } from '../../components/text'
@@ -9,8 +11,22 @@ import { PurchaseControls } from '../components/purchase_controls'
 import { SpeciesLineup } from '../components/species_lineup'
 import { TierTable } from '../components/tier_table'
 
-export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement {
+const PAID_MESSAGE = 'You have Plus. Thank you!'
+
+export function PaywallPage({ navigation, route }: PageProps<'Paywall'>): ReactElement {
   const isPaid = useTier() === 'paid'
+  const isFocused = useIsFocused()
+  const showToast = useShowToast()
+
+  const openNextScreen = useEffectEvent(() => {
+    if (!route.params) return
+    showToast(PAID_MESSAGE)
+    navigation.replace(...route.params.next)
+  })
+  useEffect(() => {
+    if (isPaid && isFocused) openNextScreen()
+  }, [isPaid, isFocused])
+
   return (
     <Screen
       title="Tailkeep Plus"
@@ -21,7 +37,7 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
     >
       <SpeciesLineup />
       <Text role="heading" aria-live="polite" variant="title" align="center">
-        {isPaid ? 'You have Plus. Thank you!' : 'Room for the whole family'}
+        {isPaid ? PAID_MESSAGE : 'Room for the whole family'}
       </Text>
       <TierTable />
       <Text variant="caption" align="center">

@@ -22,7 +22,7 @@ export function PetsPage(): ReactElement {
   const denial = useAddPetDenial()
 
   function addPet(): void {
-    if (denial) navigation.navigate('Paywall')
+    if (denial) navigation.navigate('Paywall', { next: ['PetForm', {}] })
     else navigation.navigate('PetForm', {})
   }
 
@@ -36,7 +36,6 @@ export function PetsPage(): ReactElement {
             {denial !== 'readOnlyVault' && (
               <Button variant="dashed" icon={Plus} label="Add pet" onPress={addPet} />
             )}
-            {pets.length === 0 && !denial && <RestoreBackupButton />}
           </>
         }
         sections={[
@@ -53,14 +52,17 @@ export function PetsPage(): ReactElement {
           />
         }
         footer={
-          deletedPetCount > 0 && (
-            <Button
-              isCompact
-              variant="text"
-              label={`Recently deleted (${deletedPetCount})`}
-              onPress={() => navigation.navigate('RecentlyDeleted')}
-            />
-          )
+          <>
+            {pets.length === 0 && !denial && <RestoreBackupButton />}
+            {deletedPetCount > 0 && (
+              <Button
+                isCompact
+                variant="text"
+                label={`Recently deleted (${deletedPetCount})`}
+                onPress={() => navigation.navigate('RecentlyDeleted')}
+              />
+            )}
+          </>
         }
       />
     </Screen>

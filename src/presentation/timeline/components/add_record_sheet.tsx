@@ -45,7 +45,9 @@ export function AddRecordSheet({ pet, onClose }: { pet: Pet; onClose(): void }):
       description: isLocked ? 'With Tailkeep Plus' : undefined,
       leading: <IconCircle {...iconStyle} size={ICON_SIZE} />,
       onPress: () =>
-        isLocked ? navigation.navigate('Paywall') : navigation.navigate(route, { petId: pet.id }),
+        isLocked
+          ? navigation.navigate('Paywall', { next: [route, { petId: pet.id }] })
+          : navigation.navigate(route, { petId: pet.id }),
     })),
   ]
   return <OptionSheet title={`Add for ${pet.name}`} options={options} onClose={onClose} />
