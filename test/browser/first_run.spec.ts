@@ -46,3 +46,21 @@ test("the pet's photo is still shown after a reload", async ({ app, page }) => {
 
   await expect(app.getButton('Biscuit').locator('img')).toHaveJSProperty('naturalWidth', 800)
 })
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 375, height: 667 },
+  { width: 390, height: 844 },
+]) {
+  test(`the empty Timeline shows its action at a height of ${viewport.height}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(viewport)
+    await app.launchEmpty()
+
+    await app.addPet('Biscuit')
+
+    await expect(app.getButton('Add record')).toBeInViewport({ ratio: 1 })
+  })
+}

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Share from 'lucide-react-native/icons/share'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
@@ -73,6 +74,7 @@ export function PetHeader({ pet, onSwitchPet }: PetHeaderProps): ReactElement {
 
 function PetSummary({ pet }: { pet: Pet }): ReactElement {
   const styles = useStyles()
+  const { colors } = useTheme()
   const navigation = useRootNavigation()
   const { today } = useDisplayContext()
   const weight = useLatestWeightText(pet.id)
@@ -88,11 +90,16 @@ function PetSummary({ pet }: { pet: Pet }): ReactElement {
         <PetAvatar pet={pet} size={50} />
       </View>
       <Column isFlexible>
-        <Text {...textProps} weight="medium" numberOfLines={1}>
-          {describeBreed(pet)}
-        </Text>
+        <Row>
+          <Text {...textProps} weight="medium" numberOfLines={1}>
+            {describeBreed(pet)}
+          </Text>
+          <View>
+            <ChevronRight size={18} color={colors.onBar} />
+          </View>
+        </Row>
         <Text {...textProps} variant="caption" numberOfLines={2}>
-          {details || 'View profile'}
+          {details || 'View or edit profile'}
         </Text>
       </Column>
     </Touchable>

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react'
 import { formatDate } from '@/domain/calendar/date_format'
+import { getEmergencyVets } from '@/domain/contacts/emergency_vets'
 import { formatMicrochipNo } from '@/domain/pets/microchip'
 import type { Pet } from '@/domain/pets/pet'
 import { describeSex, SPECIES_LABELS } from '@/domain/pets/pet_description'
-import { findVet } from '@/domain/vault/household'
 import { useDisplayContext } from '@/hooks/use_display_context'
-import { useVault } from '@/hooks/use_vault'
+import { useVaultIndex } from '@/hooks/use_vault'
 import { Card } from '../../components/card'
 import { DetailRow } from '../../components/detail_row'
 import { Section } from '../../components/section'
 
 export function PetProfileDetails({ pet }: { pet: Pet }): ReactElement {
   const { locale } = useDisplayContext()
-  const emergencyVet = useVault((index) => findVet(index, pet.emergencyVetId))
+  const vetNames = getEmergencyVets(useVaultIndex(), pet.id).map(({ name }) => name)
   return (
     <>
       <Card>
@@ -29,7 +29,7 @@ export function PetProfileDetails({ pet }: { pet: Pet }): ReactElement {
           <DetailRow label="Conditions" value={pet.conditions} />
           <DetailRow label="Feeding" value={pet.feedingNotes} />
           <DetailRow label="Care notes" value={pet.careNotes} />
-          <DetailRow label="Emergency" value={emergencyVet?.name} />
+          <DetailRow label="Emergency" value={vetNames.join('\n')} />
         </Card>
       </Section>
       <Section title="Microchip and insurance">

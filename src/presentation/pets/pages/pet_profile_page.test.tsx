@@ -1,14 +1,18 @@
 import { screen } from '@testing-library/react-native'
-import { buildPet, buildVaccine } from '../../../../test/support/builders'
+import { buildPet, buildVaccine, buildVet } from '../../../../test/support/builders'
 import { readStoredRecords } from '../../../../test/support/launch_services'
 import { fillField, pressButton, renderApp } from '../../../../test/support/render_app'
 
 let ports
 
 beforeEach(async () => {
-  ports = await renderApp({ records: [buildPet(), buildVaccine()] })
+  ports = await renderApp({ records: [buildPet(), buildVaccine(), buildVet()] })
   await pressButton('Biscuit')
   await pressButton(/^Profile/)
+})
+
+it("names the household's emergency vet for a pet without its own", () => {
+  expect(screen.getByText('Harbor Animal Hospital')).toBeVisible()
 })
 
 it('returns to Pet detail after an edit', async () => {

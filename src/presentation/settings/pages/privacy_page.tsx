@@ -1,5 +1,5 @@
-import Bug from 'lucide-react-native/icons/bug'
 import Cloud from 'lucide-react-native/icons/cloud'
+import Share from 'lucide-react-native/icons/share'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag'
 import Smartphone from 'lucide-react-native/icons/smartphone'
@@ -39,7 +39,7 @@ const DATA_FLOWS = [
     text: 'Your app store handles the purchase. It gets no records.',
   },
   {
-    icon: Bug,
+    icon: Share,
     tone: 'document',
     title: 'You share a file',
     text: 'Exports, backups and the crash log go only where you send them.',

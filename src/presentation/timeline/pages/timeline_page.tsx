@@ -1,6 +1,7 @@
 import History from 'lucide-react-native/icons/history'
 import Search from 'lucide-react-native/icons/search'
 import { useMemo, useState, type ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { getMonthStart } from '@/domain/calendar/calendar_grid'
 import { formatMonthYear } from '@/domain/calendar/date_format'
 import { groupBy } from '@/domain/common/collections'
@@ -17,10 +18,13 @@ import { TimelineFilters } from '../components/timeline_filters'
 import { TimelineRow } from '../components/timeline_row'
 
 const NO_FILTER: TimelineFilter = { type: 'all', query: '' }
+/** On a shorter screen the Patterns card would push the empty state's button out of view. */
+const MIN_HEIGHT_FOR_PATTERNS_FIRST = 800
 
 export function TimelinePage({ pet }: PetTabProps): ReactElement {
   const index = useVaultIndex()
   const { today, locale } = useDisplayContext()
+  const { height, fontScale } = useWindowDimensions()
   const [filter, setFilter] = useState(NO_FILTER)
   const [isAdding, setIsAdding] = useState(false)
   const entries = useMemo(() => getTimeline(index, pet.id, today), [index, pet.id, today])
@@ -28,6 +32,9 @@ export function TimelinePage({ pet }: PetTabProps): ReactElement {
     () => groupByMonth(filterTimeline(entries, filter, getVets(index)), locale),
     [entries, filter, index, locale],
   )
+  const patternsCard = !pet.deceasedOn && <PatternsCard pet={pet} />
+  const showsPatternsFirst =
+    entries.length > 0 || height / fontScale >= MIN_HEIGHT_FOR_PATTERNS_FIRST
 
   const noRecords = {
     badge: { icon: History, tone: 'info' },
@@ -47,10 +54,11 @@ export function TimelinePage({ pet }: PetTabProps): ReactElement {
         pet={pet}
         header={
           <>
-            {!pet.deceasedOn && <PatternsCard pet={pet} />}
+            {showsPatternsFirst && patternsCard}
             {entries.length > 0 && <TimelineFilters filter={filter} onChange={setFilter} />}
           </>
         }
+        footer={!showsPatternsFirst && patternsCard}
         sections={sections}
         getKey={getTimelineEntryKey}
         renderItem={(entry) => <TimelineRow entry={entry} />}
