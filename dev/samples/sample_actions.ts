@@ -4,7 +4,7 @@ import type { DevicePorts } from '@/ports/device/device_ports'
 import { createStorageServices } from '@/services/storage_services'
 import type { DevAction } from '../panel/dev_controls'
 import { createSampleHousehold } from './sample_household'
-import { createDailyWeights, lengthenNames } from './sample_variants'
+import { corruptCurrencies, createDailyWeights, lengthenNames } from './sample_variants'
 
 export function createSampleActions(ports: DevicePorts): DevAction[] {
   const { clock, documentFiles, storage } = ports
@@ -29,6 +29,12 @@ export function createSampleActions(ports: DevicePorts): DevAction[] {
     await storage.multiRemove(await storage.getAllKeys())
   }
 
+  async function overwriteFirstBatch(content: string): Promise<void> {
+    const key = (await storage.getAllKeys()).find((candidate) => candidate.includes('/batches/'))
+    if (!key) throw new Error('No batch is stored; save a record first')
+    await storage.setItem(key, content)
+  }
+
   async function eraseAllData(): Promise<void> {
     await documentFiles.removeDirectory('files')
     await documentFiles.removeDirectory('snapshots')
@@ -49,6 +55,12 @@ export function createSampleActions(ports: DevicePorts): DevAction[] {
           ...createDailyWeights('biscuit', today, 3000),
         ]),
     },
+    {
+      label: 'Load it with a crashing Timeline',
+      run: () => loadSample((today) => corruptCurrencies(createSampleHousehold(today))),
+    },
+    { label: 'Damage the database', run: () => overwriteFirstBatch('{') },
+    { label: 'Store a newer format', run: () => overwriteFirstBatch('{"formatVersion":999}') },
     { label: 'Lose the database', run: eraseStorage },
     { label: 'Reset to a fresh install', run: eraseAllData },
   ]

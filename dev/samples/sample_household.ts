@@ -1,6 +1,7 @@
 import { addDays, addMonths, type CalendarDate } from '@/domain/calendar/calendar_date'
 import { OWNER_CONTACT_ID } from '@/domain/contacts/owner_contact'
 import type { RecordDraft } from '@/domain/vault/vault_record'
+import { createVaccine, createVisit, createWeights } from './sample_records'
 
 const CONTACTS: RecordDraft[] = [
   {
@@ -39,59 +40,6 @@ export function createSampleHousehold(today: CalendarDate): RecordDraft[] {
     ...createRabbit(today),
     ...createBird(today),
   ]
-}
-
-function createVaccine(
-  petId: string,
-  name: string,
-  expiresOn: CalendarDate,
-  validMonths: number,
-  lotNo?: string,
-): RecordDraft {
-  return {
-    type: 'vaccine',
-    petId,
-    name,
-    givenOn: addMonths(expiresOn, -validMonths),
-    expiresOn,
-    lotNo,
-    vetId: 'okafor',
-  }
-}
-
-function createVisit(
-  petId: string,
-  reason: string,
-  date: CalendarDate,
-  costCents: number,
-  notes?: string,
-): RecordDraft {
-  return {
-    type: 'visit',
-    petId,
-    reason,
-    date,
-    costCents,
-    notes,
-    currency: 'USD',
-    isExam: /exam|checkup/.test(reason),
-    vetId: 'okafor',
-  }
-}
-
-/** `series` is in grams, oldest first, and ends on `lastDate`. */
-function createWeights(
-  petId: string,
-  lastDate: CalendarDate,
-  intervalDays: number,
-  series: number[],
-): RecordDraft[] {
-  return series.map((grams, index) => ({
-    type: 'weight',
-    petId,
-    grams,
-    date: addDays(lastDate, (index + 1 - series.length) * intervalDays),
-  }))
 }
 
 function createDog(today: CalendarDate): RecordDraft[] {

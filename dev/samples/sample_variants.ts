@@ -20,6 +20,11 @@ export function lengthenNames(drafts: readonly RecordDraft[]): RecordDraft[] {
   })
 }
 
+/** Gives every visit a currency code that makes `Intl.NumberFormat` throw. */
+export function corruptCurrencies(drafts: readonly RecordDraft[]): RecordDraft[] {
+  return drafts.map((draft) => (draft.type === 'visit' ? { ...draft, currency: 'invalid' } : draft))
+}
+
 /** Returns one weight a day up to `today`, with a seasonal swing and some noise. */
 export function createDailyWeights(
   petId: string,
