@@ -1,14 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { formatCount } from '@/domain/common/text'
 import { getIncludedItems, type Review } from '@/domain/scan/review/review'
 import type { ReviewItem } from '@/domain/scan/review/review_item'
 import type { ScannedPage } from '@/domain/scan/scan_result'
-import { usePorts, useServices } from '@/hooks/app_context'
+import { useServices } from '@/hooks/app_context'
 import { useReviewContext } from '@/hooks/use_review_context'
 import type { Staging } from '@/hooks/use_staging_area'
-import { getErrorMessage } from '../components/feedback/error_messages'
 import { useShowToast } from '../components/feedback/toast'
 import { useDiscardGuard } from '../components/form/use_discard_guard'
+import { useSaveTask } from '../components/form/use_save_task'
 import { useRootNavigation } from '../navigation/routes'
 import type { PetTabRoutes } from '../navigation/tab_routes'
 
@@ -22,42 +22,27 @@ interface ScanSaver {
 }
 
 export function useSaveScan({ area }: Staging, pages: readonly ScannedPage[]): ScanSaver {
-  const { haptics } = usePorts()
-  const { scan, reportError } = useServices()
+  const { scan } = useServices()
   const context = useReviewContext()
   const navigation = useRootNavigation()
   const showToast = useShowToast()
   const { discardDialog, disableGuard } = useDiscardGuard(true)
-  const [isSaving, setIsSaving] = useState(false)
-  const [saveError, setSaveError] = useState<string>()
-  // A second tap in the same frame does not see `isSaving`.
-  const isSavingRef = useRef(false)
+  const { isSaving, saveError, runSave } = useSaveTask()
 
-  async function saveScan(review: Required<Review>): Promise<void> {
-    if (isSavingRef.current) return
-    isSavingRef.current = true
-    setIsSaving(true)
-    setSaveError(undefined)
-    try {
-      await scan.saveScan(area, { pages, review, context })
-      showSavedRecords(review.petId, getIncludedItems(review))
-    } catch (error) {
-      isSavingRef.current = false
-      setIsSaving(false)
-      setSaveError(getErrorMessage(error))
-      reportError(error)
-      haptics.playFeedback('error')
-    }
-  }
-
-  function showSavedRecords(petId: string, items: readonly ReviewItem[]): void {
-    haptics.playFeedback('success')
+  async function saveReview(review: Required<Review>): Promise<void> {
+    await scan.saveScan(area, { pages, review, context })
+    const items = getIncludedItems(review)
     showToast(items.length > 0 ? `Saved ${formatCount(items.length, 'record')}` : 'Saved')
     disableGuard()
-    navigation.popTo('PetDetail', { petId, screen: getResultTab(items) })
+    navigation.popTo('PetDetail', { petId: review.petId, screen: getResultTab(items) })
   }
 
-  return { saveScan, isSaving, saveError, discardDialog }
+  return {
+    saveScan: (review) => runSave(() => saveReview(review)),
+    isSaving,
+    saveError,
+    discardDialog,
+  }
 }
 
 function getResultTab(items: readonly ReviewItem[]): keyof PetTabRoutes {

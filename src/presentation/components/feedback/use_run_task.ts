@@ -2,7 +2,7 @@ import { usePorts, useServices } from '@/hooks/app_context'
 import { getErrorMessage } from './error_messages'
 import { useShowToast } from './toast'
 
-type FailureMessage = string | ((error: unknown) => string)
+export type FailureMessage = string | ((error: unknown) => string)
 type RunTask = (task: () => Promise<unknown>, failureMessage?: FailureMessage) => void
 
 /** Returns a function that starts `task` from an event handler and shows its failure in a toast. */

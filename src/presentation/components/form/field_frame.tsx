@@ -1,12 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
-import { createStylesHook } from '@/hooks/use_theme'
-import { RADII, SIZES, SPACING } from '@/theme/geometry'
-import { FONT_FAMILIES, TEXT_VARIANTS } from '@/theme/typography'
 import { Column, Row } from '../stack'
 import { Text } from '../text'
 
-const MIN_PAIRED_FIELD_WIDTH = 150
+export const MIN_PAIRED_FIELD_WIDTH = 150
 
 export interface FieldProps {
   /** The key in the form's values. */
@@ -47,33 +44,3 @@ export function FieldPair({ children }: { children: ReactNode }): ReactElement {
     </Row>
   )
 }
-
-export const useInputStyles = createStylesHook(({ colors }) => ({
-  box: {
-    minHeight: SIZES.input,
-    paddingHorizontal: SPACING.md,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    borderRadius: RADII.input,
-    backgroundColor: colors.card,
-  },
-  text: {
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: TEXT_VARIANTS.body.fontSize,
-    color: colors.text,
-  },
-  multiline: {
-    minHeight: 84,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.md,
-    textAlignVertical: 'top',
-  },
-  focused: {
-    borderColor: colors.primary,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-    outlineColor: colors.primary,
-  },
-  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
-  readOnly: { borderColor: colors.divider },
-}))

@@ -1,12 +1,10 @@
 import { FormikProvider, useFormik, type FormikValues } from 'formik'
-import { useRef, useState, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import type { Schema } from 'yup'
-import { usePorts, useServices } from '@/hooks/app_context'
 import { useEditDenial } from '@/hooks/use_access'
 import { useRootNavigation } from '../../navigation/routes'
 import { Button } from '../button'
 import { DeleteButton, type Deletion } from '../delete_button'
-import { getErrorMessage } from '../feedback/error_messages'
 import { useShowToast } from '../feedback/toast'
 import { Notice } from '../notice'
 import { ReadOnlyNotice } from '../read_only_notice'
@@ -14,6 +12,7 @@ import { CloseButton } from '../screen/header'
 import { Screen } from '../screen/screen'
 import { useDiscardGuard } from './use_discard_guard'
 import { FormReadOnlyContext } from './use_form_field'
+import { useSaveTask } from './use_save_task'
 
 const INVALID_FORM_MESSAGE = 'Check the fields marked in red.'
 
@@ -50,35 +49,24 @@ export function FormScreen<Values extends FormikValues, Result>({
   deletion,
   onSave,
   onSaved,
-  describeError = getErrorMessage,
+  describeError,
   children,
 }: FormScreenProps<Values, Result>): ReactElement {
-  const { haptics } = usePorts()
-  const { reportError } = useServices()
   const navigation = useRootNavigation()
   const showToast = useShowToast()
   const isReadOnly = useEditDenial(petId) !== undefined && !isDeviceSetting
-  const [saveError, setSaveError] = useState<string>()
-  // `formik.isSubmitting` is state, which a second tap in the same frame does not see.
-  const isSavingRef = useRef(false)
-  const formik = useFormik({ initialValues, validationSchema: schema, onSubmit: saveValues })
+  const { isSaving, saveError, runSave } = useSaveTask(describeError)
+  const formik = useFormik({
+    initialValues,
+    validationSchema: schema,
+    onSubmit: (values) => runSave(() => saveValues(values)),
+  })
   const { discardDialog, disableGuard } = useDiscardGuard(formik.dirty)
 
   async function saveValues(values: Values): Promise<void> {
-    if (isSavingRef.current) return
-    isSavingRef.current = true
-    setSaveError(undefined)
-    try {
-      const result = await onSave(values)
-      haptics.playFeedback('success')
-      showToast(savedMessage)
-      leaveForm(onSaved && (() => onSaved(result)))
-    } catch (error) {
-      isSavingRef.current = false
-      reportError(error)
-      haptics.playFeedback('error')
-      setSaveError(describeError(error))
-    }
+    const result = await onSave(values)
+    showToast(savedMessage)
+    leaveForm(onSaved && (() => onSaved(result)))
   }
 
   function leaveForm(navigateAway: () => void = navigation.goBack): void {
@@ -90,7 +78,7 @@ export function FormScreen<Values extends FormikValues, Result>({
   const footer = (
     <>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <Button label={saveLabel} isBusy={formik.isSubmitting} onPress={formik.handleSubmit} />
+      <Button label={saveLabel} isBusy={isSaving} onPress={formik.handleSubmit} />
     </>
   )
 

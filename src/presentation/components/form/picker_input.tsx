@@ -4,8 +4,9 @@ import { useTheme } from '@/hooks/use_theme'
 import { Row } from '../stack'
 import { Text } from '../text'
 import { Touchable } from '../touchable'
-import { FieldFrame, useInputStyles, type FieldProps } from './field_frame'
+import { FieldFrame, type FieldProps } from './field_frame'
 import { useFormField } from './use_form_field'
+import { useInputStyles } from './use_input_styles'
 
 interface PickerInputProps extends FieldProps {
   valueText: string | undefined

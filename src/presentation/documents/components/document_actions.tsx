@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { joinDetails } from '@/domain/common/text'
 import { describeDocument, type PetDocument } from '@/domain/documents/document'
@@ -9,7 +9,7 @@ import { useEditDenial, useTier } from '@/hooks/use_access'
 import { usePetRecords } from '@/hooks/use_vault'
 import { Button } from '../../components/button'
 import { DeleteButton } from '../../components/delete_button'
-import { useRunTask } from '../../components/feedback/use_run_task'
+import { useBusyTask } from '../../components/feedback/use_busy_task'
 import { Row } from '../../components/stack'
 import { Text } from '../../components/text'
 import { useRootNavigation } from '../../navigation/routes'
@@ -24,22 +24,13 @@ export function DocumentActions({ document, isDownloaded }: DocumentActionsProps
   const { id, petId } = document
   const { documents } = useServices()
   const navigation = useRootNavigation()
-  const runTask = useRunTask()
+  const { isBusy, runTask } = useBusyTask("Couldn't share this document. Please try again.")
   const tier = useTier()
   const isPetEditable = useEditDenial(petId) === undefined
-  const [isSharing, setIsSharing] = useState(false)
   const vaccineNames = usePetRecords(petId, 'vaccine')
     .filter(({ sourceDocId }) => sourceDocId === id)
     .map(({ name }) => name)
     .join(', ')
-
-  function shareDocument(): void {
-    setIsSharing(true)
-    runTask(
-      () => documents.shareDocument(document).finally(() => setIsSharing(false)),
-      "Couldn't share this document. Please try again.",
-    )
-  }
 
   return (
     <>
@@ -59,16 +50,14 @@ export function DocumentActions({ document, isDownloaded }: DocumentActionsProps
         <Button
           icon={Share}
           label="Share"
-          isBusy={isSharing}
+          isBusy={isBusy}
           isDisabled={!isDownloaded}
-          onPress={shareDocument}
+          onPress={() => runTask(() => documents.shareDocument(document))}
           style={styles.button}
         />
       </Row>
       {/* The free tier cannot open the form, which is where Delete normally is. */}
-      {isPetEditable && tier === 'free' && (
-        <DeleteButton {...getDocumentDeletion(document)} onDeleted={() => undefined} />
-      )}
+      {isPetEditable && tier === 'free' && <DeleteButton {...getDocumentDeletion(document)} />}
     </>
   )
 }

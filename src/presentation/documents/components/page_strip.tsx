@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x'
 import { useRef, type ReactElement } from 'react'
-import { ActivityIndicator, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { isStagedImage } from '@/domain/documents/staged_file'
 import type { Staging } from '@/hooks/use_staging_area'
 import { createStylesHook, useTheme } from '@/hooks/use_theme'
 import { RADII, SIZES, SPACING } from '@/theme/geometry'
 import { useRunTask } from '../../components/feedback/use_run_task'
+import { Spinner } from '../../components/spinner'
 import { Touchable } from '../../components/touchable'
 import { useRootNavigation } from '../../navigation/routes'
 import { PhotoThumbnail, THUMBNAIL_ASPECT_RATIO } from './thumbnail'
@@ -53,11 +54,7 @@ export function PageStrip({ staging, pageWidth }: PageStripProps): ReactElement 
         </View>
       ))}
       {staging.pendingCount > 0 && (
-        <ActivityIndicator
-          aria-label="Adding"
-          color={colors.primary}
-          style={[styles.pending, { width: pageWidth }]}
-        />
+        <Spinner label="Adding" style={[styles.pending, { width: pageWidth }]} />
       )}
     </ScrollView>
   )

@@ -1,11 +1,11 @@
 import FileX from 'lucide-react-native/icons/file-x'
 import { useCallback, useState, type ReactElement } from 'react'
-import { ActivityIndicator } from 'react-native'
 import { usePorts } from '@/hooks/app_context'
 import { useAsyncValue } from '@/hooks/use_async_value'
 import { useTheme } from '@/hooks/use_theme'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
+import { Spinner } from '../../components/spinner'
 
 export function PdfViewer({ uri }: { uri: string }): ReactElement {
   const { PdfView, pdfInspector } = usePorts()
@@ -17,12 +17,12 @@ export function PdfViewer({ uri }: { uri: string }): ReactElement {
   )
 
   if (pageCount.status === 'loading') {
-    return <ActivityIndicator aria-label="Opening" color={colors.primary} style={{ flex: 1 }} />
+    return <Spinner label="Opening" style={{ flex: 1 }} />
   }
   if (pageCount.status === 'failed' || pageCount.value === 'locked' || hasViewFailed) {
     return (
       <EmptyState
-        artwork={<IconCircle icon={FileX} tone="warning" size={96} />}
+        artwork={<IconArtwork icon={FileX} tone="warning" />}
         title="Couldn't show this PDF"
         message="Share it to open it in another app."
       />

@@ -5,7 +5,7 @@ import { PDF_MIME, type PetDocument } from '@/domain/documents/document'
 import { useDocumentUris } from '@/hooks/use_document_uris'
 import { usePetRecords } from '@/hooks/use_vault'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { Screen } from '../../components/screen/screen'
 import type { PageProps } from '../../navigation/routes'
 import { DocumentActions } from '../components/document_actions'
@@ -40,7 +40,7 @@ function DocumentScreen({ document }: { document: PetDocument }): ReactElement {
       {isDownloaded && document.mime !== PDF_MIME && <PhotoViewer uris={uris} />}
       {!isDownloaded && (
         <EmptyState
-          artwork={<IconCircle icon={CloudDownload} tone="info" size={96} />}
+          artwork={<IconArtwork icon={CloudDownload} tone="info" />}
           title="Not downloaded yet"
           message="This document will open here once your cloud has synced it to this phone."
         />

@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock'
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
 import { useMemo, useState, type ReactElement } from 'react'
-import { ActivityIndicator } from 'react-native'
 import { sortNewestFirst } from '@/domain/documents/document'
 import {
   filterDocuments,
@@ -19,6 +18,7 @@ import { Notice } from '../../components/notice'
 import { ReadOnlyNotice } from '../../components/read_only_notice'
 import { RECORD_ICONS } from '../../components/record_icons'
 import { CardList } from '../../components/screen/card_list'
+import { Spinner } from '../../components/spinner'
 import { useRootNavigation } from '../../navigation/routes'
 import { LockedState } from '../../paywall/components/locked_state'
 import type { PetTabProps } from '../../pets/components/pet_record_list'
@@ -38,7 +38,7 @@ export function DocumentsPage({ pet }: PetTabProps): ReactElement {
 
   function renderEmptyState(): ReactElement {
     if (documents.length === 0) return <NoDocuments pet={pet} />
-    if (status === 'loading') return <ActivityIndicator aria-label="Searching" />
+    if (status === 'loading') return <Spinner label="Searching" />
     return (
       <EmptyState
         artwork={<BadgedAvatar pet={pet} badge={{ icon: Search, tone: 'info' }} />}

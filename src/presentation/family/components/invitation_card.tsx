@@ -10,10 +10,11 @@ import { useVault } from '@/hooks/use_vault'
 import { Button } from '../../components/button'
 import { Card } from '../../components/card'
 import { useShowToast } from '../../components/feedback/toast'
+import { useBusyTask } from '../../components/feedback/use_busy_task'
 import { IconCircle } from '../../components/icon_circle'
 import { RowContent } from '../../components/list_row'
 import { OptionSheet } from '../../components/overlays/option_sheet'
-import { useCloudTask } from '../../sync/use_cloud_task'
+import { getCloudErrorMessage } from '../../sync/cloud_error_messages'
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactElement {
   const { haptics } = usePorts()
@@ -21,11 +22,11 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
   const { role } = useDeviceSettings().openVault
   const hasOwnPets = useVault(getPets).length > 0 && role === 'owner'
   const showToast = useShowToast()
-  const { isBusy, runCloudTask } = useCloudTask()
+  const { isBusy, runTask } = useBusyTask(getCloudErrorMessage)
   const [isAsking, setIsAsking] = useState(false)
 
   function joinFamily(bringsOwnPets: boolean): void {
-    runCloudTask(async () => {
+    runTask(async () => {
       await sync.joinFamily(invitation, { bringsOwnPets })
       haptics.playFeedback('success')
       showToast('You joined the family')

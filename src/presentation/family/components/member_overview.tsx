@@ -5,8 +5,9 @@ import { getMemberId } from '@/domain/family/membership'
 import type { CloudAccount } from '@/domain/sync/cloud_account'
 import { useServices } from '@/hooks/app_context'
 import { useSyncStatus } from '@/hooks/use_sync_status'
+import { DestructiveButton } from '../../components/destructive_button'
 import { Column } from '../../components/stack'
-import { ConfirmedTaskButton } from '../../sync/components/confirmed_task_button'
+import { getCloudErrorMessage } from '../../sync/cloud_error_messages'
 import { FamilyIntroduction } from './family_introduction'
 import { MemberList } from './member_list'
 
@@ -26,7 +27,7 @@ export function MemberOverview({ account }: { account: CloudAccount }): ReactEle
         />
       </Column>
       <MemberList ownMemberId={getMemberId('member', account.userId)} />
-      <ConfirmedTaskButton
+      <DestructiveButton
         icon={LogOut}
         label="Leave family"
         dialog={{
@@ -35,6 +36,7 @@ export function MemberOverview({ account }: { account: CloudAccount }): ReactEle
           message: `You keep the pets that you had before joining. All others are removed from this phone.${unsentWarning}`,
           confirmLabel: 'Leave',
         }}
+        failureMessage={getCloudErrorMessage}
         onConfirm={sync.leaveFamily}
       />
     </>

@@ -1,6 +1,5 @@
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
 import type { ReactElement } from 'react'
-import { ActivityIndicator } from 'react-native'
 import { getMemberId, getMembers } from '@/domain/family/membership'
 import { getHostName, type CloudAccount } from '@/domain/sync/cloud_account'
 import { SetupError } from '@/domain/sync/sync_error'
@@ -8,11 +7,11 @@ import { useServices } from '@/hooks/app_context'
 import { useTier } from '@/hooks/use_access'
 import { useCloudValue } from '@/hooks/use_cloud_value'
 import { useSyncStatus } from '@/hooks/use_sync_status'
-import { useTheme } from '@/hooks/use_theme'
 import { useVault } from '@/hooks/use_vault'
 import { Button } from '../../components/button'
 import { Notice } from '../../components/notice'
 import { SectionTitle } from '../../components/section'
+import { Spinner } from '../../components/spinner'
 import { useRootNavigation } from '../../navigation/routes'
 import { getCloudErrorMessage } from '../../sync/cloud_error_messages'
 import { FamilyIntroduction } from './family_introduction'
@@ -22,7 +21,6 @@ import { RemoveMemberButton } from './remove_member_button'
 
 export function OwnerOverview({ account }: { account: CloudAccount }): ReactElement {
   const { sync } = useServices()
-  const { colors } = useTheme()
   const navigation = useRootNavigation()
   const isPaid = useTier() === 'paid'
   const members = useVault(getMembers)
@@ -49,13 +47,7 @@ export function OwnerOverview({ account }: { account: CloudAccount }): ReactElem
     )
   }
   if (!hasFamily && !shares && !error) {
-    return (
-      <ActivityIndicator
-        aria-label="Loading family"
-        color={colors.primary}
-        style={{ flexGrow: 1 }}
-      />
-    )
+    return <Spinner label="Loading family" style={{ flexGrow: 1 }} />
   }
   if (!hasFamily) {
     return (

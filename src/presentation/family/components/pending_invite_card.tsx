@@ -2,10 +2,11 @@ import MailClock from 'lucide-react-native/icons/mail-clock'
 import MailX from 'lucide-react-native/icons/mail-x'
 import type { ReactElement } from 'react'
 import { Card } from '../../components/card'
+import { DestructiveButton } from '../../components/destructive_button'
 import { IconCircle } from '../../components/icon_circle'
 import { RowContent } from '../../components/list_row'
 import { Notice } from '../../components/notice'
-import { ConfirmedTaskButton } from '../../sync/components/confirmed_task_button'
+import { getCloudErrorMessage } from '../../sync/cloud_error_messages'
 
 interface PendingInviteCardProps {
   name: string
@@ -26,7 +27,7 @@ export function PendingInviteCard({
         subtitle="Hasn't joined yet"
       />
       <Notice message={`To join, they open Tailkeep and sign in to ${hostName}.`} />
-      <ConfirmedTaskButton
+      <DestructiveButton
         isCompact
         label="Withdraw invite"
         accessibilityLabel={`Withdraw invite to ${name}`}
@@ -36,6 +37,7 @@ export function PendingInviteCard({
           message: `${name} will lose access to the Tailkeep folder in your cloud.`,
           confirmLabel: 'Withdraw',
         }}
+        failureMessage={getCloudErrorMessage}
         onConfirm={onWithdraw}
       />
     </Card>

@@ -1,6 +1,7 @@
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus'
 import type { ReactElement } from 'react'
-import { ConfirmedTaskButton } from '../../sync/components/confirmed_task_button'
+import { DestructiveButton } from '../../components/destructive_button'
+import { getCloudErrorMessage } from '../../sync/cloud_error_messages'
 
 interface RemoveMemberButtonProps {
   name: string
@@ -9,7 +10,7 @@ interface RemoveMemberButtonProps {
 
 export function RemoveMemberButton({ name, onRemove }: RemoveMemberButtonProps): ReactElement {
   return (
-    <ConfirmedTaskButton
+    <DestructiveButton
       isCompact
       label="Remove"
       accessibilityLabel={`Remove ${name}`}
@@ -19,6 +20,7 @@ export function RemoveMemberButton({ name, onRemove }: RemoveMemberButtonProps):
         message: 'They stop getting changes. What is on their phone stays there, read-only.',
         confirmLabel: 'Remove member',
       }}
+      failureMessage={getCloudErrorMessage}
       onConfirm={onRemove}
     />
   )

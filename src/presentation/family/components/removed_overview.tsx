@@ -2,9 +2,10 @@ import Trash from 'lucide-react-native/icons/trash-2'
 import UserRoundX from 'lucide-react-native/icons/user-round-x'
 import type { ReactElement } from 'react'
 import { useServices } from '@/hooks/app_context'
+import { DestructiveButton } from '../../components/destructive_button'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
-import { ConfirmedTaskButton } from '../../sync/components/confirmed_task_button'
+import { IconArtwork } from '../../components/icon_artwork'
+import { getCloudErrorMessage } from '../../sync/cloud_error_messages'
 import { SYNC_STATES } from '../../sync/sync_states'
 
 export function RemovedOverview(): ReactElement {
@@ -12,11 +13,11 @@ export function RemovedOverview(): ReactElement {
   return (
     <>
       <EmptyState
-        artwork={<IconCircle icon={UserRoundX} tone="warning" size={96} />}
+        artwork={<IconArtwork icon={UserRoundX} tone="warning" />}
         title={SYNC_STATES.removed.title}
         message="This phone keeps a read-only copy of the family's records. Delete it to go back to your own pets."
       />
-      <ConfirmedTaskButton
+      <DestructiveButton
         icon={Trash}
         label="Delete this copy"
         dialog={{
@@ -26,6 +27,7 @@ export function RemovedOverview(): ReactElement {
             'You keep the pets that you had before joining. All others are removed from this phone.',
           confirmLabel: 'Delete',
         }}
+        failureMessage={getCloudErrorMessage}
         onConfirm={sync.leaveFamily}
       />
     </>

@@ -14,8 +14,9 @@ import { Row } from '../../components/stack'
 import { Text } from '../../components/text'
 import { Touchable } from '../../components/touchable'
 import { useRootNavigation } from '../../navigation/routes'
+import { AI_ICON } from '../insight_icons'
 import { CardFooter, CardHeader } from './card_parts'
-import { AI_ICON, InsightText } from './insight_text'
+import { InsightText } from './insight_text'
 
 /** Shows one of `insights` at a time, so that the card leaves room for the timeline. */
 export function InsightPager({ insights }: { insights: readonly Insight[] }): ReactElement | null {

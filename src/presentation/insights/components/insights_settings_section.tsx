@@ -11,7 +11,7 @@ import { LinkRow } from '../../components/link_row'
 import { Notice } from '../../components/notice'
 import { Section } from '../../components/section'
 import { SwitchRow } from '../../components/switch_row'
-import { AI_ICON } from './insight_text'
+import { AI_ICON } from '../insight_icons'
 import { createApprovalPrompt } from './model_status'
 import { OptInSheet } from './opt_in_sheet'
 

@@ -3,12 +3,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement } from 'react'
-import { ActivityIndicator } from 'react-native'
 import type { InsightsFailure } from '@/domain/insights/insight'
 import type { ModelState } from '@/domain/insights/pet_insights'
 import { createStylesHook, useTheme } from '@/hooks/use_theme'
 import { RADII, SPACING } from '@/theme/geometry'
 import { Button, type Action } from '../../components/button'
+import { Spinner } from '../../components/spinner'
 import { Column, Row } from '../../components/stack'
 import { Text } from '../../components/text'
 import { useRootNavigation } from '../../navigation/routes'
@@ -87,11 +87,7 @@ function StatusPanel({ icon: Icon, title, message, actions }: StatusPanelProps):
   const { primary } = useTheme().colors
   return (
     <Row aria-live="polite" gap="sm" align="flex-start" style={styles.panel}>
-      {Icon ? (
-        <Icon size={18} color={primary} />
-      ) : (
-        <ActivityIndicator aria-hidden color={primary} />
-      )}
+      {Icon ? <Icon size={18} color={primary} /> : <Spinner />}
       <Column isFlexible>
         <Text variant="label">{title}</Text>
         {message ? <Text variant="caption">{message}</Text> : null}

@@ -1,4 +1,3 @@
-import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useState, type ReactElement } from 'react'
 import { getEndpointHost } from '@/domain/insights/insights_endpoint'
 import { usePorts, useServices } from '@/hooks/app_context'
@@ -10,7 +9,7 @@ import { RowContent } from '../../components/list_row'
 import { Notice } from '../../components/notice'
 import { Sheet } from '../../components/overlays/sheet'
 import { Column } from '../../components/stack'
-import { AI_ICON } from './insight_text'
+import { AI_ICON, DEVICE_ICON } from '../insight_icons'
 import { PayloadPreview } from './payload_preview'
 
 interface OptInSheetProps {
@@ -38,7 +37,7 @@ export function OptInSheet({ petId, onClose }: OptInSheetProps): ReactElement {
       <Column gap="md">
         {!isEnabled && (
           <RowContent
-            leading={<IconCircle icon={Smartphone} tone="medication" />}
+            leading={<IconCircle {...DEVICE_ICON} />}
             title="Checks on this phone"
             subtitle="Weight changes, repeat visits and gaps in vaccine cover, for all your pets."
           />

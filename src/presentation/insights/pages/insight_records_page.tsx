@@ -1,4 +1,3 @@
-import Smartphone from 'lucide-react-native/icons/smartphone'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useMemo, type ReactElement } from 'react'
 import { formatCount } from '@/domain/common/text'
@@ -10,17 +9,18 @@ import { usePet, useVaultIndex } from '@/hooks/use_vault'
 import { Badge } from '../../components/badge'
 import { Card } from '../../components/card'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { CardList, type ListSection } from '../../components/screen/card_list'
 import { Screen } from '../../components/screen/screen'
 import { Row } from '../../components/stack'
 import { Text } from '../../components/text'
 import type { PageProps } from '../../navigation/routes'
 import { TimelineRow } from '../../timeline/components/timeline_row'
-import { AI_ICON, InsightText } from '../components/insight_text'
+import { InsightText } from '../components/insight_text'
+import { AI_ICON, DEVICE_ICON } from '../insight_icons'
 
 const SOURCE_BADGES = {
-  device: { icon: Smartphone, tone: 'medication', label: 'Found on this phone' },
+  device: { ...DEVICE_ICON, label: 'Found on this phone' },
   model: { ...AI_ICON, label: 'Written by AI' },
 } as const
 
@@ -36,7 +36,7 @@ export function InsightRecordsPage({
         <InsightRecords insight={insight} />
       ) : (
         <EmptyState
-          artwork={<IconCircle icon={Sparkles} tone="info" size={80} />}
+          artwork={<IconArtwork icon={Sparkles} tone="info" />}
           title="This pattern is gone"
           message="The records behind it were changed or deleted."
           action={{ label: 'Back to Timeline', onPress: navigation.goBack }}

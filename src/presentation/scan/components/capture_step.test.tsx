@@ -27,7 +27,7 @@ it('is locked on the free tier', async () => {
 it('turns on the torch', async () => {
   await openCamera()
 
-  await toggleSwitch('Torch')
+  await toggleSwitch('Flashlight')
 
   expect(screen.getByTestId('camera-preview')).toHaveProp('isTorchOn', true)
 })

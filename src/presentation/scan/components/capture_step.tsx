@@ -8,7 +8,7 @@ import { SPACING } from '@/theme/geometry'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
 import { useDiscardGuard } from '../../components/form/use_discard_guard'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { Notice } from '../../components/notice'
 import { CloseButton } from '../../components/screen/header'
 import { Screen } from '../../components/screen/screen'
@@ -91,7 +91,7 @@ export function CaptureStep({ petId, staging, onDone }: CaptureStepProps): React
         <>
           <EmptyState
             {...CAMERA_PROBLEMS[problem]}
-            artwork={<IconCircle icon={CameraOff} tone="info" size={96} />}
+            artwork={<IconArtwork icon={CameraOff} tone="info" />}
             action={library}
           />
           {problem === 'denied' && <Button variant="text" {...settingsAction} />}

@@ -2,7 +2,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search'
 import type { ReactElement } from 'react'
 import { Button, type Action } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { CloseButton } from '../../components/screen/header'
 import { Screen } from '../../components/screen/screen'
 import { ManualEntryButton } from './manual_entry_button'
@@ -23,7 +23,7 @@ export function FailureStep({ petId, message, retryAction }: FailureStepProps): 
   return (
     <Screen title="Scan" leading={<CloseButton />} petId={petId} footer={footer}>
       <EmptyState
-        artwork={<IconCircle icon={ScanSearch} tone="warning" size={96} />}
+        artwork={<IconArtwork icon={ScanSearch} tone="warning" />}
         title="Couldn't read this document"
         message={message}
       />

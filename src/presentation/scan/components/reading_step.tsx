@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { isStagedImage } from '@/domain/documents/staged_file'
 import type { Staging } from '@/hooks/use_staging_area'
 import { useTheme } from '@/hooks/use_theme'
@@ -9,6 +9,7 @@ import { useDiscardGuard } from '../../components/form/use_discard_guard'
 import { Meter } from '../../components/meter'
 import { CloseButton } from '../../components/screen/header'
 import { Screen } from '../../components/screen/screen'
+import { Spinner } from '../../components/spinner'
 import { Column, Row } from '../../components/stack'
 import { Text } from '../../components/text'
 import { PhotoThumbnail } from '../../documents/components/thumbnail'
@@ -51,7 +52,7 @@ export function ReadingStep({
           {currentPage && <PhotoThumbnail uri={currentPage.uri} width={PAGE_WIDTH} />}
         </Column>
         <Row gap="sm">
-          <ActivityIndicator aria-hidden color={colors.primary} />
+          <Spinner />
           <Text role="heading" aria-live="polite" variant="title">
             {isReading
               ? `Reading page ${readPageCount + 1} of ${pages.length}`

@@ -3,12 +3,11 @@ import { useWindowDimensions, View } from 'react-native'
 import type { FieldName, ReviewField } from '@/domain/scan/review/review_field'
 import { getValue, type ReviewItem } from '@/domain/scan/review/review_item'
 import type { ScannedPage } from '@/domain/scan/scan_result'
-import { FieldFrame } from '../../components/form/field_frame'
+import { FieldFrame, MIN_PAIRED_FIELD_WIDTH } from '../../components/form/field_frame'
 import { getFieldLabel } from '../review_texts'
 import { QuestionPanel } from './question_panel'
 import { ReviewInput } from './review_input'
 
-const MIN_PAIRED_WIDTH = 150
 const FULL_WIDTH_FIELDS: readonly FieldName[] = ['name', 'reason', 'dose', 'instructions']
 
 interface ReviewFieldViewProps {
@@ -31,7 +30,7 @@ export function ReviewFieldView({
   const { name, question, error } = field
   const editorProps = { label: getFieldLabel(item, name), field, onAnswer }
   const flexBasis =
-    question || FULL_WIDTH_FIELDS.includes(name) ? '100%' : MIN_PAIRED_WIDTH * fontScale
+    question || FULL_WIDTH_FIELDS.includes(name) ? '100%' : MIN_PAIRED_FIELD_WIDTH * fontScale
   return (
     <View ref={ref} collapsable={false} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
       {question ? (

@@ -1,14 +1,14 @@
 import Calendar from 'lucide-react-native/icons/calendar'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
+import { StyleSheet, View, type TextInputProps } from 'react-native'
 import { formatDate } from '@/domain/calendar/date_format'
 import { FREQUENCIES, FREQUENCY_LABELS, type Frequency } from '@/domain/medications/medication'
 import { isUnresolved, type FieldName, type ReviewField } from '@/domain/scan/review/review_field'
 import { useDisplayContext } from '@/hooks/use_display_context'
 import { useTheme } from '@/hooks/use_theme'
-import { MAX_FONT_SCALE } from '@/theme/typography'
-import { useInputStyles } from '../../components/form/field_frame'
+import { TextBox } from '../../components/form/text_box'
+import { useInputStyles } from '../../components/form/use_input_styles'
 import { OptionSheet } from '../../components/overlays/option_sheet'
 import { Text } from '../../components/text'
 import { Touchable } from '../../components/touchable'
@@ -23,7 +23,7 @@ const TEXT_INPUT_PROPS: Partial<Record<FieldName, TextInputProps>> = {
   cost: { inputMode: 'decimal' },
   weight: { autoCapitalize: 'none' },
   dose: { autoCapitalize: 'none' },
-  instructions: { multiline: true, enterKeyHint: 'enter' },
+  instructions: { multiline: true },
 }
 
 const MARK_CLEARANCE = { paddingRight: 34 }
@@ -50,31 +50,16 @@ export function ReviewInput(props: ReviewInputProps): ReactElement {
 }
 
 function TypedInput({ label, field, isInvalid, onAnswer }: ReviewInputProps): ReactElement {
-  const inputStyles = useInputStyles()
-  const { colors } = useTheme()
-  const [isFocused, setIsFocused] = useState(false)
-  const inputProps = TEXT_INPUT_PROPS[field.name]
   return (
-    <TextInput
+    <TextBox
       aria-label={label}
       value={field.value}
       placeholder={getPlaceholder(field, 'Type it in')}
-      placeholderTextColor={colors.muted}
       autoCorrect={false}
-      enterKeyHint="done"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      isInvalid={isInvalid}
       onChangeText={onAnswer}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
-      style={[
-        inputStyles.box,
-        inputStyles.text,
-        MARK_CLEARANCE,
-        inputProps?.multiline && inputStyles.multiline,
-        isFocused && inputStyles.focused,
-        isInvalid && inputStyles.invalid,
-      ]}
-      {...inputProps}
+      style={MARK_CLEARANCE}
+      {...TEXT_INPUT_PROPS[field.name]}
     />
   )
 }

@@ -66,7 +66,7 @@ export function Viewfinder({
         </Touchable>
         <Touchable
           role="switch"
-          aria-label="Torch"
+          aria-label="Flashlight"
           aria-checked={isTorchOn}
           onPress={() => setIsTorchOn(!isTorchOn)}
           style={[styles.sideButton, isTorchOn && styles.activeButton]}

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react'
 import { useServices } from '@/hooks/app_context'
 import { useDeviceSettings } from '@/hooks/use_device_settings'
 import { useSyncStatus } from '@/hooks/use_sync_status'
-import { ConfirmedTaskButton } from './confirmed_task_button'
+import { DestructiveButton } from '../../components/destructive_button'
+import { getCloudErrorMessage } from '../cloud_error_messages'
 
 /** Once signed out, it offers to forget the cloud, which ends the warning. */
 export function SignOutButton(): ReactElement | null {
@@ -14,7 +15,7 @@ export function SignOutButton(): ReactElement | null {
 
   if (state !== 'signedOut' && state !== 'removed') {
     return (
-      <ConfirmedTaskButton
+      <DestructiveButton
         icon={LogOut}
         label="Sign out of this cloud"
         dialog={{
@@ -23,13 +24,14 @@ export function SignOutButton(): ReactElement | null {
           message: 'Syncing stops. Your records stay on this phone and in your cloud.',
           confirmLabel: 'Sign out',
         }}
+        failureMessage={getCloudErrorMessage}
         onConfirm={sync.signOut}
       />
     )
   }
   if (role !== 'owner') return null
   return (
-    <ConfirmedTaskButton
+    <DestructiveButton
       icon={CloudOff}
       label="Stop using this cloud"
       dialog={{
@@ -38,6 +40,7 @@ export function SignOutButton(): ReactElement | null {
         message: "Tailkeep will no longer remind you to sign in. Your records aren't deleted.",
         confirmLabel: 'Stop',
       }}
+      failureMessage={getCloudErrorMessage}
       onConfirm={sync.forgetAccount}
     />
   )

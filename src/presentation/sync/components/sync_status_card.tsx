@@ -7,12 +7,13 @@ import { useSyncStatus } from '@/hooks/use_sync_status'
 import { SPACING } from '@/theme/geometry'
 import { Button } from '../../components/button'
 import { Card } from '../../components/card'
+import { useBusyTask } from '../../components/feedback/use_busy_task'
 import { IconCircle } from '../../components/icon_circle'
 import { Notice } from '../../components/notice'
 import { Column } from '../../components/stack'
 import { Text } from '../../components/text'
+import { getCloudErrorMessage } from '../cloud_error_messages'
 import { SYNC_STATES } from '../sync_states'
-import { useCloudTask } from '../use_cloud_task'
 import { SignInButtons } from './sign_in_buttons'
 
 const UPLOAD_LABELS: Partial<Record<SyncState, string>> = {
@@ -46,18 +47,14 @@ function StatusAction(): ReactElement | null {
   const { sync } = useServices()
   const { state, isSyncing } = useSyncStatus()
   const { role } = useDeviceSettings().openVault
-  const { isBusy, runCloudTask } = useCloudTask()
+  const { isBusy, runTask } = useBusyTask(getCloudErrorMessage)
   if (state === 'removed') return null
   if (state === 'signedOut') return <SignInButtons />
 
   const uploadLabel = UPLOAD_LABELS[state]
   if (uploadLabel && role === 'owner') {
     return (
-      <Button
-        label={uploadLabel}
-        isBusy={isBusy}
-        onPress={() => runCloudTask(sync.confirmUpload)}
-      />
+      <Button label={uploadLabel} isBusy={isBusy} onPress={() => runTask(sync.confirmUpload)} />
     )
   }
   return (

@@ -79,7 +79,7 @@ export function WidgetPage(): ReactElement {
         />
       ) : (
         <Text variant="caption" align="center">
-          It updates by itself, and shows only your pet’s name, what is due and when.
+          It updates by itself, and shows only the pet, what is due and when.
         </Text>
       )}
       <Section title={canPin ? 'To add it by hand' : 'How to add it'}>

@@ -1,22 +1,25 @@
 import { useState, type ComponentProps, type ReactElement } from 'react'
 import { usePorts } from '@/hooks/app_context'
-import { Button } from '../../components/button'
-import { ConfirmDialog } from '../../components/overlays/confirm_dialog'
-import { useCloudTask } from '../use_cloud_task'
+import { Button } from './button'
+import { useBusyTask } from './feedback/use_busy_task'
+import type { FailureMessage } from './feedback/use_run_task'
+import { ConfirmDialog } from './overlays/confirm_dialog'
 
-interface ConfirmedTaskButtonProps extends Omit<ComponentProps<typeof Button>, 'onPress'> {
+interface DestructiveButtonProps extends Omit<ComponentProps<typeof Button>, 'onPress'> {
   dialog: Omit<ComponentProps<typeof ConfirmDialog>, 'onConfirm' | 'onCancel'>
+  failureMessage: FailureMessage
   onConfirm(): Promise<void>
 }
 
-/** A destructive command that asks first, and stays busy until the cloud has answered. */
-export function ConfirmedTaskButton({
+/** Asks in a dialog first, then stays busy until `onConfirm` settles. */
+export function DestructiveButton({
   dialog,
+  failureMessage,
   onConfirm,
   ...buttonProps
-}: ConfirmedTaskButtonProps): ReactElement {
+}: DestructiveButtonProps): ReactElement {
   const { haptics } = usePorts()
-  const { isBusy, runCloudTask } = useCloudTask()
+  const { isBusy, runTask } = useBusyTask(failureMessage)
   const [isConfirming, setIsConfirming] = useState(false)
 
   async function runConfirmedTask(): Promise<void> {
@@ -37,7 +40,7 @@ export function ConfirmedTaskButton({
         <ConfirmDialog
           isDestructive
           {...dialog}
-          onConfirm={() => runCloudTask(runConfirmedTask)}
+          onConfirm={() => runTask(runConfirmedTask)}
           onCancel={() => setIsConfirming(false)}
         />
       )}
