@@ -36,16 +36,16 @@ export async function createBrowserStandIns(): Promise<StandIns<Ports>> {
       ...sync.ports,
       ...insights.ports,
     },
-    ...collectControls([
-      device,
-      billing,
-      widget,
-      documents,
-      scan,
-      printing,
-      wallet,
-      sync,
-      insights,
-    ]),
+    ...collectControls({
+      Device: device,
+      Store: billing,
+      Widget: widget,
+      Documents: documents,
+      Scan: scan,
+      Exports: printing,
+      Wallet: wallet,
+      'Cloud and family': sync,
+      'AI service': insights,
+    }),
   }
 }

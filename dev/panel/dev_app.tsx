@@ -1,5 +1,5 @@
 import { useState, type ComponentType, type ReactElement } from 'react'
-import { Pressable, StyleSheet, Text, View } from 'react-native'
+import { Platform, Pressable, StyleSheet, Text, View } from 'react-native'
 import { useStore } from 'zustand'
 import { App } from '@/app/app'
 import type { Ports } from '@/ports/ports'
@@ -7,6 +7,9 @@ import { DARK_THEME } from '@/theme/colors'
 import { createDevController } from './dev_controller'
 import type { StandIns } from './dev_controls'
 import { DevPanel } from './dev_panel'
+
+/** A desktop browser shows the app as wide as a large phone. */
+const PHONE_WIDTH = 430
 
 /** Returns the app with the dev panel, which opens from a handle on the right edge. */
 export async function createDevApp(standIns: StandIns<Ports>): Promise<ComponentType> {
@@ -19,7 +22,7 @@ export async function createDevApp(standIns: StandIns<Ports>): Promise<Component
     const [isPanelOpen, setIsPanelOpen] = useState(false)
     return (
       <View style={styles.root}>
-        {launchId && <App key={launchId} ports={standIns.ports} />}
+        <View style={styles.app}>{launchId && <App key={launchId} ports={standIns.ports} />}</View>
         <View testID="dev-panel" style={styles.drawer}>
           <Pressable
             role="button"
@@ -38,7 +41,13 @@ export async function createDevApp(standIns: StandIns<Ports>): Promise<Component
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, overflow: 'hidden' },
+  root: { flex: 1, alignItems: 'center', backgroundColor: DARK_THEME.colors.divider },
+  app: {
+    flex: 1,
+    width: '100%',
+    maxWidth: Platform.select({ web: PHONE_WIDTH }),
+    overflow: 'hidden',
+  },
   drawer: {
     position: 'absolute',
     top: 0,

@@ -22,7 +22,8 @@ export async function createDevController({
 }: StandIns<Ports>): Promise<DevController> {
   const switchStore = createDeviceStore<Record<string, boolean>>(ports.storage, 'dev-switches', {})
   const launchIdStore = createStore<string | undefined>(() => ports.cryptography.createUuid())
-  const actions = [...createSampleActions(ports), ...standInActions]
+  const sampleActions = createSampleActions(ports).map((action) => ({ ...action, group: 'Data' }))
+  const actions = [...sampleActions, ...standInActions]
 
   async function setSwitch(label: string, isOn: boolean): Promise<void> {
     findControl(switches, label).onChange(isOn)

@@ -1,11 +1,15 @@
-/** Off by default. Its state survives a reload, and is applied before the app starts. */
-export interface DevSwitch {
+interface DevControl {
   label: string
+  /** The panel's heading above the control. `collectControls` sets it. */
+  group?: string
+}
+
+/** Off by default. Its state survives a reload, and is applied before the app starts. */
+export interface DevSwitch extends DevControl {
   onChange(isOn: boolean): void
 }
 
-export interface DevAction {
-  label: string
+export interface DevAction extends DevControl {
   /** Adds a text input, whose content is passed to `run`. */
   placeholder?: string
   /** Stops the app while `run` executes, then launches it again. */
@@ -13,7 +17,7 @@ export interface DevAction {
   run(text: string): Promise<void> | void
 }
 
-/** Some ports, with the dev panel controls that steer them. */
+/** Some ports, with the dev panel controls that configure them. */
 export interface StandIns<Ports> {
   ports: Ports
   switches?: DevSwitch[]
@@ -22,14 +26,21 @@ export interface StandIns<Ports> {
   prepareLaunch?(): Promise<void>
 }
 
+type Controls = Omit<StandIns<unknown>, 'ports'>
+
 export function collectControls(
-  standIns: readonly StandIns<unknown>[],
-): Omit<StandIns<never>, 'ports'> {
+  standInsByGroup: Record<string, Controls> | Controls[],
+): Required<Controls> {
+  const entries = Object.entries(standInsByGroup)
   return {
-    switches: standIns.flatMap(({ switches = [] }) => switches),
-    actions: standIns.flatMap(({ actions = [] }) => actions),
+    switches: entries.flatMap(([group, { switches = [] }]) =>
+      switches.map((control) => ({ ...control, group })),
+    ),
+    actions: entries.flatMap(([group, { actions = [] }]) =>
+      actions.map((control) => ({ ...control, group })),
+    ),
     async prepareLaunch() {
-      for (const standIn of standIns) await standIn.prepareLaunch?.()
+      for (const [, standIn] of entries) await standIn.prepareLaunch?.()
     },
   }
 }

@@ -1,73 +1,59 @@
 import { useState, type ReactElement } from 'react'
-import { Button, ScrollView, StyleSheet, Switch, Text, TextInput, View } from 'react-native'
+import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native'
 import { useStore } from 'zustand'
-import { DARK_THEME, LIGHT_THEME } from '@/theme/colors'
-import { activityLog, logActivity } from './activity_log'
+import { DARK_THEME } from '@/theme/colors'
+import { activityLog } from './activity_log'
+import { ControlList } from './control_list'
 import type { DevController } from './dev_controller'
-import type { DevAction } from './dev_controls'
 
-const { colors } = DARK_THEME
+const { colors, tones } = DARK_THEME
 
+/** Shows one group of controls at a time, above the activity log. */
 export function DevPanel({ controller }: { controller: DevController }): ReactElement {
   const switchStates = useStore(controller.switchStore)
   const activity = useStore(activityLog)
+  const groups = [
+    ...new Set([...controller.actions, ...controller.switches].map(({ group }) => group)),
+  ]
+  const activeSwitches = controller.switches.filter(({ label }) => switchStates[label])
+  const [expandedGroup, setExpandedGroup] = useState(groups[0])
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-      {controller.actions.map((action) => (
-        <ActionRow key={action.label} action={action} controller={controller} />
-      ))}
-      {controller.switches.map(({ label }) => (
-        <View key={label} style={styles.row}>
-          <Text style={styles.text}>{label}</Text>
-          <Switch
-            aria-label={label}
-            value={switchStates[label] ?? false}
-            onValueChange={(isOn) => controller.setSwitch(label, isOn)}
-          />
-        </View>
-      ))}
-      <Text style={styles.log}>{activity.join('\n')}</Text>
+      {groups.map((group) => {
+        const isExpanded = group === expandedGroup
+        const activeCount = activeSwitches.filter((control) => control.group === group).length
+        return (
+          <View key={group} style={styles.group}>
+            <Pressable
+              role="button"
+              aria-expanded={isExpanded}
+              onPress={() => setExpandedGroup(isExpanded ? undefined : group)}
+              style={styles.header}
+            >
+              <Text style={styles.title}>{group}</Text>
+              {activeCount > 0 && <Text style={styles.activeCount}>{activeCount} on</Text>}
+              <Text aria-hidden style={styles.indicator}>
+                {isExpanded ? '−' : '+'}
+              </Text>
+            </Pressable>
+            {isExpanded && <ControlList group={group} controller={controller} />}
+          </View>
+        )
+      })}
+      <Text selectable style={styles.log}>
+        {activity.join('\n')}
+      </Text>
     </ScrollView>
   )
 }
 
-function ActionRow({
-  action,
-  controller,
-}: {
-  action: DevAction
-  controller: DevController
-}): ReactElement {
-  const [text, setText] = useState('')
-  const { label, placeholder } = action
-  return (
-    <View style={placeholder ? styles.row : undefined}>
-      {placeholder && (
-        <TextInput
-          value={text}
-          onChangeText={setText}
-          placeholder={placeholder}
-          placeholderTextColor={colors.muted}
-          autoCapitalize="none"
-          style={[styles.text, styles.input]}
-        />
-      )}
-      <Button
-        title={label}
-        color={LIGHT_THEME.colors.primary}
-        onPress={() =>
-          controller.runAction(label, text).catch((error) => logActivity(String(error)))
-        }
-      />
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
-  panel: { width: 300, flexGrow: 0, backgroundColor: colors.card },
-  content: { gap: 10, paddingHorizontal: 16, paddingVertical: 56 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  text: { flex: 1, color: colors.text },
-  input: { minWidth: 0, padding: 8, backgroundColor: colors.tint },
-  log: { fontSize: 12, color: colors.muted },
+  panel: { width: 280, flexGrow: 0, backgroundColor: colors.card },
+  content: { paddingHorizontal: 16, paddingVertical: 56 },
+  group: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 40 },
+  title: { flex: 1, fontWeight: '600', color: colors.text },
+  activeCount: { fontSize: 12, color: tones.warning.foreground },
+  indicator: { color: colors.muted },
+  log: { marginTop: 12, fontSize: 12, color: colors.muted },
 })
