@@ -1,52 +1,42 @@
-import AxeBuilder from '@axe-core/playwright'
 import { expect } from '@playwright/test'
+import { findSeriousViolations, findSmallTargets } from './support/accessibility_checks'
 import { test } from './support/fixtures'
 import { inspectColorSchemes, loadScenes } from './support/scenes'
-
-const MIN_TARGET_SIZE = 44
-const CONTROL_ROLES = [
-  'button',
-  'checkbox',
-  'link',
-  'radio',
-  'searchbox',
-  'switch',
-  'tab',
-  'textbox',
-]
-
-async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze()
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, any }) => `${id}: ${html.slice(0, 200)} ${any[0]?.message ?? ''}`),
-    )
-}
-
-async function findSmallTargets(page) {
-  const controls = CONTROL_ROLES.map((role) => page.getByRole(role)).reduce((union, locator) =>
-    union.or(locator),
-  )
-  const targets = await controls.evaluateAll((elements) =>
-    elements.map((element) => ({
-      name: element.ariaLabel ?? element.textContent,
-      size: Math.min(element.offsetWidth, element.offsetHeight),
-    })),
-  )
-  return targets.filter(({ size }) => size < MIN_TARGET_SIZE)
-}
 
 for (const [name, openScene] of loadScenes()) {
   test(`${name} is accessible`, async ({ app, page }) => {
     await openScene(app)
 
-    await inspectColorSchemes(app, async (colorScheme) => {
-      expect.soft(await findSeriousViolations(page), `axe violations in ${colorScheme}`).toEqual([])
-    })
-    expect(await findSmallTargets(page), 'touch targets').toEqual([])
+    const violations = await inspectColorSchemes(app, () => findSeriousViolations(page))
+
+    expect.soft(violations).toEqual({ light: [], dark: [] })
+    expect(await findSmallTargets(page)).toEqual([])
   })
 }
+
+test.describe('the accessibility checks', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launchEmpty()
+    await app.hideDevPanel()
+  })
+
+  test('report a button without a label', async ({ app, page }) => {
+    await app.getButton('Cloud sync').evaluate((button) => button.removeAttribute('aria-label'))
+
+    expect(await findSeriousViolations(page)).toMatchObject([{ ruleId: 'button-name' }])
+  })
+
+  test('report text with low contrast in the dark scheme only', async ({ app, page }) => {
+    await page.addStyleTag({ content: '[aria-label="Add pet"] * { color: black !important }' })
+
+    const violations = await inspectColorSchemes(app, () => findSeriousViolations(page))
+
+    expect(violations).toMatchObject({ light: [], dark: [{ ruleId: 'color-contrast' }] })
+  })
+
+  test('report a target that is 43 pt high', async ({ app, page }) => {
+    await app.getButton('Add pet').evaluate((button) => (button.style.minHeight = '43px'))
+
+    expect(await findSmallTargets(page)).toEqual([{ name: 'Add pet', size: 43 }])
+  })
+})

@@ -98,24 +98,35 @@ export class AppDriver {
     await this.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }))
   }
 
-  /** Waits until two consecutive frames are identical. */
+  hideDevPanel() {
+    return this.page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none }' })
+  }
+
+  captureFrame() {
+    // Without `animations`, a spinner would make every frame differ.
+    return this.page.screenshot({ type: 'jpeg', scale: 'css', animations: 'disabled' })
+  }
+
+  /** Waits until two consecutive frames are identical, and returns that frame. */
   async waitUntilStable() {
-    let previousFrame
+    let frame
     await expect
       .poll(
         async () => {
-          // Without `animations`, a spinner would make every frame differ.
-          const frame = await this.page.screenshot({
-            type: 'jpeg',
-            scale: 'css',
-            animations: 'disabled',
-          })
-          const isStable = previousFrame?.equals(frame)
-          previousFrame = frame
-          return isStable
+          const previousFrame = frame
+          frame = await this.captureFrame()
+          return previousFrame?.equals(frame)
         },
         { intervals: [100] },
       )
       .toBe(true)
+    return frame
+  }
+
+  /** Calls `inspect` again if the frame changed meanwhile: a fading toast has low contrast. */
+  async inspectStableFrame(inspect) {
+    const frame = await this.waitUntilStable()
+    const result = await inspect()
+    return frame.equals(await this.captureFrame()) ? result : this.inspectStableFrame(inspect)
   }
 }

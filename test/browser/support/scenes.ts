@@ -12,12 +12,13 @@ export function loadScenes() {
   )
 }
 
-/** Calls `inspect` once in each colour scheme, with the dev panel hidden. */
+/** Returns the result of `inspect` for each colour scheme, with the dev panel hidden. */
 export async function inspectColorSchemes(app, inspect) {
-  await app.page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none }' })
+  await app.hideDevPanel()
+  const results = {}
   for (const colorScheme of ['light', 'dark']) {
     await app.page.emulateMedia({ colorScheme })
-    await app.waitUntilStable()
-    await inspect(colorScheme)
+    results[colorScheme] = await app.inspectStableFrame(() => inspect(colorScheme))
   }
+  return results
 }
