@@ -16,6 +16,7 @@ import { logActivity } from '../panel/activity_log'
 import type { StandIns } from '../panel/dev_controls'
 import { BrowserDatePicker } from './browser_date_picker'
 import { IndexedDbFileStore, loadIndexedDbDisk } from './indexed_db_file_store'
+import { createStorageStandIn } from './storage_stand_in'
 
 /** Keeps the adapters whose libraries work in a browser, and stands in for the rest. */
 export async function createBrowserDevice(): Promise<StandIns<DevicePorts>> {
@@ -24,6 +25,7 @@ export async function createBrowserDevice(): Promise<StandIns<DevicePorts>> {
     ports: { clock },
     actions: clockActions = [],
   } = await createClockStandIn(storage)
+  const { ports: storagePorts, switches: storageSwitches = [] } = createStorageStandIn(storage)
   const locale = readDeviceLocale()
   const pushGateway = new FakePushGateway(clock)
   const network = new FakeNetworkMonitor()
@@ -48,10 +50,14 @@ export async function createBrowserDevice(): Promise<StandIns<DevicePorts>> {
   return {
     ports: {
       appVersion: version,
-      locale: { ...locale, usesMetricSystem: locale.regionCode !== 'US' },
+      // A browser reports neither the measurement system nor the first weekday.
+      locale:
+        locale.regionCode === 'US'
+          ? { ...locale, usesMetricSystem: false, firstWeekday: 0 }
+          : locale,
       clock,
       cryptography: expoCryptography,
-      storage,
+      ...storagePorts,
       secureStorage: {
         getItem: (key) => storage.getItem(`secure/${key}`),
         setItem: (key, value) => storage.setItem(`secure/${key}`, value),
@@ -80,6 +86,7 @@ export async function createBrowserDevice(): Promise<StandIns<DevicePorts>> {
     switches: [
       { label: 'Notifications refused', onChange: setNotificationsRefused },
       { label: 'Offline', onChange: (isOffline) => network.setOnline(!isOffline) },
+      ...storageSwitches,
     ],
     actions: [
       ...clockActions,

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     padding: 4,
     borderTopLeftRadius: 6,
     borderBottomLeftRadius: 6,
-    backgroundColor: DARK_THEME.colors.card,
+    backgroundColor: DARK_THEME.colors.toast,
   },
   handleText: { fontSize: 9, color: DARK_THEME.colors.text },
 })

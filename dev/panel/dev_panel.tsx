@@ -18,42 +18,47 @@ export function DevPanel({ controller }: { controller: DevController }): ReactEl
   const activeSwitches = controller.switches.filter(({ label }) => switchStates[label])
   const [expandedGroup, setExpandedGroup] = useState(groups[0])
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-      {groups.map((group) => {
-        const isExpanded = group === expandedGroup
-        const activeCount = activeSwitches.filter((control) => control.group === group).length
-        return (
-          <View key={group} style={styles.group}>
-            <Pressable
-              role="button"
-              aria-expanded={isExpanded}
-              onPress={() => setExpandedGroup(isExpanded ? undefined : group)}
-              style={styles.header}
-            >
-              <Text style={styles.title}>{group}</Text>
-              {activeCount > 0 && <Text style={styles.activeCount}>{activeCount} on</Text>}
-              <Text aria-hidden style={styles.indicator}>
-                {isExpanded ? '−' : '+'}
-              </Text>
-            </Pressable>
-            {isExpanded && <ControlList group={group} controller={controller} />}
-          </View>
-        )
-      })}
-      <Text selectable style={styles.log}>
-        {activity.join('\n')}
-      </Text>
-    </ScrollView>
+    <View style={styles.panel}>
+      <ScrollView contentContainerStyle={styles.content}>
+        {groups.map((group) => {
+          const isExpanded = group === expandedGroup
+          const activeCount = activeSwitches.filter((control) => control.group === group).length
+          return (
+            <View key={group} style={styles.group}>
+              <Pressable
+                role="button"
+                aria-expanded={isExpanded}
+                onPress={() => setExpandedGroup(isExpanded ? undefined : group)}
+                style={styles.header}
+              >
+                <Text style={styles.title}>{group}</Text>
+                {activeCount > 0 && <Text style={styles.activeCount}>{activeCount} on</Text>}
+                <Text aria-hidden style={styles.indicator}>
+                  {isExpanded ? '−' : '+'}
+                </Text>
+              </Pressable>
+              {isExpanded && <ControlList group={group} controller={controller} />}
+            </View>
+          )
+        })}
+      </ScrollView>
+      <ScrollView style={styles.logFrame}>
+        <Text selectable style={styles.log}>
+          {activity.join('\n')}
+        </Text>
+      </ScrollView>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  panel: { width: 280, flexGrow: 0, backgroundColor: colors.card },
-  content: { paddingHorizontal: 16, paddingVertical: 56 },
+  panel: { width: 280, backgroundColor: colors.card },
+  content: { paddingHorizontal: 16, paddingTop: 56 },
   group: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 40 },
   title: { flex: 1, fontWeight: '600', color: colors.text },
   activeCount: { fontSize: 12, color: tones.warning.foreground },
   indicator: { color: colors.muted },
-  log: { marginTop: 12, fontSize: 12, color: colors.muted },
+  logFrame: { height: 140, flexGrow: 0, flexShrink: 0, backgroundColor: colors.page },
+  log: { padding: 16, fontSize: 12, color: colors.muted },
 })
