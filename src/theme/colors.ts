@@ -21,7 +21,7 @@ const LIGHT_COLORS = {
   onBar: '#FFFFFF',
   /** A control on `bar`. */
   barControl: '#225877',
-  toast: '#225877',
+  toast: '#12303F',
   emergency: '#BF1737',
   primary: '#2E759E',
   onPrimary: '#FFFFFF',
@@ -34,6 +34,8 @@ const LIGHT_COLORS = {
   text: '#1F2937',
   muted: '#5B6673',
   divider: '#E5E7EB',
+  /** The border of a chip, an outline button or a sheet's option. */
+  outline: '#D9DFE5',
   inputBorder: '#8793A1',
   danger: '#BF1737',
   /** Meter fills, which carry no text. */
@@ -76,6 +78,7 @@ export const DARK_THEME: Theme = {
     ...LIGHT_COLORS,
     bar: '#1A4359',
     barControl: '#12303F',
+    toast: '#225877',
     primary: '#7DBDE3',
     onPrimary: '#0D1A21',
     page: '#0D1A21',
@@ -85,6 +88,7 @@ export const DARK_THEME: Theme = {
     text: '#E6F1F8',
     muted: '#9FB3C0',
     divider: '#263C49',
+    outline: '#3A5565',
     inputBorder: '#647C8A',
     danger: '#FF9AA8',
     backdrop: 'rgba(0, 0, 0, 0.6)',
@@ -103,6 +107,8 @@ export const DARK_THEME: Theme = {
     document: { foreground: '#FDBA74', background: '#3A2712' },
   },
 }
+
+export const DISABLED_OPACITY = 0.45
 
 export const AVATAR_BACKGROUNDS = {
   peach: '#FBDDB9',

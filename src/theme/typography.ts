@@ -20,5 +20,7 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS
 
 export const MAX_FONT_SCALE = 2
+/** Above this, one word of the `display` variant can be wider than the screen. */
+export const MAX_DISPLAY_FONT_SCALE = 1.5
 /** Bars and grids cannot grow or scroll, so their text scales less. */
 export const MAX_FIXED_LAYOUT_FONT_SCALE = 1.25

@@ -19,5 +19,5 @@ export function Badge({ icon: Icon, tone, label }: IconStyle & { label: string }
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 3, borderRadius: RADII.pill },
+  badge: { maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 3, borderRadius: RADII.sheet },
 })

@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import { createStylesHook, useTheme } from '@/hooks/use_theme'
-import type { ColorName } from '@/theme/colors'
+import { DISABLED_OPACITY, type ColorName } from '@/theme/colors'
 import { RADII, SIZES, SPACING } from '@/theme/geometry'
+import { MAX_FIXED_LAYOUT_FONT_SCALE, MAX_FONT_SCALE } from '@/theme/typography'
 import { Text } from './text'
 import { Touchable } from './touchable'
 
@@ -68,7 +69,12 @@ export function Button({
       ) : (
         Icon && <Icon size={isCompact ? 16 : 20} color={color} />
       )}
-      <Text variant={isCompact ? 'label' : 'rowTitle'} color={labelColor} align="center">
+      <Text
+        variant={isCompact ? 'label' : 'rowTitle'}
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={variant === 'bar' ? MAX_FIXED_LAYOUT_FONT_SCALE : MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>
@@ -87,11 +93,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.pill,
   },
   compact: { minHeight: SIZES.touchTarget, gap: 6 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   primary: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.emergency },
   tinted: { backgroundColor: colors.tint },
-  outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.divider },
+  outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   dashed: {
     borderWidth: 1,
     borderStyle: 'dashed',

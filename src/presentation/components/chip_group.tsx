@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { createStylesHook } from '@/hooks/use_theme'
+import { DISABLED_OPACITY } from '@/theme/colors'
 import { RADII, SIZES, SPACING } from '@/theme/geometry'
 import { Row } from './stack'
 import { Text } from './text'
@@ -26,6 +27,7 @@ export interface ChoiceProps<Value> {
 interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   isDisabled?: boolean
   isCentered?: boolean
+  canWrap?: boolean
 }
 
 export function ChipGroup<Value>({
@@ -35,11 +37,12 @@ export function ChipGroup<Value>({
   onChange,
   isDisabled,
   isCentered,
+  canWrap = true,
 }: ChipGroupProps<Value>): ReactElement {
   const styles = useStyles()
   return (
     <Row
-      canWrap
+      canWrap={canWrap}
       role="radiogroup"
       aria-label={label}
       justify={isCentered ? 'center' : undefined}
@@ -54,6 +57,7 @@ export function ChipGroup<Value>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
+            style={[styles.target, isDisabled && !isSelected && styles.disabled]}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
               <Text variant="label" color={isSelected ? 'onPrimary' : 'heading'} align="center">
@@ -69,13 +73,16 @@ export function ChipGroup<Value>({
 
 const useStyles = createStylesHook(({ colors }) => ({
   group: { columnGap: SPACING.sm },
+  target: { flexShrink: 1, paddingVertical: SPACING.xs },
+  disabled: { opacity: DISABLED_OPACITY },
   chip: {
     minHeight: SIZES.chip,
     justifyContent: 'center',
     paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     backgroundColor: colors.card,
   },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -10,10 +10,17 @@ interface EmptyStateProps {
   title: string
   message: string
   action?: Action
+  secondaryAction?: Action
 }
 
 /** Fills a screen that has no content: empty, locked or failed. */
-export function EmptyState({ artwork, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  artwork,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
       {artwork}
@@ -26,6 +33,9 @@ export function EmptyState({ artwork, title, message, action }: EmptyStateProps)
         </Text>
       </Column>
       {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && (
+        <Button variant="text" {...secondaryAction} style={styles.secondaryAction} />
+      )}
     </Column>
   )
 }
@@ -34,4 +44,5 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: SPACING.xl },
   text: { width: '100%', maxWidth: 300 },
   action: { paddingHorizontal: SPACING.xxl },
+  secondaryAction: { marginTop: -SPACING.sm },
 })

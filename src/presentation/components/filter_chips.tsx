@@ -13,7 +13,8 @@ export function FilterChips<Value>(props: ChoiceProps<Value>): ReactElement {
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
-      <ChipGroup {...props} />
+      {/* In a row as wide as its content, Yoga's rounding can wrap the last chip. */}
+      <ChipGroup {...props} canWrap={false} />
     </ScrollView>
   )
 }

@@ -8,7 +8,7 @@ import { Text } from './text'
 import { Touchable } from './touchable'
 
 /** `trailing` moves below the text rather than leave the text less width than this. */
-const MIN_TEXT_WIDTH = 116
+const MIN_TEXT_WIDTH = 124
 
 interface RowContentProps {
   title: string
@@ -16,10 +16,18 @@ interface RowContentProps {
   leading?: ReactNode
   /** A string is shown as a caption. */
   trailing?: ReactNode
+  /** An icon at the end of the row. Unlike `trailing`, it never moves below the text. */
+  accessory?: ReactNode
 }
 
 /** A row without padding, for the top of a `Card`. */
-export function RowContent({ title, subtitle, leading, trailing }: RowContentProps): ReactElement {
+export function RowContent({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  accessory,
+}: RowContentProps): ReactElement {
   const { fontScale } = useWindowDimensions()
   return (
     <Row gap="md">
@@ -31,11 +39,12 @@ export function RowContent({ title, subtitle, leading, trailing }: RowContentPro
         </Column>
         {typeof trailing === 'string' ? <Text variant="caption">{trailing}</Text> : trailing}
       </Row>
+      {accessory}
     </Row>
   )
 }
 
-/** A row of a `RowCard` or `CardList`. With `onPress`, `trailing` defaults to a chevron. */
+/** A row of a `RowCard` or `CardList`. With `onPress` and no `trailing`, it shows a chevron. */
 export function ListRow({
   onPress,
   ...contentProps
@@ -50,7 +59,10 @@ export function ListRow({
   }
   return (
     <Touchable onPress={() => onPress()} style={style}>
-      <RowContent {...contentProps} trailing={contentProps.trailing ?? <Chevron />} />
+      <RowContent
+        {...contentProps}
+        accessory={contentProps.trailing === undefined && <Chevron />}
+      />
     </Touchable>
   )
 }

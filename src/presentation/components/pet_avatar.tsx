@@ -29,6 +29,7 @@ export function PetAvatar({ pet, size, previewUri }: PetAvatarProps): ReactEleme
           testID="pet-photo"
           alt=""
           source={{ uri: photoUri }}
+          recyclingKey={photoUri}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />

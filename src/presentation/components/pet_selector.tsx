@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import type { Pet } from '@/domain/pets/pet'
 import { createStylesHook } from '@/hooks/use_theme'
 import { RADII, SPACING } from '@/theme/geometry'
+import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography'
 import { PetAvatar } from './pet_avatar'
 import { Row } from './stack'
 import { Text } from './text'
@@ -22,6 +23,7 @@ export function PetSelector({
   onSelect,
 }: PetSelectorProps): ReactElement {
   const styles = useStyles()
+  const width = useWindowDimensions().fontScale > MAX_FIXED_LAYOUT_FONT_SCALE ? '50%' : '25%'
   return (
     <Row canWrap role="radiogroup" aria-label="Pet" align="flex-start" style={styles.group}>
       {pets.map((pet) => {
@@ -33,7 +35,7 @@ export function PetSelector({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onSelect(pet.id)}
-            style={styles.option}
+            style={[styles.option, { width }]}
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <PetAvatar pet={pet} size={50} />
@@ -50,7 +52,7 @@ export function PetSelector({
 
 const useStyles = createStylesHook(({ colors }) => ({
   group: { rowGap: SPACING.sm },
-  option: { width: '25%', alignItems: 'center', paddingHorizontal: 2 },
+  option: { alignItems: 'center', paddingHorizontal: 2 },
   ring: { padding: 2, borderWidth: 2.5, borderColor: 'transparent', borderRadius: RADII.pill },
   selectedRing: { borderColor: colors.primary },
 }))

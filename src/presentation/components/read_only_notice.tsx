@@ -16,6 +16,12 @@ export function ReadOnlyNotice({ petId }: { petId?: string }): ReactElement | nu
       ? [{ label: 'Edit with Plus', onPress: () => navigation.navigate('Paywall') }]
       : []
   return (
-    <Notice icon={Lock} title="Read-only" message={DENIAL_MESSAGES[denial]} actions={actions} />
+    <Notice
+      tone="neutral"
+      icon={Lock}
+      title="Read-only"
+      message={DENIAL_MESSAGES[denial]}
+      actions={actions}
+    />
   )
 }

@@ -52,7 +52,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   frame: {
     paddingLeft: SPACING.lg,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     borderRadius: RADII.pill,
     backgroundColor: colors.card,
   },

@@ -14,7 +14,7 @@ export function SegmentedControl<Value>({
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles()
   return (
-    <Row role="radiogroup" aria-label={label} style={styles.track}>
+    <Row canWrap role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value
         return (
@@ -35,14 +35,14 @@ export function SegmentedControl<Value>({
   )
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  track: { borderRadius: RADII.pill, backgroundColor: colors.tint },
+const useStyles = createStylesHook(({ colors, isDark }) => ({
+  track: { borderRadius: RADII.sheet, backgroundColor: colors.tint },
   segment: {
     flexGrow: 1,
     paddingHorizontal: SPACING.md,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.sheet,
     borderWidth: 3,
     borderColor: colors.tint,
   },
-  selectedSegment: { backgroundColor: colors.card },
+  selectedSegment: { backgroundColor: isDark ? colors.outline : colors.card },
 }))

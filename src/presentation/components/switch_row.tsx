@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { createStylesHook } from '@/hooks/use_theme'
+import { DISABLED_OPACITY } from '@/theme/colors'
 import { RADII } from '@/theme/geometry'
 import { ListRow } from './list_row'
 import { Touchable } from './touchable'
@@ -34,7 +35,7 @@ export function SwitchRow({
       <ListRow
         {...rowProps}
         trailing={
-          <View style={[styles.track, value && styles.checkedTrack]}>
+          <View style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabled]}>
             <View style={styles.thumb} />
           </View>
         }
@@ -46,5 +47,6 @@ export function SwitchRow({
 const useStyles = createStylesHook(({ colors }) => ({
   track: { width: 50, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.inputBorder },
   checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  disabled: { opacity: DISABLED_OPACITY },
   thumb: { width: 24, height: 24, borderRadius: RADII.pill, backgroundColor: colors.card },
 }))

@@ -4,6 +4,7 @@ import { useTheme } from '@/hooks/use_theme'
 import type { ColorName, Tone } from '@/theme/colors'
 import {
   FONT_FAMILIES,
+  MAX_DISPLAY_FONT_SCALE,
   MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type FontWeight,
@@ -24,7 +25,7 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
 interface TextProps extends NativeTextProps {
   variant?: TextVariant
   color?: ColorName
-  /** Takes the tone's foreground in place of `color`. */
+  /** Takes the tone's foreground instead of `color`. */
   tone?: Tone
   weight?: FontWeight
   align?: 'center' | 'right'
@@ -43,7 +44,7 @@ export function Text({
   const textColor = tone ? tones[tone].foreground : colors[color ?? DEFAULT_COLORS[variant]]
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         TEXT_VARIANTS[variant],
         { color: textColor, textAlign: align, flexShrink: 1, maxWidth: '100%' },

@@ -13,7 +13,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   children: ReactNode
 }
 
-/** The base of every control: a button role, a thumb-sized target and pressed feedback. */
+/** The base of every control: a button role, a 44 pt touch target and pressed feedback. */
 export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable

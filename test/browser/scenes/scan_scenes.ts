@@ -44,8 +44,6 @@ export const SCENES = {
     await openScanTab(app, 'OCR never finishes')
     await chooseFiles(app, 'Choose photos', [INVOICE_PHOTO, BLANK_PHOTO])
     await app.waitForText('Reading page 1 of 2')
-    // A turning spinner would keep the frame from becoming stable.
-    await app.page.addStyleTag({ content: '* { animation-play-state: paused !important }' })
   },
   scan_unreadable: (app) => scanPhoto(app, BLANK_PHOTO, "Couldn't read this document"),
   scan_review: reviewCertificate,

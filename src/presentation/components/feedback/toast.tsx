@@ -12,6 +12,7 @@ const DURATION_MS = 3000
 const DURATION_WITH_ACTIONS_MS = 8000
 /** Clears the tab bar and the add button. */
 const BOTTOM_OFFSET = 150
+const MAX_WIDTH = 398
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -28,7 +29,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   )
 }
 
-/** Returns a function that shows `message` in place of the current toast. */
+/** Returns a function that replaces the current toast with `message`. */
 export function useShowToast(): (message: string, actions?: readonly Action[]) => void {
   const toasts = useToast()
   return (message, actions = []) => {
@@ -47,13 +48,14 @@ interface ToastProps {
 
 function Toast({ message, actions, onHide }: ToastProps): ReactElement {
   const styles = useStyles()
-  const maxWidth = useWindowDimensions().width - 2 * SPACING.lg
+  const maxWidth = Math.min(useWindowDimensions().width - 2 * SPACING.lg, MAX_WIDTH)
+  const width = actions.length > 0 ? maxWidth : undefined
   return (
-    <Row canWrap justify="flex-end" style={[styles.toast, { maxWidth }]}>
+    <Row canWrap justify="flex-end" style={[styles.toast, { width, maxWidth }]}>
       <Text color="onBar" style={styles.message}>
         {message}
       </Text>
-      <Row canWrap>
+      <Row canWrap justify="flex-end" style={styles.actions}>
         {actions.map(({ label, onPress }) => (
           <Touchable
             key={label}
@@ -83,5 +85,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
   message: { flexGrow: 1, padding: SPACING.md },
-  action: { paddingHorizontal: SPACING.md },
+  actions: { maxWidth: '100%' },
+  action: { maxWidth: '100%', paddingHorizontal: SPACING.md },
 }))

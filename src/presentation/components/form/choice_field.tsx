@@ -41,7 +41,8 @@ export function SuggestionChips({
 }: {
   name: string
   suggestions: readonly string[]
-}): ReactElement {
+}): ReactElement | null {
+  if (useFormField(name).isReadOnly) return null
   return (
     <FieldChips
       name={name}

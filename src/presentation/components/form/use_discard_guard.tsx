@@ -31,7 +31,7 @@ export function useDiscardGuard(hasEdits: boolean): DiscardGuard {
         isDestructive
         icon={PencilOff}
         title="Discard changes?"
-        message="What you entered here hasn't been saved."
+        message="What you entered will be lost."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         onConfirm={() => {

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement, ReactNode } from 'react'
 import { createStylesHook, useTheme } from '@/hooks/use_theme'
-import { RADII, SPACING } from '@/theme/geometry'
+import { RADII, SIZES, SPACING } from '@/theme/geometry'
 import type { Action } from '../button'
-import { ListRow } from '../list_row'
+import { RowContent } from '../list_row'
 import { Touchable } from '../touchable'
 import { Sheet, type SheetProps } from './sheet'
 
@@ -30,17 +30,17 @@ export function OptionSheet({
           aria-label={label}
           aria-checked={isSelected}
           accessibilityHint={description}
-          style={styles.option}
+          style={[styles.option, isSelected && styles.selectedOption]}
           onPress={() => {
             sheetProps.onClose()
             onPress()
           }}
         >
-          <ListRow
+          <RowContent
             title={label}
             subtitle={description}
             leading={leading}
-            trailing={isSelected && <Check size={20} color={colors.primary} />}
+            accessory={isSelected && <Check size={20} color={colors.primary} />}
           />
         </Touchable>
       ))}
@@ -50,9 +50,12 @@ export function OptionSheet({
 
 const useStyles = createStylesHook(({ colors }) => ({
   option: {
-    paddingHorizontal: SPACING.lg,
+    minHeight: SIZES.button,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
   },
+  selectedOption: { borderColor: colors.primary, backgroundColor: colors.tint },
 }))

@@ -70,7 +70,7 @@ export function Sheet({
           gap="sm"
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
-          <Row>
+          <Row style={styles.header}>
             <Column isFlexible>
               <Text role="heading" variant="title">
                 {title}
@@ -113,5 +113,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.inputBorder,
   },
+  // Aligns the dismiss icon, not its touch target, with the gutter.
+  header: { marginRight: -SPACING.sm, marginBottom: SPACING.xs },
   content: { paddingHorizontal: SPACING.lg },
 }))

@@ -74,8 +74,14 @@ export function CardList<Item>({
           <View />
         </View>
       }
-      ListFooterComponent={<>{footer}</>}
-      ListEmptyComponent={emptyState}
+      // FlashList would render its footer above its empty component.
+      ListFooterComponent={<>{cells.length > 0 && footer}</>}
+      ListEmptyComponent={
+        <>
+          {emptyState}
+          {footer}
+        </>
+      }
       // The default would keep a newly saved first row above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -81,8 +81,8 @@ export function CloseButton(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { height: 56 },
-  // Equal growth centres a short title; a long one takes the leading side's spare width.
-  side: { flexGrow: 1, flexBasis: 0 },
-  leading: { minWidth: 52, paddingLeft: 6 },
-  trailing: { minWidth: 100, paddingRight: SPACING.lg },
+  // Equal sides centre a short title. For a long one, the leading side shrinks before the title.
+  side: { flexGrow: 1, flexBasis: 100 },
+  leading: { flexShrink: 10_000, minWidth: 52, paddingLeft: 6 },
+  trailing: { paddingRight: SPACING.lg },
 })

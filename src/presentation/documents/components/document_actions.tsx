@@ -2,10 +2,13 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
+import { toCalendarDate } from '@/domain/calendar/calendar_date'
+import { formatDate } from '@/domain/calendar/date_format'
 import { joinDetails } from '@/domain/common/text'
 import { describeDocument, type PetDocument } from '@/domain/documents/document'
 import { useServices } from '@/hooks/app_context'
 import { useEditDenial, useTier } from '@/hooks/use_access'
+import { useDisplayContext } from '@/hooks/use_display_context'
 import { usePetRecords } from '@/hooks/use_vault'
 import { Button } from '../../components/button'
 import { DeleteButton } from '../../components/delete_button'
@@ -27,6 +30,7 @@ export function DocumentActions({ document, isDownloaded }: DocumentActionsProps
   const { isBusy, runTask } = useBusyTask("Couldn't share this document. Please try again.")
   const tier = useTier()
   const isPetEditable = useEditDenial(petId) === undefined
+  const addedOn = formatDate(toCalendarDate(document.createdAt), useDisplayContext().locale)
   const vaccineNames = usePetRecords(petId, 'vaccine')
     .filter(({ sourceDocId }) => sourceDocId === id)
     .map(({ name }) => name)
@@ -35,9 +39,12 @@ export function DocumentActions({ document, isDownloaded }: DocumentActionsProps
   return (
     <>
       <Text variant="caption" align="center" numberOfLines={2}>
-        {joinDetails([describeDocument(document), vaccineNames && `Attached to ${vaccineNames}`])}
+        {joinDetails([
+          describeDocument(document),
+          vaccineNames ? `Attached to ${vaccineNames}` : `Added ${addedOn}`,
+        ])}
       </Text>
-      <Row gap="sm">
+      <Row canWrap gap="sm">
         {isPetEditable && tier === 'paid' && (
           <Button
             variant="tinted"
@@ -62,4 +69,4 @@ export function DocumentActions({ document, isDownloaded }: DocumentActionsProps
   )
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } })
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } })

@@ -93,6 +93,7 @@ function AddControl({ pet }: PetTabProps): ReactElement {
   if (tier === 'paid') return <Button variant="dashed" icon={Plus} {...addAction} />
   return (
     <Notice
+      tone="neutral"
       icon={Lock}
       title="Your documents are still yours"
       message="You can view and share them. Adding and editing need Tailkeep Plus."

@@ -6,7 +6,9 @@ import { formatCount } from '@/domain/common/text'
 import type { Insight } from '@/domain/insights/insight'
 import { useServices } from '@/hooks/app_context'
 import { useTheme } from '@/hooks/use_theme'
+import { SPACING } from '@/theme/geometry'
 import { Badge } from '../../components/badge'
+import { Button } from '../../components/button'
 import { useShowToast } from '../../components/feedback/toast'
 import { useRunTask } from '../../components/feedback/use_run_task'
 import { IconButton } from '../../components/icon_button'
@@ -15,8 +17,8 @@ import { Text } from '../../components/text'
 import { Touchable } from '../../components/touchable'
 import { useRootNavigation } from '../../navigation/routes'
 import { AI_ICON } from '../insight_icons'
-import { CardFooter, CardHeader } from './card_parts'
 import { InsightText } from './insight_text'
+import { PatternsHeader } from './patterns_header'
 
 /** Shows one of `insights` at a time, so that the card leaves room for the timeline. */
 export function InsightPager({ insights }: { insights: readonly Insight[] }): ReactElement | null {
@@ -64,19 +66,23 @@ export function InsightPager({ insights }: { insights: readonly Insight[] }): Re
   )
   return (
     <>
-      <CardHeader
+      <PatternsHeader
         badge={insight.source === 'model' && <Badge {...AI_ICON} label="AI" />}
         controls={controls}
       />
       <InsightText insight={insight} />
-      <CardFooter
-        note="Discuss with your vet"
-        action={{
-          label: `See ${formatCount(insight.basis.length, 'record')}`,
-          onPress: () =>
-            navigation.navigate('InsightRecords', { petId: insight.petId, insightId: insight.id }),
-        }}
-      />
+      <Row canWrap justify="space-between" style={{ columnGap: SPACING.lg }}>
+        <Text variant="caption">Discuss with your vet</Text>
+        <Button
+          isCompact
+          variant="text"
+          label={`See ${formatCount(insight.basis.length, 'record')}`}
+          onPress={() =>
+            navigation.navigate('InsightRecords', { petId: insight.petId, insightId: insight.id })
+          }
+          style={{ paddingHorizontal: 0 }}
+        />
+      </Row>
     </>
   )
 }

@@ -11,8 +11,8 @@ import { LinkRow } from '../../components/link_row'
 import { Notice } from '../../components/notice'
 import { Section } from '../../components/section'
 import { SwitchRow } from '../../components/switch_row'
+import { createApprovalNotice } from '../approval_notice'
 import { AI_ICON } from '../insight_icons'
-import { createApprovalPrompt } from './model_status'
 import { OptInSheet } from './opt_in_sheet'
 
 export function InsightsSettingsSection(): ReactElement {
@@ -38,7 +38,7 @@ export function InsightsSettingsSection(): ReactElement {
           destination={['InsightsSettings', undefined]}
         />
       </RowCard>
-      {needsApproval(state) && <Notice {...createApprovalPrompt(() => setIsSheetOpen(true))} />}
+      {needsApproval(state) && <Notice {...createApprovalNotice(() => setIsSheetOpen(true))} />}
       {isSheetOpen && <OptInSheet onClose={() => setIsSheetOpen(false)} />}
     </Section>
   )

@@ -39,7 +39,7 @@ export function OptInSheet({ petId, onClose }: OptInSheetProps): ReactElement {
           <RowContent
             leading={<IconCircle {...DEVICE_ICON} />}
             title="Checks on this phone"
-            subtitle="Weight changes, repeat visits and gaps in vaccine cover, for all your pets."
+            subtitle="Weight changes, repeat visits and gaps between vaccines, for all your pets."
           />
         )}
         <RowContent

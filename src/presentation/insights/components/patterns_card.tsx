@@ -8,13 +8,14 @@ import { useDisplayContext } from '@/hooks/use_display_context'
 import { useInsightsState, usePetInsights } from '@/hooks/use_insights'
 import { useVaultIndex } from '@/hooks/use_vault'
 import { SPACING } from '@/theme/geometry'
+import { Button } from '../../components/button'
 import { Card } from '../../components/card'
 import { useRunTask } from '../../components/feedback/use_run_task'
 import { Text } from '../../components/text'
-import { CardFooter, CardHeader } from './card_parts'
 import { InsightPager } from './insight_pager'
 import { ModelStatus } from './model_status'
 import { OptInSheet } from './opt_in_sheet'
+import { PatternsHeader } from './patterns_header'
 
 const EMPTY_MESSAGES: Record<PetInsights['emptyReason'], string> = {
   tooFewRecords: 'Too few records to compare yet. Add a few weights or visits to get started.',
@@ -52,12 +53,10 @@ export function PatternsCard({ pet }: { pet: Pet }): ReactElement {
 function Offer({ onAccept }: { onAccept(): void }): ReactElement {
   return (
     <>
-      <CardHeader />
-      <Text>Spot what is easy to miss, like slow weight loss or a problem that comes back.</Text>
-      <CardFooter
-        note="Off until you choose"
-        action={{ label: 'Try Patterns', onPress: onAccept }}
+      <PatternsHeader
+        controls={<Button isCompact variant="text" label="Try Patterns" onPress={onAccept} />}
       />
+      <Note>Spot what is easy to miss, like slow weight loss or a problem that comes back.</Note>
     </>
   )
 }
@@ -66,11 +65,17 @@ function Findings({ insights, emptyReason, model }: PetInsights): ReactElement {
   if (insights.length > 0) return <InsightPager insights={insights} />
   return (
     <>
-      <CardHeader />
-      {model.status !== 'loading' && (
-        <Text style={{ paddingBottom: SPACING.md }}>{EMPTY_MESSAGES[emptyReason]}</Text>
-      )}
+      <PatternsHeader />
+      {model.status !== 'loading' && <Note>{EMPTY_MESSAGES[emptyReason]}</Note>}
     </>
+  )
+}
+
+function Note({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="caption" style={{ marginTop: -SPACING.xs, marginBottom: SPACING.md }}>
+      {children}
+    </Text>
   )
 }
 

@@ -60,7 +60,7 @@ function InsightRecords({ insight }: { insight: Insight }): ReactElement {
   return (
     <CardList
       header={
-        <Card tone="info">
+        <Card>
           <Row>
             <Badge {...SOURCE_BADGES[insight.source]} />
           </Row>

@@ -22,7 +22,7 @@ import { Viewfinder } from './viewfinder'
 const CAMERA_PROBLEMS = {
   denied: {
     title: 'Camera access is off',
-    message: "Choose photos of the document, or allow the camera in your phone's settings.",
+    message: 'Use photos that you already have, or allow the camera in Settings.',
   },
   unavailable: {
     title: "Couldn't start the camera",
@@ -88,14 +88,12 @@ export function CaptureStep({ petId, staging, onDone }: CaptureStepProps): React
       footer={(!problem || !staging.isEmpty || errorMessage) && footer}
     >
       {problem && (
-        <>
-          <EmptyState
-            {...CAMERA_PROBLEMS[problem]}
-            artwork={<IconArtwork icon={CameraOff} tone="info" />}
-            action={library}
-          />
-          {problem === 'denied' && <Button variant="text" {...settingsAction} />}
-        </>
+        <EmptyState
+          {...CAMERA_PROBLEMS[problem]}
+          artwork={<IconArtwork icon={CameraOff} tone="info" />}
+          action={library}
+          secondaryAction={problem === 'denied' ? settingsAction : undefined}
+        />
       )}
       {/* Unmounting releases the camera and turns off the torch while another screen is on top. */}
       {!problem && permission === 'granted' && isFocused && (

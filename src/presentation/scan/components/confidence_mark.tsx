@@ -13,12 +13,16 @@ export function ConfidenceMark({
   field: ReviewField
 }): ReactElement {
   const { tones } = useTheme()
-  const isOpen = isUnresolved(field)
-  const Icon = isOpen ? TriangleAlert : CircleCheck
+  const needsAnswer = isUnresolved(field)
+  const Icon = needsAnswer ? TriangleAlert : CircleCheck
   const resolvedStatus = field.isAnswered ? 'checked by you' : 'read clearly'
   return (
-    <View accessible role="img" aria-label={`${label} ${isOpen ? 'needs a look' : resolvedStatus}`}>
-      <Icon size={18} color={tones[isOpen ? 'warning' : 'success'].foreground} />
+    <View
+      accessible
+      role="img"
+      aria-label={`${label} ${needsAnswer ? 'needs a look' : resolvedStatus}`}
+    >
+      <Icon size={18} color={tones[needsAnswer ? 'warning' : 'success'].foreground} />
     </View>
   )
 }

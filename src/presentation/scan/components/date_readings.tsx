@@ -56,7 +56,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexGrow: 1,
     paddingHorizontal: SPACING.xs,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     borderRadius: RADII.pill,
     backgroundColor: colors.card,
   },

@@ -31,7 +31,7 @@ interface QuestionPanelProps extends FieldEditorProps {
   givenOn: CalendarDate
 }
 
-/** It stays in place once answered, so that an input keeps its focus while the user types. */
+/** It stays mounted once answered, so that an input keeps its focus while the user types. */
 export function QuestionPanel({
   question,
   pages,
@@ -41,10 +41,10 @@ export function QuestionPanel({
   const { label, field, onAnswer } = editorProps
   const { tones } = useTheme()
   const hint = findAnswerHint(field, useDisplayContext())
-  const isOpen = isUnresolved(field)
-  const tone = isOpen ? 'warning' : 'success'
-  const Icon = isOpen ? TriangleAlert : Check
-  // An open question already says that its empty field needs a value.
+  const needsAnswer = isUnresolved(field)
+  const tone = needsAnswer ? 'warning' : 'success'
+  const Icon = needsAnswer ? TriangleAlert : Check
+  // An unanswered question already says that its empty field needs a value.
   const error = field.value || field.isAnswered ? field.error : undefined
   const offersDurations = field.name === 'expiresOn' && question === 'missing' && givenOn !== ''
 
@@ -53,7 +53,7 @@ export function QuestionPanel({
       <Row gap="sm">
         <Icon size={16} color={tones[tone].foreground} />
         <Text variant="label" tone={tone}>
-          {label}: {isOpen ? QUESTION_TEXTS[question] : 'checked'}
+          {label}: {needsAnswer ? QUESTION_TEXTS[question] : 'checked'}
         </Text>
       </Row>
       {field.source && <PhotoCrop label={label} pages={pages} source={field.source} />}

@@ -44,7 +44,7 @@ export function ReadingStep({
       title="Scan"
       leading={<CloseButton />}
       petId={petId}
-      footer={<Button variant="outline" label="Cancel" onPress={onCancel} />}
+      footer={<Button variant="tinted" label="Cancel" onPress={onCancel} />}
     >
       <Column gap="lg" align="center" justify="center" style={styles.content}>
         <Column style={styles.frame}>

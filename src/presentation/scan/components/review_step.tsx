@@ -55,12 +55,12 @@ export function ReviewStep({
   const includedItems = getIncludedItems(review)
   const unresolvedCount = getUnresolvedFields(review).length
   const firstUnresolvedItem = includedItems.find(({ fields }) => fields.some(isUnresolved))
-  const blocker = pet
+  const validationError = pet
     ? unresolvedCount > 0 && `${describeUnresolvedFields(unresolvedCount)} first.`
     : 'Choose a pet first.'
-  const errorMessage = hasSubmitted && (blocker || saveError)
+  const errorMessage = hasSubmitted && (validationError || saveError)
 
-  function scrollToBlocker(): void {
+  function scrollToFirstError(): void {
     if (!pet || !contentRef.current) return scrollRef.current?.scrollTo({ y: 0 })
     firstUnresolvedRef.current?.measureLayout(contentRef.current, (_x, y) =>
       scrollRef.current?.scrollTo({ y }),
@@ -70,9 +70,9 @@ export function ReviewStep({
   function confirmReview(): void {
     Keyboard.dismiss()
     setHasSubmitted(true)
-    if (pet && !blocker) return void saveScan({ ...review, petId: pet.id })
+    if (pet && !validationError) return void saveScan({ ...review, petId: pet.id })
     haptics.playFeedback('warning')
-    scrollToBlocker()
+    scrollToFirstError()
   }
 
   const footer = (
@@ -101,12 +101,7 @@ export function ReviewStep({
           selectedPetId={pet?.id}
           onSelect={(petId) => setReview(selectPet(review, petId, context))}
         />
-        {review.items.length === 0 && (
-          <>
-            <Notice message="We found no vaccine, visit, weight or medication in the text. You can still keep the document." />
-            <ManualEntryButton petId={pet?.id} />
-          </>
-        )}
+        {review.items.length === 0 && <ManualEntryButton petId={pet?.id} />}
         {review.items.map((item) => (
           <ReviewItemCard
             key={item.id}

@@ -33,10 +33,10 @@ export function ReviewSummary({ review, pages }: ReviewSummaryProps): ReactEleme
   )
 }
 
-function describeProgress(review: Review): string | undefined {
+function describeProgress(review: Review): string {
   const unresolvedCount = getUnresolvedFields(review).length
   const excludedCount = review.items.length - getIncludedItems(review).length
   if (unresolvedCount > 0) return describeUnresolvedFields(unresolvedCount)
   if (excludedCount > 0) return `${excludedCount} left out`
-  return review.items.length > 0 ? 'Check, then confirm' : undefined
+  return review.items.length > 0 ? 'Check, then confirm' : 'You can still keep the scan'
 }

@@ -5,7 +5,7 @@ import { useRef, useState, type ComponentRef, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { usePorts } from '@/hooks/app_context'
 import { createStylesHook, useTheme } from '@/hooks/use_theme'
-import { DARK_THEME } from '@/theme/colors'
+import { DARK_THEME, DISABLED_OPACITY } from '@/theme/colors'
 import { RADII, SPACING } from '@/theme/geometry'
 import { Row } from '../../components/stack'
 import { Text } from '../../components/text'
@@ -94,10 +94,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     height: 48,
     alignItems: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: colors.toast,
+    backgroundColor: colors.bar,
   },
   activeButton: { backgroundColor: colors.onBar },
   shutterRing: { padding: 3, borderWidth: 4, borderColor: colors.onBar, borderRadius: RADII.pill },
   shutter: { width: 54, height: 54, borderRadius: RADII.pill, backgroundColor: colors.onBar },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 }))

@@ -59,7 +59,10 @@ function ReadStage({ petId, staging, pickedUris, onOpenCamera }: ReadStageProps)
     return (
       <FailureStep
         petId={petId}
-        message={getFileErrorMessage(reading.error, 'Something went wrong. Nothing was saved.')}
+        message={getFileErrorMessage(
+          reading.error,
+          'Something went wrong while reading it, and nothing was saved.',
+        )}
         retryAction={{ label: 'Try again', onPress: onOpenCamera }}
       />
     )

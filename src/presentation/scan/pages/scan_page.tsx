@@ -1,6 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
-import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import type { ReactElement } from 'react'
 import { MAX_PAGE_COUNT } from '@/domain/documents/staged_file'
 import { getPets } from '@/domain/vault/household'
@@ -10,8 +9,8 @@ import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
 import { DENIAL_MESSAGES } from '../../components/feedback/error_messages'
 import { useRunTask } from '../../components/feedback/use_run_task'
-import { Notice } from '../../components/notice'
 import { Screen } from '../../components/screen/screen'
+import { Text } from '../../components/text'
 import { usePickImages } from '../../components/use_pick_images'
 import { useRootNavigation } from '../../navigation/routes'
 import { LockedState } from '../../paywall/components/locked_state'
@@ -20,8 +19,7 @@ import { ScanArtwork } from '../components/scan_artwork'
 const INTRODUCTION = {
   artwork: <ScanArtwork />,
   title: 'Skip the typing',
-  message:
-    'Photograph a certificate, invoice or medicine label. We fill in the records, and you check them.',
+  message: 'Photograph a certificate, invoice or label, and we fill in the records.',
 }
 
 export function ScanPage(): ReactElement {
@@ -62,15 +60,14 @@ function ScanStart(): ReactElement {
         onPress={() => navigation.navigate('ScanFlow', {})}
       />
       <Button
-        variant="outline"
+        variant="tinted"
         icon={Images}
         label="Choose photos"
         onPress={() => runTask(scanPickedPhotos, "Couldn't open your photos. Please try again.")}
       />
-      <Notice
-        icon={ShieldCheck}
-        message="Photos are read on this phone. Nothing is saved until you confirm."
-      />
+      <Text variant="caption" align="center">
+        Photos are read on this phone.{'\n'}Nothing is saved until you confirm.
+      </Text>
     </>
   )
 }
