@@ -1,5 +1,6 @@
 import * as yup from 'yup'
 import { createTextSchema, lineSchema } from '../common/field_schemas'
+import { cleanPastedText } from '../common/pasted_text'
 
 /** An OpenAI-compatible chat completions endpoint. */
 export interface InsightsEndpoint {
@@ -18,13 +19,8 @@ const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]']
 const RESOURCE_PATH_PATTERN = /\/(chat\/completions|completions|responses|models)$/
 const INVALID_ADDRESS_MESSAGE = 'Enter a web address, such as https://ai.example.com/v1.'
 
-/** Removes the invisible characters, quotes and punctuation that come along with pasted text. */
-function trimPastedText(text: string): string {
-  return text.replace(/[\u200b-\u200f]/g, '').replace(/^[\s"'`“‘<]+|[\s"'`”’>.,;]+$/g, '')
-}
-
 function parseUrl(text: string): URL | null {
-  const address = trimPastedText(text.normalize('NFKC')).replace(/^POST\s+/, '')
+  const address = cleanPastedText(text.normalize('NFKC')).replace(/^POST\s+/, '')
   if (/\s/.test(address)) return null
   try {
     const url = new URL(/^(https?:|\w+:\/\/)/i.test(address) ? address : `https://${address}`)
@@ -43,7 +39,7 @@ export function normalizeAddress(text: string): string | null {
 }
 
 export function normalizeKey(text: string): string {
-  return trimPastedText(text).replace(/^(Authorization:\s*)?Bearer\s+/i, '')
+  return cleanPastedText(text).replace(/^(Authorization:\s*)?Bearer\s+/i, '')
 }
 
 export function getEndpointHost({ address }: InsightsEndpoint): string {

@@ -10,6 +10,9 @@ describe('parseServerAddress', () => {
     'https://cloud.example.com:443//',
     '<https://cloud.example.com>',
     '“cloud.example.com”.',
+    '\u200bhttps://cloud.example.com',
+    '‘cloud.example.com’;',
+    'ｈｔｔｐｓ：／／cloud.example.com',
     'davs://cloud.example.com',
     'https://cloud.example.com/?dir=/Photos#top',
     'https://jordan:secret@cloud.example.com',
@@ -25,12 +28,17 @@ describe('parseServerAddress', () => {
     expect(parseServerAddress(text)).toBe(expected)
   })
 
-  it.each(['', 'https://', 'my cloud', 'http://a.example', 'ftp://a.example', 'sam@example.com'])(
-    'rejects %j',
-    (text) => {
-      expect(parseServerAddress(text)).toBeNull()
-    },
-  )
+  it.each([
+    '',
+    'https://',
+    'my cloud',
+    'http://a.example',
+    'ftp://a.example',
+    'sam@example.com',
+    'sam@example.com/',
+  ])('rejects %j', (text) => {
+    expect(parseServerAddress(text)).toBeNull()
+  })
 
   it('returns only HTTPS URLs', () => {
     fc.assert(
