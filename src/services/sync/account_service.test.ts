@@ -1,5 +1,6 @@
 import { getPets } from '@/domain/vault/household'
-import { TEST_PASSWORD } from '../../../dev/sync/test_logins'
+import { MemoryServer } from '../../../dev/sync/memory_server'
+import { PLAIN_SERVER_URL, TEST_PASSWORD } from '../../../dev/sync/test_logins'
 import { buildCat, buildPet } from '../../../test/support/builders'
 import {
   flushPromises,
@@ -11,6 +12,7 @@ import {
   connectDevice,
   getProblem,
   launchConnected,
+  launchMember,
   launchPeer,
   listServerIds,
   syncDevices,
@@ -69,6 +71,17 @@ describe('connecting', () => {
     expect(getProblem(device)).toBeUndefined()
   })
 
+  it('does not give the new password to a request for the previous server', async () => {
+    const device = await launchConnected()
+    const openSession = jest.spyOn(device.ports.cloud, 'openSession')
+    await device.sync.listInvitations()
+    const [, previousSessionOptions] = openSession.mock.lastCall
+
+    await connectDevice(device, { address: PLAIN_SERVER_URL })
+
+    await expect(previousSessionOptions.getCredentials()).rejects.toThrow('signedOut')
+  })
+
   it('keeps the password out of ordinary storage', async () => {
     const { ports } = await launchConnected()
 
@@ -95,6 +108,98 @@ describe('browser sign-in', () => {
     await Promise.all([advanceClock(device, 3_600_000), device.sync.listInvitations()])
 
     expect(refreshTokens).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe('an access token that the server rejects before its expiry', () => {
+  let device
+
+  beforeEach(async () => {
+    device = await launchServices()
+    await device.sync.connectInBrowser()
+    await flushPromises()
+    Object.assign(device.ports.cloud, { refusal: 'signedOut', requests: [] })
+  })
+
+  it('is refreshed without signing the user out', async () => {
+    const refreshTokens = jest.spyOn(device.ports.authorizer, 'refreshTokens')
+    device.ports.cloud.isRefused = () => refreshTokens.mock.calls.length === 0
+
+    await syncDevices(device)
+
+    expect(getProblem(device)).toBeUndefined()
+  })
+
+  it('is not replaced a second time', async () => {
+    await syncDevices(device, device)
+
+    expect(device.ports.cloud.requests).toHaveLength(2)
+  })
+})
+
+describe('a family member who signs in again', () => {
+  let member
+
+  beforeEach(async () => {
+    member = await launchMember(await launchConnected({ records: [buildPet()] }))
+    await member.sync.signOut()
+  })
+
+  it('is refused with another account', async () => {
+    await expect(connectDevice(member, { username: 'robin' })).rejects.toMatchObject({
+      problem: 'differentAccount',
+    })
+  })
+
+  it('is refused with the same username on another server', async () => {
+    member.ports.cloud.server = new MemoryServer()
+
+    await expect(
+      connectDevice(member, { username: 'sam', address: PLAIN_SERVER_URL }),
+    ).rejects.toMatchObject({ problem: 'differentAccount' })
+  })
+
+  it("is accepted at another address of the family's server", async () => {
+    await connectDevice(member, { username: 'sam', address: PLAIN_SERVER_URL })
+
+    expect(getProblem(member)).toBeUndefined()
+  })
+})
+
+describe('a device that is restored without its secure storage', () => {
+  let device
+
+  beforeEach(async () => {
+    device = await launchConnected({ records: [buildPet()] })
+    await device.records.saveRecord(buildCat())
+    device.ports.secureStorage.values.clear()
+    device = await relaunchServices(device)
+  })
+
+  it('asks the user to sign in', () => {
+    expect(getProblem(device)).toBe('signedOut')
+  })
+
+  it('sends its queue after the sign-in', async () => {
+    await connectDevice(device)
+
+    expect(listServerIds(device)).toEqual(['biscuit', 'moss'])
+  })
+})
+
+describe('a forgotten account that is connected again', () => {
+  it('returns the records that the device lost in between', async () => {
+    const device = await launchConnected({ records: [buildPet()] })
+    await device.sync.forgetAccount()
+    const { storage } = device.ports
+    storage.getBatchKeys().forEach((key) => storage.values.set(key, 'corrupt'))
+    const restarted = await relaunchServices(device)
+    await restarted.vault.recover('readableRecords')
+    await restarted.records.saveRecord(buildCat())
+
+    await connectDevice(restarted)
+
+    expect(restarted.vault.getRecord('biscuit')).toBeDefined()
   })
 })
 

@@ -1,4 +1,4 @@
-import { getOwnVaultPath, type Credentials } from '@/domain/sync/cloud_account'
+import { getOwnVaultPath, type CloudAccount, type Credentials } from '@/domain/sync/cloud_account'
 import { parseServerAddress, type ConnectFormValues } from '@/domain/sync/server_address'
 import { SetupError } from '@/domain/sync/sync_error'
 import type { Ports } from '@/ports/ports'
@@ -41,6 +41,14 @@ export function createAccountService(
     await store.createVault(personalVaultId)
   }
 
+  /** Another server can have the same `userId`, and the family's server can change its address. */
+  async function isMemberAccount(account: CloudAccount, session: CloudSession): Promise<boolean> {
+    const { account: memberAccount, family } = connection.store.getState()
+    if (!family || account.userId !== memberAccount?.userId) return false
+    if (account.filesUrl === memberAccount.filesUrl) return true
+    return (await session.openStore(family.path).readVaultId()) === family.vaultId
+  }
+
   async function connectAccount(addressText: string, credentials: Credentials): Promise<void> {
     const address = parseServerAddress(addressText)
     if (!address) throw new SetupError('notWebDav')
@@ -56,7 +64,7 @@ export function createAccountService(
         const remoteId = await store.readVaultId()
         // Otherwise sync compares the ids, and waits for `confirmUpload` when they differ.
         if (!remoteId || vault.getAllRecords().length === 0) await linkVault(store, remoteId)
-      } else if (account.userId !== connection.store.getState().account?.userId) {
+      } else if (!(await isMemberAccount(account, session))) {
         throw new SetupError('differentAccount')
       }
       // In this order an interruption never leaves one server's password stored for another.
@@ -95,6 +103,7 @@ export function createAccountService(
       applyChange(async () => {
         if (!isPersonalVaultOpen()) throw new Error('A family vault is open; expected personal')
         await connection.credentials.clearCredentials()
+        await connection.progress.update(INITIAL_PROGRESS)
         await connection.store.update({
           account: undefined,
           login: undefined,

@@ -1,7 +1,7 @@
 import type { Tier } from '@/domain/access/entitlement'
 import type { Timestamp } from '@/domain/calendar/calendar_date'
 import type { Invitation } from '@/domain/family/share'
-import { getOwnVaultPath, type CloudAccount } from '@/domain/sync/cloud_account'
+import { getOwnVaultPath, type CloudAccount, type Credentials } from '@/domain/sync/cloud_account'
 import { isSyncError, SyncError } from '@/domain/sync/sync_error'
 import type { Ports } from '@/ports/ports'
 import type { CloudSession } from '@/ports/sync/sync_ports'
@@ -18,8 +18,10 @@ export interface ConnectionState {
   login?: { address: string; username: string }
   /** The remote vault that the personal vault may be uploaded to. */
   personalVaultId?: string
-  /** The invitation that this device has accepted. */
+  /** The accepted invitation. It is set for as long as this device stores that vault. */
   family?: Invitation
+  /** The pets that this device has added to the family's vault. */
+  addedPetIds?: string[]
   lastSyncedAt?: Timestamp
   /** This device's tier at its last sync of the personal vault. */
   previousTier?: Tier
@@ -65,7 +67,10 @@ export class CloudConnection {
     })
   }
 
-  /** Erases credentials that the server rejects, because repeated failures lock the account. */
+  /**
+   * After a 401, `task` runs once more if the token can be refreshed. Otherwise the credentials are
+   * erased, because repeated failures lock the account.
+   */
   async runInSession<Result>(
     task: (session: AccountSession) => Promise<Result>,
     signal?: AbortSignal,
@@ -75,15 +80,33 @@ export class CloudConnection {
     if (!account || !(await this.credentials.hasCredentials())) {
       throw new SyncError('signedOut', 'no account with credentials is connected')
     }
-    const { getCredentials, clearCredentials } = this.credentials
-    const session = this.ports.cloud.openSession(account, { getCredentials, signal })
-    const ownStore = session.openStore(getOwnVaultPath(account))
+    const session = this.openSession(account, signal)
     try {
-      return await task({ ...session, account, ownStore })
+      return await task(session).catch(async (error) => {
+        if (!this.isUnauthorized(error, account)) throw error
+        if (!(await this.credentials.expireAccessToken())) throw error
+        return task(session)
+      })
     } catch (error) {
-      const isCurrentAccount = account === this.store.getState().account
-      if (isSyncError(error, 'signedOut') && isCurrentAccount) await clearCredentials()
+      if (this.isUnauthorized(error, account)) await this.credentials.clearCredentials()
       throw error
     }
+  }
+
+  private openSession(account: CloudAccount, signal?: AbortSignal): AccountSession {
+    const getCredentials = (): Promise<Credentials> => this.getCredentials(account)
+    const session = this.ports.cloud.openSession(account, { getCredentials, signal })
+    return { ...session, account, ownStore: session.openStore(getOwnVaultPath(account)) }
+  }
+
+  /** A screen's session can outlive `account`, and must not send the next account's password. */
+  private async getCredentials(account: CloudAccount): Promise<Credentials> {
+    const credentials = await this.credentials.getCredentials()
+    if (account === this.store.getState().account) return credentials
+    throw new SyncError('signedOut', 'the account of this session was replaced')
+  }
+
+  private isUnauthorized(error: unknown, account: CloudAccount): boolean {
+    return isSyncError(error, 'signedOut') && account === this.store.getState().account
   }
 }

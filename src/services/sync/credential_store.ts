@@ -10,6 +10,8 @@ export interface CredentialStore {
   hasCredentials(): Promise<boolean>
   /** Refreshes a token that is about to expire. Rejects with `signedOut` when there is none. */
   getCredentials(): Promise<Credentials>
+  /** Makes the next `getCredentials` refresh the token. Returns false without a refresh token. */
+  expireAccessToken(): Promise<boolean>
   saveCredentials(credentials: Credentials): Promise<void>
   clearCredentials(): Promise<void>
 }
@@ -26,26 +28,32 @@ export function createCredentialStore({
     return secureStorage.setItem(STORAGE_KEY, JSON.stringify(credentials))
   }
 
+  async function readCredentials(): Promise<Credentials | null> {
+    return JSON.parse((await secureStorage.getItem(STORAGE_KEY)) ?? 'null')
+  }
+
   async function readFreshCredentials(): Promise<Credentials> {
-    const json = await secureStorage.getItem(STORAGE_KEY)
-    if (!json) throw new SyncError('signedOut', 'secure storage holds no credentials')
-    const credentials: Credentials = JSON.parse(json)
-    if (
-      credentials.kind === 'password' ||
-      clock.now() < credentials.expiresAt - REFRESH_MARGIN_MS
-    ) {
-      return credentials
-    }
-    if (!authorizer || !credentials.refreshToken) return credentials
+    const credentials = await readCredentials()
+    if (!credentials) throw new SyncError('signedOut', 'secure storage holds no credentials')
+    if (credentials.kind === 'password' || !credentials.refreshToken) return credentials
+    if (!authorizer || clock.now() < credentials.expiresAt - REFRESH_MARGIN_MS) return credentials
 
     const tokens = await authorizer.refreshTokens(credentials.refreshToken)
     await writeCredentials(tokens)
     return tokens
   }
 
+  async function expireAccessToken(): Promise<boolean> {
+    const credentials = await readCredentials()
+    if (credentials?.kind !== 'token' || !credentials.refreshToken) return false
+    await writeCredentials({ ...credentials, expiresAt: 0 })
+    return true
+  }
+
   return {
-    hasCredentials: async () => (await secureStorage.getItem(STORAGE_KEY)) !== null,
+    hasCredentials: async () => (await readCredentials()) !== null,
     getCredentials: () => enqueue(readFreshCredentials),
+    expireAccessToken: () => enqueue(expireAccessToken),
     saveCredentials: (credentials) => enqueue(() => writeCredentials(credentials)),
     clearCredentials: () => enqueue(() => secureStorage.removeItem(STORAGE_KEY)),
   }
