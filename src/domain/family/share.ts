@@ -21,6 +21,21 @@ export interface Invitation extends ReceivedShare {
   vaultId: string
 }
 
+/** Returns the name under which this device stores the vault of `invitation`. */
+export function getFamilyVaultName(invitation: Invitation): string {
+  return `family-${invitation.vaultId}`
+}
+
+/** Renaming a share changes its `path`, and a second invitation changes its `shareId`. */
+export function findCurrentShare(
+  shares: readonly ReceivedShare[],
+  { shareId, path }: Invitation,
+): ReceivedShare | undefined {
+  return (
+    shares.find((share) => share.shareId === shareId) ?? shares.find((share) => share.path === path)
+  )
+}
+
 /** Also reads "Sam <sam@example.com>" and "mailto:" links. Returns null unless there is one address. */
 export function parseEmailAddress(text: string): string | null {
   const addresses = text.split(/[\s<>,;:"]+/).filter((word) => word.includes('@'))

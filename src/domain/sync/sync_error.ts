@@ -25,6 +25,11 @@ export function isSyncError(error: unknown, ...problems: SyncProblem[]): error i
   return error instanceof SyncError && problems.includes(error.problem)
 }
 
+/** Returns whether the server refused one request and may still accept others. */
+export function isRefusal(error: unknown): error is SyncError {
+  return isSyncError(error, 'refused', 'storageFull', 'fileTooLarge')
+}
+
 /** Why connecting or inviting failed although the server answered. */
 export type SetupProblem =
   | 'notWebDav'

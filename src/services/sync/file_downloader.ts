@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 import { getReferencedFilePaths } from '@/domain/sync/referenced_files'
+import { isRefusal } from '@/domain/sync/sync_error'
 import type { DevicePorts } from '@/ports/device/device_ports'
 import type { RemoteFile, SyncStore } from '@/ports/sync/sync_store'
 import type { ReadonlyStore } from '../common/readonly_store'
@@ -11,8 +12,8 @@ export class FileDownloader {
   private readonly writableStore = createStore<readonly string[]>(() => [])
   /** The paths that are not downloaded yet. It changes after each download. */
   readonly store: ReadonlyStore<readonly string[]> = this.writableStore
-  /** The listed size of each file that failed its hash. It is skipped until that size changes. */
-  private readonly damagedSizesByPath = new Map<string, number>()
+  /** The listed size of each corrupt or refused file. It is skipped until that size changes. */
+  private readonly failedSizesByPath = new Map<string, number>()
 
   constructor(
     private readonly ports: Pick<DevicePorts, 'clock' | 'documentFiles'>,
@@ -25,8 +26,8 @@ export class FileDownloader {
     this.publishPaths(await filterPaths(clock, paths, (path) => !documentFiles.exists(path)))
   }
 
-  resetDamagedFiles(): void {
-    this.damagedSizesByPath.clear()
+  resetFailedFiles(): void {
+    this.failedSizesByPath.clear()
   }
 
   /** Downloads one file at a time, until none is left or `shouldYield` returns true. */
@@ -45,10 +46,12 @@ export class FileDownloader {
 
   private async downloadFile(store: SyncStore, file: RemoteFile): Promise<void> {
     const { path, size = 0 } = file
-    if (this.damagedSizesByPath.get(path) === size) return
-    const content = await store.downloadFile(file)
+    if (this.failedSizesByPath.get(path) === size) return
+    const content = await store.downloadFile(file).catch((error) => {
+      if (!isRefusal(error)) throw error
+    })
     if (!content) {
-      this.damagedSizesByPath.set(path, size)
+      this.failedSizesByPath.set(path, size)
       return
     }
     // The user may have deleted the record during the download.

@@ -1,7 +1,9 @@
 import { DAY_MS } from '@/domain/calendar/calendar_date'
 import { buildDocument, buildPet, buildWeight } from '../../../test/support/builders'
+import { launchServices } from '../../../test/support/launch_services'
 import {
   advanceClock,
+  connectDevice,
   getProblem,
   launchConnected,
   launchPeer,
@@ -67,6 +69,31 @@ describe('an uploaded file', () => {
 
     expect(listServerFiles(device, 'blobs')).toEqual([])
   })
+
+  it('returns when a later edit on another device restores its deleted record', async () => {
+    const peer = await launchPeer(device)
+    await device.records.deleteRecord('document')
+    await syncDevices(device)
+    await advanceClock(peer, 500)
+
+    await peer.documents.updateDetails('document', { title: 'Renamed', tag: 'other' })
+    await syncDevices(peer, device)
+
+    expect(await device.ports.documentFiles.readText(FILE_PATH)).toBe('scan')
+  })
+
+  it('does not hold back later downloads when the server cannot read it', async () => {
+    await device.ports.documentFiles.write('files/photo.jpg', 'photo')
+    await device.records.saveRecord(buildPet({ photoPath: 'files/photo.jpg' }))
+    await syncDevices(device)
+    const peer = await launchServices({ server: device.ports.cloud.server })
+    peer.ports.cloud.refusal = 'refused'
+    peer.ports.cloud.isRefused = ({ path }) => path?.includes('/blobs/photo.')
+
+    await connectDevice(peer)
+
+    expect(peer.sync.missingFilesStore.getState()).toEqual(['files/photo.jpg'])
+  })
 })
 
 describe('a file whose record has not been pushed', () => {
@@ -84,23 +111,25 @@ describe('a file whose record has not been pushed', () => {
   })
 })
 
-describe('a file that is too large for the server', () => {
+describe.each(['fileTooLarge', 'refused'])('a file whose upload fails with %s', (problem) => {
   beforeEach(async () => {
-    device.ports.cloud.refusal = 'fileTooLarge'
-    device.ports.cloud.isRefused = ({ content, path }) => content && path.includes('/blobs/')
+    device.ports.cloud.refusal = problem
+    device.ports.cloud.isRefused = ({ path }) => path.includes('/blobs/blood-panel.')
+    await device.ports.documentFiles.write('files/policy.jpg', 'policy')
+    await device.records.saveRecord(buildDocument({ id: 'policy', filePath: 'files/policy.jpg' }))
     await device.records.saveRecord(buildWeight({ id: 'weight' }))
     await syncDevices(device)
   })
 
   it('holds back only its own record', () => {
-    expect(listServerIds(device)).toEqual(['biscuit', 'weight'])
+    expect(listServerIds(device)).toEqual(['biscuit', 'weight', 'policy'])
   })
 
   it('is reported', () => {
-    expect(getProblem(device)).toBe('fileTooLarge')
+    expect(getProblem(device)).toBe(problem)
   })
 
-  it('is uploaded once the limit is raised', async () => {
+  it('is uploaded once the server accepts it', async () => {
     device.ports.cloud.refusal = undefined
 
     await syncDevices(device)

@@ -1,3 +1,4 @@
+import { findCurrentShare } from '@/domain/family/share'
 import { SetupError, SyncError } from '@/domain/sync/sync_error'
 import type { SyncStore } from '@/ports/sync/sync_store'
 import type { StorageServices } from '../storage_services'
@@ -25,7 +26,7 @@ export async function openLinkedStore(
     if (!(cause instanceof SetupError)) throw cause
     throw new SyncError('unreachable', 'the sharing API is unavailable', { cause })
   })
-  const share = shares.find(({ shareId }) => shareId === family.shareId)
+  const share = findCurrentShare(shares, family)
   if (!share) {
     await settings.update({ openVault: { ...openVault, role: 'removedMember' } })
     throw new SyncError('vaultMissing', `share ${family.shareId} was removed`)

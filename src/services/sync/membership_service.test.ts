@@ -1,4 +1,5 @@
 import { OWNER_CONTACT_ID } from '@/domain/contacts/owner_contact'
+import { getMembers } from '@/domain/family/membership'
 import { getPets, getVets } from '@/domain/vault/household'
 import { buildCat, buildPet, buildVet, buildWeight } from '../../../test/support/builders'
 import { flushPromises, relaunchServices } from '../../../test/support/launch_services'
@@ -24,8 +25,17 @@ function readMossPhoto({ vault, ports }) {
   return ports.documentFiles.readText(vault.getRecord('moss').photoPath)
 }
 
-async function leaveFamily() {
-  await member.sync.leaveFamily()
+function listFamilyKeys({ ports }) {
+  return [...ports.storage.values.keys()].filter((key) => key.startsWith('vaults/family-'))
+}
+
+async function erasePet({ records, deletedPets, vault }, petId) {
+  await records.deleteRecord(petId)
+  await deletedPets.purgePet(vault.getRecord(petId))
+}
+
+async function leaveFamily(options) {
+  await member.sync.leaveFamily(options)
   await flushPromises()
 }
 
@@ -95,12 +105,53 @@ describe('joining with own pets', () => {
   })
 
   it('keeps the personal copy of a pet that the family erases', async () => {
-    await owner.deletedPets.purgePet(owner.vault.getRecord('moss'))
+    await erasePet(owner, 'moss')
     await syncDevices(owner, member)
 
     await leaveFamily()
 
     expect(await readMossPhoto(member)).toBe('photo of Moss')
+  })
+})
+
+describe('joining again with a pet that the family has erased', () => {
+  beforeEach(async () => {
+    await acceptInvitation(member, { bringsOwnPets: true })
+    await leaveFamily()
+    await syncDevices(owner)
+    await erasePet(owner, 'moss')
+    await owner.sync.inviteMember('sam@example.com')
+    await syncDevices(owner)
+    await acceptInvitation(member, { bringsOwnPets: true })
+    await syncDevices(owner)
+  })
+
+  it('restores the pet', () => {
+    expect(getPetNames(owner)).toEqual(['Biscuit', 'Moss'])
+  })
+
+  it('restores its records', () => {
+    expect(owner.vault.getRecord('weight')).toMatchObject({ petId: 'moss' })
+  })
+})
+
+describe('a member who is removed and invited again between two syncs', () => {
+  beforeEach(async () => {
+    await acceptInvitation(member)
+    await syncDevices(owner)
+    await owner.sync.removeMember('member:sam')
+    await owner.sync.inviteMember('sam@example.com')
+    await syncDevices(owner, member, owner)
+  })
+
+  it("returns to the owner's member list", () => {
+    expect(getMembers(owner.vault.index)).toHaveLength(2)
+  })
+
+  it('gives up the new share on leaving', async () => {
+    await leaveFamily()
+
+    expect(await owner.sync.loadShares()).toEqual([])
   })
 })
 
@@ -157,7 +208,7 @@ describe('leaving', () => {
   it("erases the family's records from the device", async () => {
     await leaveFamily()
 
-    expect([...member.ports.storage.values.keys()].join()).not.toContain('vaults/family-')
+    expect(listFamilyKeys(member)).toEqual([])
   })
 
   it("erases the family's files from the device", async () => {
@@ -178,6 +229,52 @@ describe('leaving', () => {
     await leaveFamily()
 
     expect(listServerIds(owner)).toContain('queued')
+  })
+
+  it('keeps a pet that the member added to the family', async () => {
+    await member.records.saveRecord(buildPet({ id: 'pip', name: 'Pip' }))
+    await syncDevices(member)
+    member = await relaunchServices(member)
+
+    await leaveFamily()
+
+    expect(getPetNames(member)).toContain('Pip')
+  })
+
+  it('keeps no pet that the owner added meanwhile', async () => {
+    await owner.records.saveRecord(buildPet({ id: 'pip', name: 'Pip' }))
+    await syncDevices(owner, member)
+    await member.records.saveRecord(buildPet({ id: 'pip', name: 'Pippin' }))
+
+    await leaveFamily()
+
+    expect(getPetNames(member)).toEqual(['Moss'])
+  })
+
+  it("erases the family's records at the next launch after an interruption", async () => {
+    jest.spyOn(member.vault, 'open').mockRejectedValueOnce(new Error('Simulated termination'))
+    await expect(leaveFamily()).rejects.toThrow()
+
+    expect(listFamilyKeys(await relaunchServices(member))).toEqual([])
+  })
+
+  describe('with a change that cannot be sent', () => {
+    beforeEach(async () => {
+      await member.records.saveRecord(buildWeight({ id: 'unsent' }))
+      member.ports.cloud.isOffline = true
+    })
+
+    it('is refused, so that the change is kept', async () => {
+      await expect(leaveFamily()).rejects.toMatchObject({ problem: 'unreachable' })
+
+      expect(member.vault.getRecord('unsent')).toBeDefined()
+    })
+
+    it('succeeds once the user agrees to discard the change', async () => {
+      await leaveFamily({ discardsUnsentChanges: true })
+
+      expect(getPetNames(member)).toEqual(['Moss'])
+    })
   })
 
   it.each([0, 1, 2])('keeps a pull out of the personal vault after %i responses', async (count) => {

@@ -1,6 +1,6 @@
 import { toCalendarDate } from '@/domain/calendar/calendar_date'
 import { getReferencedFilePaths } from '@/domain/sync/referenced_files'
-import { isSyncError, type SyncError } from '@/domain/sync/sync_error'
+import { isRefusal, type SyncError } from '@/domain/sync/sync_error'
 import { splitIntoBatches } from '@/domain/vault/batch'
 import { getFilePaths } from '@/domain/vault/vault_files'
 import type { StoredRecord } from '@/domain/vault/vault_record'
@@ -59,7 +59,7 @@ function isFileComparisonDue({ ports, progress }: SyncContext, paths: readonly s
   return hasChanged || (paths.length > 0 && filesComparedOn !== toCalendarDate(ports.clock.now()))
 }
 
-/** Returns the error for each of `paths` that the server has no room for. */
+/** Returns the error for each of `paths` that the server refuses. */
 async function uploadMissingFiles(
   { ports: { clock, documentFiles }, store }: SyncContext,
   paths: readonly string[],
@@ -80,7 +80,7 @@ async function uploadMissingFiles(
     try {
       await store.uploadFile(path, await documentFiles.readBytes(path))
     } catch (error) {
-      if (!isSyncError(error, 'fileTooLarge', 'storageFull')) throw error
+      if (!isRefusal(error)) throw error
       refusals.set(path, error)
     }
   }

@@ -5,6 +5,7 @@ import { buildPet, buildVaccine, buildWeight } from '../../../test/support/build
 import { flushPromises, relaunchServices } from '../../../test/support/launch_services'
 import {
   acceptInvitation,
+  connectDevice,
   getProblem,
   launchConnected,
   launchMember,
@@ -73,6 +74,24 @@ describe('a family', () => {
     await owner.sync.loadShares()
 
     expect(getMemberNames(owner)).toEqual(['Jordan Avery'])
+  })
+
+  it("keeps its members while the owner is signed in to another vault's account", async () => {
+    await connectDevice(owner, { username: 'sam' })
+
+    await owner.sync.loadShares()
+
+    expect(getMemberNames(owner)).toContain('Sam Avery')
+  })
+
+  it('keeps a member while the server answers 404 to every request', async () => {
+    owner.ports.cloud.server.eraseFiles()
+    member.ports.cloud.refusal = 'vaultMissing'
+    member.ports.cloud.isRefused = ({ operation }) => operation === 'callShareApi'
+
+    await syncDevices(member)
+
+    expect(getRole(member)).toBe('member')
   })
 })
 

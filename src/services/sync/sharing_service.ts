@@ -4,6 +4,7 @@ import { createMember, findOwner, getMemberId, getMembers } from '@/domain/famil
 import { parseEmailAddress, type Share } from '@/domain/family/share'
 import { SetupError } from '@/domain/sync/sync_error'
 import type { Ports } from '@/ports/ports'
+import type { SyncStore } from '@/ports/sync/sync_store'
 import type { CoreServices } from '../core_services'
 import type { CloudConnection } from './cloud_connection'
 import { openLinkedStore } from './linked_store'
@@ -35,6 +36,10 @@ export function createSharingService(
     return settings.getState().openVault.role === 'owner'
   }
 
+  async function holdsPersonalVault(store: SyncStore): Promise<boolean> {
+    return (await store.readVaultId()) === connection.store.getState().personalVaultId
+  }
+
   function getInvitedMembers(): Member[] {
     return isOwner() ? getMembers(vault.index).filter(({ role }) => role === 'member') : []
   }
@@ -61,7 +66,10 @@ export function createSharingService(
         const members = getInvitedMembers()
         const shares = await ownStore.listShares()
         const memberIds = new Set(shares.map(({ userId }) => getMemberId('member', userId)))
-        await deleteMembers(members.filter(({ id }) => !memberIds.has(id)))
+        const formerMembers = members.filter(({ id }) => !memberIds.has(id))
+        if (formerMembers.length > 0 && (await holdsPersonalVault(ownStore))) {
+          await deleteMembers(formerMembers)
+        }
         return shares
       }),
 

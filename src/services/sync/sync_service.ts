@@ -5,6 +5,7 @@ import type { ReadonlyStore } from '../common/readonly_store'
 import type { CoreServices } from '../core_services'
 import { createAccountService, type AccountService } from './account_service'
 import { CloudConnection, type ConnectionState } from './cloud_connection'
+import { createDepartureService, type DepartureService } from './departure_service'
 import { FileDownloader } from './file_downloader'
 import { createMembershipService, type MembershipService } from './membership_service'
 import { createSharingService, type SharingService } from './sharing_service'
@@ -13,7 +14,12 @@ import { createSyncRunner } from './sync_runner'
 import { createSyncScheduler } from './sync_scheduler'
 
 export interface SyncService
-  extends BackgroundService, AccountService, SharingService, MembershipService {
+  extends
+    BackgroundService,
+    AccountService,
+    SharingService,
+    MembershipService,
+    Pick<DepartureService, 'leaveFamily'> {
   connectionStore: ReadonlyStore<ConnectionState>
   activityStore: ReadonlyStore<SyncActivity>
   /** The paths of the files that are not downloaded yet. */
@@ -28,6 +34,7 @@ export function createSyncService(ports: Ports, core: CoreServices): SyncService
   const downloader = new FileDownloader(ports, vault)
   const runner = createSyncRunner(ports, core, connection, downloader)
   const scheduler = createSyncScheduler(ports, core, runner)
+  const departure = createDepartureService(ports, core, { connection, downloader, applyChange })
 
   async function applyChange(task: () => Promise<void>): Promise<void> {
     try {
@@ -54,11 +61,12 @@ export function createSyncService(ports: Ports, core: CoreServices): SyncService
     ...createAccountService(ports, core, connection, applyChange),
     ...createSharingService(ports, core, connection),
     ...createMembershipService(ports, core, { connection, downloader, applyChange }),
+    leaveFamily: departure.leaveFamily,
     connectionStore: connection.store,
     activityStore: runner.store,
     missingFilesStore: downloader.store,
     syncNow() {
-      downloader.resetDamagedFiles()
+      downloader.resetFailedFiles()
       return scheduler.syncNow()
     },
     async load() {
@@ -67,7 +75,11 @@ export function createSyncService(ports: Ports, core: CoreServices): SyncService
     start() {
       resetProgressAfterFailedLoad()
       purgeIfNotConnected()
-      return combineSubscriptions(scheduler.start(), calendar.store.subscribe(purgeIfNotConnected))
+      return combineSubscriptions(
+        departure.start(),
+        scheduler.start(),
+        calendar.store.subscribe(purgeIfNotConnected),
+      )
     },
   }
 }

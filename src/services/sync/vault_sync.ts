@@ -1,10 +1,10 @@
 import { DAY_MS } from '@/domain/calendar/calendar_date'
-import { findOwner, shouldPublishTier } from '@/domain/family/membership'
-import { isSyncError, type SyncProblem } from '@/domain/sync/sync_error'
+import { isRefusal, isSyncError, type SyncProblem } from '@/domain/sync/sync_error'
 import type { Ports } from '@/ports/ports'
 import type { SyncStore } from '@/ports/sync/sync_store'
 import type { CoreServices } from '../core_services'
 import type { CloudConnection } from './cloud_connection'
+import { updateOwnMemberRecord } from './own_member_record'
 import { pullChanges } from './pull_changes'
 import { pushChanges } from './push_changes'
 
@@ -17,25 +17,13 @@ interface SyncOutcome {
 /** Returns a function that pulls, pushes and compacts once. It must run as a transfer. */
 export function createVaultSync(
   ports: Ports,
-  { vault, settings, deletedPets, reportError }: CoreServices,
+  core: CoreServices,
   connection: CloudConnection,
 ): (store: SyncStore) => Promise<SyncOutcome> {
   const { clock } = ports
+  const { vault, deletedPets, reportError } = core
   const { progress } = connection
   let nextCompactionAt = 0
-
-  async function publishOwnerTier(): Promise<void> {
-    const { openVault, entitlement } = settings.getState()
-    if (openVault.role !== 'owner') return
-    const { tier } = entitlement
-    const { previousTier } = connection.store.getState()
-    await vault.commit(() => {
-      const owner = findOwner(vault.index)
-      const isDue = owner && shouldPublishTier(owner, { tier, previousTier }, clock.now())
-      return isDue ? [{ ...owner, tier }] : []
-    })
-    if (tier !== previousTier) await connection.store.update({ previousTier: tier })
-  }
 
   async function compactStore(store: SyncStore): Promise<void> {
     const { cursor } = progress.getState()
@@ -55,12 +43,12 @@ export function createVaultSync(
     const { hasNewerFormat, hasRejectedRecords, needsCompaction } = await pullChanges(context)
     // A batch that this release cannot read may restore a deleted pet.
     if (!hasNewerFormat) await deletedPets.purgeExpiredPets()
-    await publishOwnerTier()
+    await updateOwnMemberRecord(core, connection, clock.now())
 
     try {
       await pushChanges(context)
     } catch (error) {
-      if (!isSyncError(error, 'refused', 'storageFull', 'fileTooLarge')) throw error
+      if (!isRefusal(error)) throw error
       return { problem: error.problem, hasRejectedRecords }
     }
     if (hasNewerFormat) return { problem: 'needsUpdate', hasRejectedRecords }
