@@ -1,6 +1,6 @@
 import { buildVaccine, buildVet } from '../../../test/support/builders'
 import { buildHistory, CONTEXT } from '../../../test/support/export_helpers'
-import { findBoardingGaps, findVaccineWarnings } from './boarding_checks'
+import { findBoardingGaps, findSitterGaps, findVaccineWarnings } from './boarding_checks'
 
 describe('findBoardingGaps', () => {
   const getLabels = (history) => findBoardingGaps(history).map(({ label }) => label)
@@ -46,4 +46,16 @@ describe('findVaccineWarnings', () => {
 
     expect(findVaccineWarnings(history, CONTEXT)).toEqual([])
   })
+})
+
+it("limits a sitter's gaps to what a sitter needs", () => {
+  expect(findSitterGaps(buildHistory()).map(({ label }) => label)).toEqual([
+    'Your contact',
+    'Emergency vet',
+    'Backup contact',
+    'Allergies',
+    'Conditions',
+    'Feeding',
+    'Care notes',
+  ])
 })
