@@ -20,6 +20,10 @@ const CURRENCIES_BY_LOCALE = {
   'da-DK': 'DKK',
   'tr-TR': 'TRY',
   'he-IL': 'ILS',
+  'ar-EG': 'EGP',
+  'bn-BD': 'BDT',
+  'mr-IN': 'INR',
+  'es-PE': 'PEN',
 }
 const localeArbitrary = fc.constantFrom(...Object.keys(CURRENCIES_BY_LOCALE))
 const centsArbitrary = fc.nat(999_999_999)
@@ -40,15 +44,11 @@ it('reads any cost as its locale displays it', () =>
 
 it('reads any cost as the visit form prefills it', () =>
   assertProperty(
-    fc.property(
-      centsArbitrary,
-      fc.oneof(localeArbitrary, fc.constantFrom('ar-EG', 'bn-BD', 'mr-IN')),
-      (costCents, languageTag) => {
-        const { cost } = toVisitFormValues({ costCents }, '2027-01-09', { languageTag })
+    fc.property(centsArbitrary, localeArbitrary, (costCents, languageTag) => {
+      const { cost } = toVisitFormValues({ costCents }, '2027-01-09', { languageTag })
 
-        expect(parseCostCents(cost, languageTag)).toBe(costCents)
-      },
-    ),
+      expect(parseCostCents(cost, languageTag)).toBe(costCents)
+    }),
     1000,
   ))
 

@@ -1,51 +1,56 @@
 import { memoizeByKey } from './memoize'
 
-const INTEGER_PATTERN = /^(\d*|[1-9]\d{0,2}([., '])(\d{2,3}\2)*\d{3})$/
-const GROUP_LENGTH = 3
+/** Groups of three digits, or the Indian "12,34,567". */
+const GROUPED_PATTERN = /^([1-9]\d{0,2}([., '])(\d{3}\2)*|[1-9]\d?,(\d{2},)+)\d{3}$/
+/** Arabic, Persian, Devanagari, Bengali, Thai and Myanmar digits, each from 0 to 9. */
+const NATIVE_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯๐๑๒๓๔๕๖๗๘๙၀၁၂၃၄၅၆၇၈၉'
+const NATIVE_DIGIT_PATTERN = new RegExp(`[${NATIVE_DIGITS}]`, 'g')
+const INVISIBLE_PATTERN = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g
+/** Normalization turns these into plain digits, which must not join the digits before them. */
+const SMALL_NUMERAL_PATTERN = /[²³¹¼-¾\u2070-\u2089\u2150-\u215e]/g
 
 const getDecimalSeparator = memoizeByKey((locale: string) =>
   new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.',
 )
 
-/** Maps full-width and Arabic digits, separators and spaces to ASCII. */
+/** Maps the digits, separators and spaces of other scripts to ASCII. */
 export function normalizeNumerals(text: string): string {
   return text
+    .replace(SMALL_NUMERAL_PATTERN, ' $&')
     .normalize('NFKC')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/٫/g, '.')
-    .replace(/[٬’]/g, "'")
-    .replace(/[\u200b-\u200f]/g, '')
+    .replace(NATIVE_DIGIT_PATTERN, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10))
+    .replace(/[٫。·•]/g, '.')
+    .replace(/،/g, ',')
+    .replace(/[٬‘’]/g, "'")
+    .replace(/⁄/g, '/')
+    .replace(INVISIBLE_PATTERN, '')
     .replace(/\s+/g, ' ')
     .trim()
 }
 
-/**
- * Reads a non-negative number with optional grouping and either decimal separator. `locale`
- * decides only the case that the text cannot: one separator followed by three digits.
- */
+/** `locale` decides only the case that the text cannot: one separator followed by three digits. */
+export function isGroupedInteger(text: string, locale: string): boolean {
+  return GROUPED_PATTERN.test(text) && text.replace(/\d/g, '') !== getDecimalSeparator(locale)
+}
+
+/** Reads a non-negative number with optional grouping and either decimal separator. */
 export function parseDecimal(
   text: string,
   locale: string,
   maxFractionDigits = Infinity,
 ): number | null {
-  const separatorIndex = findDecimalSeparatorIndex(text, locale)
-  const integerPart = text.slice(0, separatorIndex)
-  const fractionPart = text.slice(separatorIndex + 1)
-  if (fractionPart.length > maxFractionDigits) return null
+  if (/^\d+$/.test(text) || isGroupedInteger(text, locale)) return Number(getDigits(text))
 
-  const isNumber =
-    /\d/.test(text) && INTEGER_PATTERN.test(integerPart) && /^\d*$/.test(fractionPart)
-  return isNumber ? Number(`0${integerPart.replace(/\D/g, '')}.${fractionPart}`) : null
+  const [, integerPart = '', separator, fractionPart = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? []
+  if (!separator || text === separator || fractionPart.length > maxFractionDigits) return null
+
+  const isGrouped = GROUPED_PATTERN.test(integerPart) && !integerPart.includes(separator)
+  if (!isGrouped && !/^\d*$/.test(integerPart)) return null
+  return Number(`${getDigits(integerPart)}.${fractionPart}`)
 }
 
-/** Returns `text.length` when `text` has no fraction. */
-function findDecimalSeparatorIndex(text: string, locale: string): number {
-  const index = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','))
-  const separator = text[index]
-  if (separator === undefined || text.indexOf(separator) < index) return text.length
-
-  const canBeGrouping = text.length - index - 1 === GROUP_LENGTH && INTEGER_PATTERN.test(text)
-  return canBeGrouping && separator !== getDecimalSeparator(locale) ? text.length : index
+export function getDigits(text: string): string {
+  return text.replace(/\D/g, '')
 }
 
 const getDecimalFormat = memoizeByKey(

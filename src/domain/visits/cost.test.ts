@@ -18,12 +18,42 @@ it.each([
   ['₹1,23,456.00', 'en-IN', 12_345_600],
   ['￥12,000', 'ja-JP', 1_200_000],
   ['450 kr', 'sv-SE', 45_000],
+  ['450:-', 'sv-SE', 45_000],
+  ['Rs.500/-', 'en-IN', 50_000],
+  ['S/.50', 'es-PE', 5000],
+  ['$.50', 'en-US', 50],
+  ['$85 usd', 'en-US', 8500],
+  ['85 dollars', 'en-US', 8500],
+  ['45 Euro', 'de-DE', 4500],
+  ['12€50', 'fr-FR', 1250],
+  ['1 234,00 $ US', 'fr-CA', 123_400],
+  ['1 500 руб.', 'ru-RU', 150_000],
+  ['₹१,२३४.००', 'mr-IN', 123_400],
 ])('reads %p in %s as %i cents', (text, locale, expectedCents) => {
   expect(parseCostCents(text, locale)).toBe(expectedCents)
 })
 
-it.each(['', '$', 'free', '-5', '10-20', '1.234', '1,2,3', '12 50', '1.5k', '1e3', '9'.repeat(20)])(
-  'returns null for %p in en-US',
+it.each([
+  '',
+  '$',
+  'free',
+  '-5',
+  '-$5',
+  '($5)',
+  '10-20',
+  '1.234',
+  '1,2,3',
+  '12.10.202',
+  '12 50',
+  '12⁵⁰',
+  '1e3',
+  '9'.repeat(20),
+])('returns null for %p in en-US', (text) => {
+  expect(parseCostCents(text, 'en-US')).toBeNull()
+})
+
+it.each(['1.5k', '1,5 k€', '$2k', '5 mil', '2 lac', '50 cts', '50p'])(
+  'does not mistake the scale in %p for a currency',
   (text) => {
     expect(parseCostCents(text, 'en-US')).toBeNull()
   },

@@ -21,6 +21,21 @@ it.each([
   ['12 oz', 340],
   ['４．５\u00a0kg', 4500],
   ['٤٫٥', 4500],
+  ['४.५', 4500],
+  ['৪.৫', 4500],
+  ['4。5公斤', 4500],
+  ['4·5 ㎏', 4500],
+  ['\u202a4.5\u202c', 4500],
+  ['4,5 кг', 4500],
+  ['350 Gramm', 350],
+  ['350 gramos', 350],
+  ['4kg500', 4500],
+  ['9lb 4', 4196],
+  ['9 pounds and 4 ozs', 4196],
+  ['9 lb .5 oz', 4097],
+  ['4½', 4500],
+  ['9 1/2 lb', 4309],
+  ['½ kg', 500],
 ])('reads %p as %i g', (text, expectedGrams) => {
   expect(parseWeightGrams(text, 'kg', 'en-US')).toBe(expectedGrams)
 })
@@ -47,7 +62,14 @@ it.each([
   '4 stone',
   '4 kg 3 oz',
   '4 oz 9 lb',
-  '4½',
+  '4²',
+  '4 kg 5',
+  '9 lb 40',
+  '1,200 lb',
+  '41/2',
+  '4/5',
+  '4 Pfund',
+  '9'.repeat(400),
 ])('returns null for %p', (text) => {
   expect(parseWeightGrams(text, 'kg', 'en-US')).toBeNull()
 })
