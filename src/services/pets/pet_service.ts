@@ -26,6 +26,8 @@ export function createPetService(ports: DevicePorts, records: RecordService): Pe
         ...toPetDraft(values, existingPet?.createdAt ?? clock.now()),
         id: existingPet?.id,
       }
+      // Sync may have replaced the photo, and erased the old file, while the form was open.
+      if (draft.photoPath === existingPet?.photoPath) delete draft.photoPath
       if (!values.pickedPhotoUri) return records.saveRecord(draft)
 
       const photoPath = await storePhoto(values.pickedPhotoUri)
