@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate } from '../calendar/calendar_date'
-import { compareStrings, findMaximum } from '../common/collections'
+import { compareStrings, findMaximum, sortAscending } from '../common/collections'
 import { memoizeByKey, memoizeByReference } from '../common/memoize'
 import { findRefillDueDate } from '../medications/medication'
 import type { Pet, Species } from '../pets/pet'
@@ -89,15 +89,26 @@ function getNextExamDate({ dueOn, doneOn }: ReminderCompletion): CalendarDate {
 }
 
 function toCustomItem(index: VaultIndex, custom: CustomReminder): DueItem {
-  const { id: refId, dueOn, petId, title, leadDays, repeat } = custom
-  const firstItem: DueItem = { kind: 'custom', refId, dueOn, petId, title, leadDays, repeat }
-  if (!repeat) return firstItem
+  const { id: refId, dueOn: firstDate, petId, title, leadDays, repeat } = custom
+  const item: DueItem = { kind: 'custom', refId, dueOn: firstDate, petId, title, leadDays }
+  if (!repeat) return item
 
-  return skipCompletedOccurrences(index, firstItem, (completion) => {
-    const laterDate = completion.doneOn > completion.dueOn ? completion.doneOn : completion.dueOn
-    return getNextOccurrence(dueOn, repeat, laterDate)
-  })
+  // The latest Done covers every earlier occurrence, also after an edit has moved their dates.
+  const completions = getPetRecords(index, petId, 'reminderCompletion')
+  const latestDoneOn = indexLatestDoneDates(completions).get(refId)
+  const dueOn = latestDoneOn ? getNextOccurrence(firstDate, repeat, latestDoneOn) : firstDate
+  return skipCompletedOccurrences(
+    index,
+    { ...item, dueOn, repeat: { ...repeat, firstDate } },
+    (completion) => getNextOccurrence(firstDate, repeat, completion.dueOn),
+  )
 }
+
+/** Maps each `refId` to its latest `doneOn`. */
+const indexLatestDoneDates = memoizeByReference((completions: readonly ReminderCompletion[]) => {
+  const oldestFirst = sortAscending(completions, ({ doneOn }) => doneOn)
+  return new Map(oldestFirst.map(({ refId, doneOn }) => [refId, doneOn]))
+})
 
 /** Advances `item` to its first occurrence that is not marked done. */
 function skipCompletedOccurrences(

@@ -1,7 +1,13 @@
-import type { LocalDateTime, Timestamp } from '../calendar/calendar_date'
+import {
+  addDays,
+  type CalendarDate,
+  type LocalDateTime,
+  type Timestamp,
+} from '../calendar/calendar_date'
 import { formatDate } from '../calendar/date_format'
 import { groupBy, sortAscending } from '../common/collections'
 import { getNextNotificationDate, toNotificationTime } from './notification_time'
+import { getNextOccurrence } from './recurrence'
 import type { Reminder } from './reminder'
 
 /** iOS keeps 64 pending notifications and drops the rest. */
@@ -34,7 +40,9 @@ export function planNotifications(
   now: Timestamp,
 ): PlannedReminder[] {
   const earliestDate = getNextNotificationDate(now)
-  const candidates = reminders.flatMap(getCandidates).filter(({ date }) => date >= earliestDate)
+  const candidates = reminders
+    .flatMap((reminder) => getCandidates(reminder, earliestDate))
+    .filter(({ date }) => date >= earliestDate)
   const soonest = sortAscending(candidates, ({ date }) => date).slice(0, MAX_PENDING_NOTIFICATIONS)
   const lastBeforeLimit =
     candidates.length > soonest.length ? soonest[soonest.length - 1] : undefined
@@ -53,27 +61,51 @@ export function getNotificationId(reminderId: string, slot: NotificationSlot): s
   return `${reminderId}:${slot}`
 }
 
-/** The lead text names the absolute date, so it stays true when the notification is moved. */
+export function isDueDayNotification(
+  { dueOn }: Reminder,
+  { slot, triggerAt }: PlannedNotification,
+): boolean {
+  return slot === 'due' || triggerAt.date === dueOn
+}
+
+/** Except on a due day the text names the date, so it stays true when the notification is moved. */
 export function getNotificationContent(
   reminder: Reminder,
-  { slot, isLastBeforeLimit }: PlannedNotification,
+  notification: PlannedNotification,
   locale: string,
 ): NotificationContent {
-  const dueText = slot === 'due' ? 'Due today.' : `Due ${formatDate(reminder.dueOn, locale)}.`
+  const dueText = isDueDayNotification(reminder, notification)
+    ? 'Due today.'
+    : `Due ${formatDate(reminder.dueOn, locale)}.`
   return {
     title: `${reminder.title} for ${reminder.petName}`,
-    body: isLastBeforeLimit ? `${dueText} ${OVERFLOW_NOTE}` : dueText,
+    body: notification.isLastBeforeLimit ? `${dueText} ${OVERFLOW_NOTE}` : dueText,
   }
 }
 
 interface Candidate {
   reminder: Reminder
   slot: NotificationSlot
-  date: LocalDateTime['date']
+  date: CalendarDate
 }
 
-function getCandidates(reminder: Reminder): Candidate[] {
+function getCandidates(reminder: Reminder, earliestDate: CalendarDate): Candidate[] {
   const lead: Candidate = { reminder, slot: 'lead', date: reminder.effectiveNotifyAt.date }
-  const due: Candidate = { reminder, slot: 'due', date: reminder.dueOn }
+  const due: Candidate = { reminder, slot: 'due', date: getDueSlotDate(reminder, earliestDate) }
   return lead.date === due.date ? [due] : [lead, due]
+}
+
+/**
+ * A repeat must keep notifying when nobody marks it done, so its due slot takes the first future
+ * occurrence that its lead slot does not cover.
+ */
+function getDueSlotDate(
+  { dueOn, effectiveNotifyAt, repeat }: Reminder,
+  earliestDate: CalendarDate,
+): CalendarDate {
+  if (!repeat) return dueOn
+  const { firstDate } = repeat
+  const date =
+    dueOn >= earliestDate ? dueOn : getNextOccurrence(firstDate, repeat, addDays(earliestDate, -1))
+  return date === effectiveNotifyAt.date ? getNextOccurrence(firstDate, repeat, date) : date
 }

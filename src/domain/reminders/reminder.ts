@@ -20,7 +20,8 @@ export interface ReminderSubject extends ReminderKey {
 /** Something that the records say is due. */
 export interface DueItem extends ReminderSubject {
   leadDays: number
-  repeat?: Repeat
+  /** `dueOn` is one of the occurrences that are counted from `firstDate`. */
+  repeat?: Repeat & { firstDate: CalendarDate }
 }
 
 /** An open reminder. It is derived and never stored. */

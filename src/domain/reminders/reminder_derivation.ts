@@ -10,7 +10,7 @@ import {
   toNotificationTime,
 } from './notification_time'
 import { getReminderId, type DueItem, type Reminder } from './reminder'
-import { updateReminderLog, type ReminderLog } from './reminder_log'
+import { pruneReminderLog, updateReminderLog, type ReminderLog } from './reminder_log'
 
 export interface DerivedReminders {
   /** Open reminders across pets, earliest due date first. */
@@ -24,7 +24,7 @@ export function deriveReminders(
   now: Timestamp,
 ): DerivedReminders {
   const items = getDueItems(index, toCalendarDate(now))
-  const log = updateReminderLog(previousLog, items, now)
+  const log = pruneReminderLog(updateReminderLog(previousLog, items, now), index)
   const nextNotificationDate = getNextNotificationDate(now)
 
   function toReminder(item: DueItem): Reminder {
@@ -32,9 +32,9 @@ export function deriveReminders(
     const notifyAt = getNotifyAt(item.dueOn, item.leadDays)
     const firstDate = getFirstNotificationDate(notifyAt, log.openById[id]?.firstSeenAt ?? now)
     const snoozeDate = findSnoozeDate(index, item.petId, id)
-    const isSnoozed = snoozeDate !== undefined && snoozeDate > firstDate
+    const isSnoozed = snoozeDate !== undefined && snoozeDate >= firstDate
     const effectiveDate = isSnoozed ? snoozeDate : firstDate
-    const pendingState = snoozeDate === undefined ? 'scheduled' : 'snoozed'
+    const pendingState = isSnoozed ? 'snoozed' : 'scheduled'
     return {
       ...item,
       id,

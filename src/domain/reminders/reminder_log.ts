@@ -1,7 +1,7 @@
 import { toCalendarDate, type Timestamp } from '../calendar/calendar_date'
 import { sortDescending } from '../common/collections'
 import { getPets } from '../vault/household'
-import { getPetRecords, type VaultIndex } from '../vault/vault_index'
+import { getHouseholdRecords, getPetRecords, type VaultIndex } from '../vault/vault_index'
 import {
   getReminderId,
   toReminderSubject,
@@ -49,6 +49,13 @@ export function updateReminderLog(
   return { openById, cancelled: cancelled.slice(0, MAX_CANCELLED_COUNT) }
 }
 
+/** Entries hold titles, which must not outlive a purged pet or an erased family vault. */
+export function pruneReminderLog(log: ReminderLog, index: VaultIndex): ReminderLog {
+  const petIds = new Set(getHouseholdRecords(index, 'pet').map(({ id }) => id))
+  const cancelled = log.cancelled.filter(({ petId }) => petIds.has(petId))
+  return cancelled.length === log.cancelled.length ? log : { ...log, cancelled }
+}
+
 /** Returns the done and cancelled reminders of visible pets, newest first. */
 export function getReminderHistory(index: VaultIndex, log: ReminderLog): ClosedReminder[] {
   const petIds = getPets(index).map((pet) => pet.id)
@@ -62,9 +69,12 @@ export function getReminderHistory(index: VaultIndex, log: ReminderLog): ClosedR
   return sortDescending([...done, ...cancelled], ({ closedOn }) => closedOn)
 }
 
-/** A new lead time resets `firstSeenAt`, because it can move `notifyAt` into the past. */
+/**
+ * A new lead time resets `firstSeenAt`, because it can move `notifyAt` into the past. So does a
+ * clock that was set back, because a future `firstSeenAt` would delay the notification.
+ */
 function toOpenEntry(item: DueItem, previous: OpenEntry | undefined, now: Timestamp): OpenEntry {
-  if (previous?.leadDays !== item.leadDays) {
+  if (previous?.leadDays !== item.leadDays || previous.firstSeenAt > now) {
     return { ...toReminderSubject(item), leadDays: item.leadDays, firstSeenAt: now }
   }
   return previous.title === item.title ? previous : { ...previous, title: item.title }

@@ -43,3 +43,13 @@ it('does not purge a pet that has been restored in the meantime', async () => {
 
   expect(vault.getRecord(deletedPet.id)).toMatchObject({ name: 'Biscuit' })
 })
+
+it('leaves no title of a cancelled reminder in storage', async () => {
+  const app = await launchServices({ records: [buildPet(), buildVaccine()] })
+  await app.records.deleteRecord('biscuit')
+
+  await app.deletedPets.purgePet(buildPet())
+  await flushPromises()
+
+  expect([...app.ports.storage.values.values()].join()).not.toContain('Rabies')
+})

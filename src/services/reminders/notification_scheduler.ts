@@ -1,5 +1,5 @@
 import type { LocalDateTime } from '@/domain/calendar/calendar_date'
-import type { PlannedReminder } from '@/domain/reminders/notification_plan'
+import { isDueDayNotification, type PlannedReminder } from '@/domain/reminders/notification_plan'
 import { getNextNotificationDate } from '@/domain/reminders/notification_time'
 import type { Clock } from '@/ports/device/clock'
 import type { PushGateway, ScheduleResult } from '@/ports/device/push_gateway'
@@ -55,10 +55,14 @@ export class NotificationScheduler {
   }
 }
 
-/** Covers everything that the notifications show, except the due date, which is part of the id. */
-function getContentKey({ title, petName, notifications }: PlannedReminder): string {
-  const slots = notifications.map(({ slot, isLastBeforeLimit }) => `${slot}:${isLastBeforeLimit}`)
-  return [title, petName, ...slots].join('\n')
+/** Covers everything that `reschedule` cannot change, except `dueOn`, which is part of the id. */
+function getContentKey(reminder: PlannedReminder): string {
+  const slotKeys = reminder.notifications.map((notification) => {
+    const { slot, triggerAt, isLastBeforeLimit } = notification
+    const fixedDate = isDueDayNotification(reminder, notification) ? triggerAt.date : ''
+    return `${slot}:${fixedDate}:${isLastBeforeLimit}`
+  })
+  return [reminder.title, reminder.petName, ...slotKeys].join('\n')
 }
 
 function findLeadTime({ notifications }: PlannedReminder): LocalDateTime | undefined {

@@ -127,6 +127,34 @@ it('schedules a snooze of a notification that has just fired', async () => {
   expect(await getPendingDates(app, 'lead')).toEqual(['2027-01-16'])
 })
 
+it('still notifies on the due day after a snooze beyond it', async () => {
+  const app = await launchWith(buildVaccine({ expiresOn: '2027-01-12' }))
+
+  await app.reminders.snoozeReminder(app.reminders.store.getState().reminders[0], 7)
+
+  expect(await getPendingDates(app)).toEqual(['2027-01-12', '2027-01-16'])
+})
+
+describe('a repeating reminder that is not marked done', () => {
+  const repeat = { interval: 1, unit: 'month' }
+
+  it('notifies again on its next occurrence', async () => {
+    const app = await launchWith(buildCustomReminder({ dueOn: '2027-01-31', leadDays: 3, repeat }))
+    await app.reminders.markDone(app.reminders.store.getState().reminders[0])
+    await flushPromises()
+
+    app.ports.clock.advanceTo('2027-03-01')
+
+    expect(await getPendingDates(app)).toEqual(['2027-03-31'])
+  })
+
+  it('needs no launch in between when it has no lead time', async () => {
+    const app = await launchWith(buildCustomReminder({ dueOn: '2027-01-15', leadDays: 0, repeat }))
+
+    expect(await getPendingDates(app)).toEqual(['2027-01-15', '2027-02-15'])
+  })
+})
+
 it("rewrites the text when the pet's name changes", async () => {
   const app = await launchWith(buildVaccine())
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/domain/calendar/calendar_date'
 import { getReminderHistory } from '@/domain/reminders/reminder_log'
 import {
   buildCustomReminder,
@@ -90,6 +91,24 @@ describe('done', () => {
     expect(getFirstReminder(app).dueOn).toBe('2027-02-05')
   })
 
+  it.each([
+    ['first date', { dueOn: '2026-09-06' }, '2027-01-24'],
+    ['interval', { repeat: { interval: 3, unit: 'month' } }, '2027-03-05'],
+  ])('still counts after an edit of the %s', async (_, change, expectedDueOn) => {
+    const custom = buildCustomReminder({
+      dueOn: '2026-09-05',
+      repeat: { interval: 4, unit: 'week' },
+    })
+    const app = await launchServices({ today: '2026-09-05', records: [buildPet(), custom] })
+    await app.reminders.markDone(getFirstReminder(app))
+    app.ports.clock.advanceTo('2027-01-09')
+    await app.reminders.markDone(getFirstReminder(app))
+
+    await app.records.saveRecord({ ...custom, ...change })
+
+    expect(getFirstReminder(app).dueOn).toBe(expectedDueOn)
+  })
+
   it('makes an exam recur 365 days later', async () => {
     const app = await launchWith(buildVisit({ date: '2026-01-01' }))
 
@@ -134,6 +153,24 @@ describe('snooze', () => {
 
     expect(getFirstReminder(app).effectiveNotifyAt.date).toBe('2027-05-16')
   })
+
+  it('that changed nothing does not override a longer lead time', async () => {
+    const app = await launchWith(buildVaccine({ expiresOn: '2027-06-15' }))
+    await app.reminders.snoozeReminder(getFirstReminder(app), 1)
+
+    await app.reminders.setLeadDays('vaccine', 60)
+
+    expect(getFirstReminder(app).effectiveNotifyAt.date).toBe('2027-04-16')
+  })
+
+  it('counts from the current day when it arrives before the foreground event', async () => {
+    const app = await launchWith(buildCustomReminder({ dueOn: '2027-01-15' }))
+    app.ports.clock.timestamp += 6 * DAY_MS
+
+    await app.reminders.snoozeReminder(getFirstReminder(app), 1)
+
+    expect(getFirstReminder(app).effectiveNotifyAt.date).toBe('2027-01-16')
+  })
 })
 
 it('marks a reminder as fired once its time has passed', async () => {
@@ -142,4 +179,23 @@ it('marks a reminder as fired once its time has passed', async () => {
   app.ports.clock.advanceTo('2027-05-16', 9)
 
   expect(getFirstReminder(app).state).toBe('fired')
+})
+
+it('keeps the lead notification of a reminder that appeared while the clock ran ahead', async () => {
+  const records = [buildPet(), buildVaccine({ expiresOn: '2027-06-15' })]
+  const app = await launchServices({ today: '2028-01-09', records })
+
+  app.ports.clock.advanceTo('2027-01-09')
+  app.ports.lifecycle.enterForeground()
+
+  expect(getFirstReminder(app).effectiveNotifyAt.date).toBe('2027-05-16')
+})
+
+it("stores no title of a closed vault's reminders", async () => {
+  const { vault, ports } = await launchWith(buildVaccine())
+
+  await vault.open('family')
+  await flushPromises()
+
+  expect(await ports.storage.getItem('device/reminder-log')).not.toContain('Rabies')
 })

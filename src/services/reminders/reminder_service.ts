@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla'
-import type { CalendarDate } from '@/domain/calendar/calendar_date'
+import { addDays, toCalendarDate, type CalendarDate } from '@/domain/calendar/calendar_date'
 import { LEAD_TIMES_ID, type LeadTimes } from '@/domain/reminders/lead_times'
 import type { Reminder } from '@/domain/reminders/reminder'
 import {
@@ -44,6 +44,11 @@ export function createReminderService(
     store.setState(derived)
   }
 
+  /** A notification action can arrive before the foreground event that updates `todayStore`. */
+  function getToday(): CalendarDate {
+    return toCalendarDate(clock.now())
+  }
+
   return {
     store,
     async load() {
@@ -60,12 +65,15 @@ export function createReminderService(
     },
     findReminder: (id) => store.getState().reminders.find((reminder) => reminder.id === id),
     async markDone(reminder) {
-      await records.saveRecord(toCompletionDraft(reminder, todayStore.getState()))
+      await records.saveRecord(toCompletionDraft(reminder, getToday()))
     },
     undoDone: (reminderId) => records.deleteRecord(getCompletionId(reminderId)),
     async snoozeReminder(reminder, dayCount) {
-      const notifyOn = getSnoozeDate(reminder, todayStore.getState(), dayCount)
-      await records.saveRecord(toSnoozeDraft(reminder, notifyOn))
+      const today = getToday()
+      const notifyOn = getSnoozeDate(reminder, today, dayCount)
+      // Storing a date that the lead time set would override a longer lead time later.
+      const isAlreadyLater = notifyOn > addDays(today, dayCount)
+      if (!isAlreadyLater) await records.saveRecord(toSnoozeDraft(reminder, notifyOn))
       return notifyOn
     },
     async setLeadDays(kind, leadDays) {
