@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack'
 import type { CalendarDate } from '@/domain/calendar/calendar_date'
+import type { Pet } from '@/domain/pets/pet'
 import type { BackupRoutes } from '../backup/backup_routes'
 import type { DocumentRoutes } from '../documents/document_routes'
 import type { ExportRoutes } from '../export/export_routes'
@@ -27,7 +28,7 @@ type CoreRoutes = {
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined
   PetDetail: { petId: string; screen?: keyof PetTabRoutes }
   PetProfile: { petId: string }
-  PetForm: { petId?: string }
+  PetForm: { petId?: string; focusedFieldName?: keyof Pet }
   DeceasedForm: { petId: string }
   RecentlyDeleted: undefined
   VaccineForm: RecordFormParams & { previousDoseId?: string }

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react'
 import { getCertificates } from '@/domain/export/attachments'
+import { findBoardingGaps } from '@/domain/export/boarding_checks'
 import { createExportRequest } from '@/domain/export/export_request'
 import { useExportJob } from '@/hooks/use_exports'
 import { RowCard } from '../../components/card'
 import { Screen } from '../../components/screen/screen'
 import type { PageProps } from '../../navigation/routes'
 import { MissingPetPage } from '../../pets/pages/missing_pet_page'
-import { BoardingGaps } from '../components/boarding_gaps'
+import { GapLinks } from '../components/gap_links'
 import { OmissionNotice } from '../components/omission_notice'
 import { PickUpRow } from '../components/pick_up_row'
 import { PreviewCard } from '../components/preview_card'
@@ -34,7 +35,7 @@ export function BoardingKitPage({ route }: PageProps<'BoardingKit'>): ReactEleme
       </RowCard>
       <OmissionNotice attachments={job.attachments} />
       <VaccineWarnings history={job.history} pickUpOn={request.pickUpOn} />
-      <BoardingGaps history={job.history} />
+      <GapLinks petId={petId} gaps={findBoardingGaps(job.history)} />
     </Screen>
   )
 }

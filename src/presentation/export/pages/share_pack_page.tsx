@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react'
+import { findSitterGaps } from '@/domain/export/boarding_checks'
 import { createExportRequest, type SharePackKind } from '@/domain/export/export_request'
 import { useExportJob } from '@/hooks/use_exports'
 import { toOptions } from '../../components/chip_group'
@@ -7,6 +8,7 @@ import { Section } from '../../components/section'
 import { SegmentedControl } from '../../components/segmented_control'
 import type { PageProps } from '../../navigation/routes'
 import { MissingPetPage } from '../../pets/pages/missing_pet_page'
+import { GapLinks } from '../components/gap_links'
 import { OmissionNotice } from '../components/omission_notice'
 import { PreviewCard } from '../components/preview_card'
 import { SectionSwitches } from '../components/section_switches'
@@ -37,6 +39,7 @@ export function SharePackPage({ route }: PageProps<'SharePack'>): ReactElement {
       />
       <OmissionNotice attachments={job.attachments} />
       <PreviewCard job={job} />
+      {kind === 'sitterPack' && <GapLinks petId={petId} gaps={findSitterGaps(job.history)} />}
       <Section title="Include">
         <SectionSwitches
           kind={kind}

@@ -22,9 +22,10 @@ const SPECIES_OPTIONS = toOptions(SPECIES_LABELS)
 const SEX_OPTIONS = toOptions({ ...SEX_LABELS, '': 'Not set' })
 
 export function PetFormPage({ navigation, route }: PageProps<'PetForm'>): ReactElement {
+  const { petId, focusedFieldName } = route.params
   const { pets } = useServices()
   const { today } = useDisplayContext()
-  const pet = useInitialRecord('pet', route.params.petId)
+  const pet = useInitialRecord('pet', petId)
   const petCount = useVault(getPets).length
   return (
     <FormScreen
@@ -50,7 +51,12 @@ export function PetFormPage({ navigation, route }: PageProps<'PetForm'>): ReactE
       <Section title="Details (all optional)">
         <Card>
           <FieldPair>
-            <TextField name="breed" label="Breed" autoCapitalize="words" />
+            <TextField
+              name="breed"
+              label="Breed"
+              autoFocus={focusedFieldName === 'breed'}
+              autoCapitalize="words"
+            />
             <DateField name="birthDate" label="Birth date" maximumDate={today} isClearable />
           </FieldPair>
           <ChoiceField name="sex" label="Sex" options={SEX_OPTIONS} />
@@ -63,24 +69,28 @@ export function PetFormPage({ navigation, route }: PageProps<'PetForm'>): ReactE
           <TextField
             name="allergies"
             label="Allergies"
+            autoFocus={focusedFieldName === 'allergies'}
             placeholder="Medicines, foods, or “None known”"
             multiline
           />
           <TextField
             name="conditions"
             label="Conditions"
+            autoFocus={focusedFieldName === 'conditions'}
             placeholder="Anything a vet or sitter should know"
             multiline
           />
           <TextField
             name="feedingNotes"
             label="Feeding"
+            autoFocus={focusedFieldName === 'feedingNotes'}
             placeholder="What, how much and when"
             multiline
           />
           <TextField
             name="careNotes"
             label="Care notes"
+            autoFocus={focusedFieldName === 'careNotes'}
             placeholder="Walks, habits, fears"
             multiline
           />
@@ -91,6 +101,7 @@ export function PetFormPage({ navigation, route }: PageProps<'PetForm'>): ReactE
           <TextField
             name="microchipNo"
             label="Microchip number"
+            autoFocus={focusedFieldName === 'microchipNo'}
             keyboardType="numbers-and-punctuation"
             autoCorrect={false}
             enterKeyHint="next"
@@ -101,7 +112,13 @@ export function PetFormPage({ navigation, route }: PageProps<'PetForm'>): ReactE
             autoCapitalize="words"
             enterKeyHint="next"
           />
-          <TextField name="insurer" label="Insurer" autoCapitalize="words" enterKeyHint="next" />
+          <TextField
+            name="insurer"
+            label="Insurer"
+            autoFocus={focusedFieldName === 'insurer'}
+            autoCapitalize="words"
+            enterKeyHint="next"
+          />
           <TextField
             name="policyNo"
             label="Policy number"

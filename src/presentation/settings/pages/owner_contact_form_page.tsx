@@ -31,6 +31,7 @@ export function OwnerContactFormPage(): ReactElement {
         <TextField
           name="name"
           label="Your name"
+          autoFocus={!contact}
           autoComplete="name"
           autoCapitalize="words"
           enterKeyHint="next"

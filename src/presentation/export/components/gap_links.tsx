@@ -1,8 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { joinDetails } from '@/domain/common/text'
-import { findBoardingGaps, type BoardingGap } from '@/domain/export/boarding_checks'
-import type { PetHistory } from '@/domain/export/pet_history'
+import type { BoardingGap } from '@/domain/export/boarding_checks'
 import { useEditDenial } from '@/hooks/use_access'
 import { Button } from '../../components/button'
 import { Section } from '../../components/section'
@@ -11,33 +10,30 @@ import { Text } from '../../components/text'
 import type { Destination } from '../../navigation/destinations'
 import { useRootNavigation } from '../../navigation/routes'
 
-export function BoardingGaps({ history }: { history: PetHistory }): ReactElement | null {
-  const petId = history.pet.id
+export function GapLinks({
+  petId,
+  gaps,
+}: {
+  petId: string
+  gaps: readonly BoardingGap[]
+}): ReactElement | null {
   const navigation = useRootNavigation()
   const isEditable = useEditDenial(petId) === undefined
-  const gaps = findBoardingGaps(history)
   if (gaps.length === 0) return null
 
-  const destinations: Record<BoardingGap['recordType'], Destination> = {
-    pet: ['PetForm', { petId }],
-    vaccine: ['VaccineForm', { petId }],
-    weight: ['WeightForm', { petId }],
-    ownerContact: ['OwnerContactForm', undefined],
-    vet: ['VetForm', { isEmergency: true }],
-  }
   return (
     <Section title="Not recorded yet">
       {isEditable ? (
         <Row canWrap gap="sm">
-          {gaps.map(({ label, recordType }) => (
+          {gaps.map((gap) => (
             <Button
-              key={label}
+              key={gap.label}
               isCompact
               variant="dashed"
               icon={Plus}
-              label={label}
-              accessibilityLabel={`Add ${label.toLowerCase()}`}
-              onPress={() => navigation.navigate(...destinations[recordType])}
+              label={gap.label}
+              accessibilityLabel={`Add ${gap.label.toLowerCase()}`}
+              onPress={() => navigation.navigate(...getGapDestination(gap, petId))}
             />
           ))}
         </Row>
@@ -46,4 +42,15 @@ export function BoardingGaps({ history }: { history: PetHistory }): ReactElement
       )}
     </Section>
   )
+}
+
+function getGapDestination({ recordType, fieldName }: BoardingGap, petId: string): Destination {
+  const destinations: Record<BoardingGap['recordType'], Destination> = {
+    pet: ['PetForm', { petId, focusedFieldName: fieldName }],
+    vaccine: ['VaccineForm', { petId }],
+    weight: ['WeightForm', { petId }],
+    ownerContact: ['OwnerContactForm', undefined],
+    vet: ['VetForm', { isEmergency: true }],
+  }
+  return destinations[recordType]
 }
