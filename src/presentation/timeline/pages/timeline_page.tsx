@@ -32,7 +32,8 @@ export function TimelinePage({ pet }: PetTabProps): ReactElement {
     () => groupByMonth(filterTimeline(entries, filter, getVets(index)), locale),
     [entries, filter, index, locale],
   )
-  const patternsCard = !pet.deceasedOn && <PatternsCard pet={pet} />
+  // During a search the results need the room that the keyboard leaves.
+  const patternsCard = !pet.deceasedOn && !filter.query && <PatternsCard pet={pet} />
   const showsPatternsFirst =
     entries.length > 0 || height / fontScale >= MIN_HEIGHT_FOR_PATTERNS_FIRST
 

@@ -40,6 +40,12 @@ it('narrows the list by text', async () => {
   expect(getRowTitles()).toEqual(['Checkup'])
 })
 
+it('hides the Patterns card during a search', async () => {
+  await fillField('Search records', 'check')
+
+  expect(screen.queryByRole('button', { name: 'Try Patterns' })).toBeNull()
+})
+
 it('offers a way back from a search without matches', async () => {
   await fillField('Search records', 'fracture')
 
