@@ -31,6 +31,14 @@ export const SCENES = {
     await app.waitForText('Accept and continue')
   },
   pets_empty: (app) => app.launchEmpty(),
+  pets_first_sync: async (app) => {
+    await app.launchEmpty()
+    await app.setDevSwitch('Cloud slow')
+    await app.pressButton('Cloud sync')
+    await app.pressButton('Sign in to')
+    await app.pressButton(/^Back$/)
+    await app.getText('Checking your cloud').waitFor({ timeout: 60_000 })
+  },
   pets: (app) => app.launchWithSample(),
   pets_in_memory: async (app) => {
     await openDeceasedForm(app)

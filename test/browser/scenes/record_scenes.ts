@@ -25,6 +25,13 @@ export const SCENES = {
     await app.scrollToText('For a reminder')
   },
   vaccine_form_due_dose: createFormScene('Biscuit', 'Vaccines', 'Bordetella'),
+  vaccine_form_save_failed: async (app) => {
+    await openVaccineForm(app)
+    await app.selectOption('Rabies')
+    await app.setDevSwitch('Storage writes fail')
+    await app.pressButton('Save vaccine')
+    await app.waitForText("Couldn't save")
+  },
   vaccine_form_date: async (app) => {
     await openVaccineForm(app)
     await app.pressButton('Given:')

@@ -30,16 +30,14 @@ export function PetCard({ pet }: { pet: Pet }): ReactElement {
   const { today } = useDisplayContext()
   const weight = useLatestWeightText(pet.id)
   const isReadOnly = useEditDenial(pet.id) === 'readOnlyPet'
+  const hasLongName = pet.name.length > LONG_NAME_LENGTH
   return (
     <Touchable onPress={() => navigation.navigate('PetDetail', { petId: pet.id })}>
       <Card>
         <Row gap="md">
-          <PetAvatar pet={pet} size={60} />
+          <PetAvatar pet={pet} size={hasLongName ? 48 : 60} />
           <Column isFlexible align="flex-start">
-            <Text
-              variant={pet.name.length > LONG_NAME_LENGTH ? 'rowTitle' : 'title'}
-              weight="semibold"
-            >
+            <Text variant={hasLongName ? 'rowTitle' : 'title'} weight="semibold">
               {pet.name}
             </Text>
             <Text variant="caption">

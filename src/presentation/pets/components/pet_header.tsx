@@ -1,26 +1,19 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Share from 'lucide-react-native/icons/share'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { joinDetails } from '@/domain/common/text'
 import type { Pet } from '@/domain/pets/pet'
-import { describeBreed, formatAge, SEX_LABELS } from '@/domain/pets/pet_description'
 import { getPets } from '@/domain/vault/household'
-import { useDisplayContext } from '@/hooks/use_display_context'
-import { useLatestWeightText } from '@/hooks/use_latest_weight'
 import { createStylesHook, useTheme } from '@/hooks/use_theme'
 import { useVault } from '@/hooks/use_vault'
-import { RADII, SPACING } from '@/theme/geometry'
-import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography'
+import { SPACING } from '@/theme/geometry'
 import { Button } from '../../components/button'
-import { PetAvatar } from '../../components/pet_avatar'
 import { Header, HeaderTitle } from '../../components/screen/header'
-import { Column, Row } from '../../components/stack'
-import { Text } from '../../components/text'
+import { Row } from '../../components/stack'
 import { Touchable } from '../../components/touchable'
 import { useRootNavigation } from '../../navigation/routes'
 import { PetPickerSheet } from './pet_picker_sheet'
+import { PetSummary } from './pet_summary'
 
 interface PetHeaderProps {
   pet: Pet
@@ -72,44 +65,8 @@ export function PetHeader({ pet, onSwitchPet }: PetHeaderProps): ReactElement {
   )
 }
 
-function PetSummary({ pet }: { pet: Pet }): ReactElement {
-  const styles = useStyles()
-  const { colors } = useTheme()
-  const navigation = useRootNavigation()
-  const { today } = useDisplayContext()
-  const weight = useLatestWeightText(pet.id)
-  const details = joinDetails([pet.sex && SEX_LABELS[pet.sex], formatAge(pet, today), weight])
-  const textProps = { color: 'onBar', maxFontSizeMultiplier: MAX_FIXED_LAYOUT_FONT_SCALE } as const
-  return (
-    <Touchable
-      aria-label={`Profile: ${joinDetails([describeBreed(pet), details])}`}
-      onPress={() => navigation.navigate('PetProfile', { petId: pet.id })}
-      style={styles.summary}
-    >
-      <View style={styles.avatarRing}>
-        <PetAvatar pet={pet} size={50} />
-      </View>
-      <Column isFlexible>
-        <Row>
-          <Text {...textProps} weight="medium" numberOfLines={1}>
-            {describeBreed(pet)}
-          </Text>
-          <View>
-            <ChevronRight size={18} color={colors.onBar} />
-          </View>
-        </Row>
-        <Text {...textProps} variant="caption" numberOfLines={2}>
-          {details || 'View or edit profile'}
-        </Text>
-      </Column>
-    </Touchable>
-  )
-}
-
 const useStyles = createStylesHook(({ colors }) => ({
   switcher: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   summaryRow: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   exportButton: { paddingHorizontal: SPACING.md },
-  avatarRing: { padding: 2, borderRadius: RADII.pill, backgroundColor: colors.onBar },
 }))

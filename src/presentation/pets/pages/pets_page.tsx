@@ -5,14 +5,13 @@ import { useAddPetDenial } from '@/hooks/use_access'
 import { useVault } from '@/hooks/use_vault'
 import { RestoreBackupButton } from '../../backup/components/restore_backup_button'
 import { Button } from '../../components/button'
-import { EmptyState } from '../../components/empty_state'
-import { HouseholdArtwork } from '../../components/household_artwork'
 import { CardList } from '../../components/screen/card_list'
 import { Screen } from '../../components/screen/screen'
 import { useRootNavigation } from '../../navigation/routes'
 import { EditablePetNotice } from '../../paywall/components/editable_pet_notice'
 import { SyncNotice } from '../../sync/components/sync_notice'
 import { SyncStatusButton } from '../../sync/components/sync_status_button'
+import { NoPetsState } from '../components/no_pets_state'
 import { PetCard } from '../components/pet_card'
 
 export function PetsPage(): ReactElement {
@@ -44,13 +43,7 @@ export function PetsPage(): ReactElement {
         ]}
         getKey={(pet) => pet.id}
         renderItem={(pet) => <PetCard pet={pet} />}
-        emptyState={
-          <EmptyState
-            artwork={<HouseholdArtwork />}
-            title="Add your first pet"
-            message={'A name is all you need to start.\nThe rest can come later.'}
-          />
-        }
+        emptyState={<NoPetsState />}
         footer={
           <>
             {pets.length === 0 && !denial && <RestoreBackupButton />}
