@@ -10,13 +10,13 @@ type TaskState<Result> =
 
 interface CancellableTask<Input, Result> {
   state: TaskState<Result>
-  start(input: Input): void
-  reset(): void
+  startTask(input: Input): void
+  resetTask(): void
 }
 
-/** Runs one task at a time. `start`, `reset` and unmounting each abort the previous run's signal. */
+/** Runs one task at a time. `startTask`, `resetTask` and unmounting abort the previous run. */
 export function useCancellableTask<Result, Input = void>(
-  run: (input: Input, control: TaskControl) => Promise<Result>,
+  runTask: (input: Input, control: TaskControl) => Promise<Result>,
 ): CancellableTask<Input, Result> {
   const { haptics } = usePorts()
   const { reportError } = useServices()
@@ -25,7 +25,7 @@ export function useCancellableTask<Result, Input = void>(
 
   useEffect(() => () => controllerRef.current?.abort(), [])
 
-  function start(input: Input): void {
+  function startTask(input: Input): void {
     controllerRef.current?.abort()
     controllerRef.current = new AbortController()
     const { signal } = controllerRef.current
@@ -35,7 +35,7 @@ export function useCancellableTask<Result, Input = void>(
     }
 
     setState({ status: 'running' })
-    run(input, { signal, onProgress }).then(
+    runTask(input, { signal, onProgress }).then(
       (result) => {
         if (signal.aborted) return
         haptics.playFeedback('success')
@@ -50,10 +50,10 @@ export function useCancellableTask<Result, Input = void>(
     )
   }
 
-  function reset(): void {
+  function resetTask(): void {
     controllerRef.current?.abort()
     setState({ status: 'idle' })
   }
 
-  return { state, start, reset }
+  return { state, startTask, resetTask }
 }

@@ -34,9 +34,9 @@ export function RestorePreviewScreen({
   onClose,
 }: RestorePreviewScreenProps): ReactElement {
   const [includesDeleted, setIncludesDeleted] = useState(false)
-  const { state, start, reset } = useCancellableTask(onRestore)
+  const { state, startTask, resetTask } = useCancellableTask(onRestore)
   const isShared = useVault(getMembers).length > 1
-  const startRestore = (): void => start({ includesDeleted })
+  const startRestore = (): void => startTask({ includesDeleted })
 
   if (state.status === 'finished') return <RestoreDoneScreen />
   if (state.status === 'running') {
@@ -46,7 +46,7 @@ export function RestorePreviewScreen({
         title="Restoring your records"
         icon={ArchiveRestore}
         progress={state.progress}
-        onCancel={reset}
+        onCancel={resetTask}
       />
     )
   }

@@ -12,11 +12,13 @@ import { useCancellableTask } from '../use_cancellable_task'
 
 export function BackupPage(): ReactElement {
   const { backup } = useServices()
-  const { state, start, reset } = useCancellableTask((_, control) => backup.createBackup(control))
+  const { state, startTask, resetTask } = useCancellableTask((_, control) =>
+    backup.createBackup(control),
+  )
 
   switch (state.status) {
     case 'idle':
-      return <BackupIntroScreen onCreate={start} />
+      return <BackupIntroScreen onCreate={startTask} />
     case 'running':
       return (
         <ProgressScreen
@@ -24,14 +26,16 @@ export function BackupPage(): ReactElement {
           title="Creating your backup"
           icon={Archive}
           progress={state.progress}
-          onCancel={reset}
+          onCancel={resetTask}
         />
       )
     case 'finished':
-      return <BackupReadyScreen file={state.result} onShare={state.result.share} onDone={reset} />
+      return (
+        <BackupReadyScreen file={state.result} onShare={state.result.share} onDone={resetTask} />
+      )
     case 'failed':
       return (
-        <Screen title="Backup" footer={<Button label="Try again" onPress={start} />}>
+        <Screen title="Backup" footer={<Button label="Try again" onPress={startTask} />}>
           <FailureState {...getCreateFailureText(state.error)} />
         </Screen>
       )

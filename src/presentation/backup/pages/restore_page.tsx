@@ -24,7 +24,7 @@ const STEPS = [
 ]
 
 export function RestorePage({ navigation }: PageProps<'RestoreBackup'>): ReactElement {
-  const { state, start, reset } = useCancellableTask(useServices().backup.openBackup)
+  const { state, startTask, resetTask } = useCancellableTask(useServices().backup.openBackup)
   const isVaultReadOnly = useEditDenial() === 'readOnlyVault'
 
   if (isVaultReadOnly) {
@@ -45,7 +45,7 @@ export function RestorePage({ navigation }: PageProps<'RestoreBackup'>): ReactEl
       return (
         <Screen
           title="Restore"
-          footer={<ChooseBackupButton label="Choose file" onChoose={start} />}
+          footer={<ChooseBackupButton label="Choose file" onChoose={startTask} />}
         >
           <EmptyState
             artwork={<IconCircle icon={ArchiveRestore} tone="weight" size={96} />}
@@ -62,7 +62,7 @@ export function RestorePage({ navigation }: PageProps<'RestoreBackup'>): ReactEl
           title="Checking your backup"
           icon={ShieldCheck}
           progress={state.progress}
-          onCancel={reset}
+          onCancel={resetTask}
         />
       )
     case 'finished':
@@ -71,14 +71,14 @@ export function RestorePage({ navigation }: PageProps<'RestoreBackup'>): ReactEl
           file={state.result}
           preview={state.result.preview}
           onRestore={state.result.restore}
-          onClose={reset}
+          onClose={resetTask}
         />
       )
     case 'failed':
       return (
         <Screen
           title="Restore"
-          footer={<ChooseBackupButton label="Choose another file" onChoose={start} />}
+          footer={<ChooseBackupButton label="Choose another file" onChoose={startTask} />}
         >
           <FailureState {...getOpenFailureText(state.error)} />
           <Notice icon={ShieldCheck} message="Nothing on this phone was changed." />

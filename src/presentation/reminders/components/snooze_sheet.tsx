@@ -29,9 +29,11 @@ export function SnoozeSheet({
 
   function describeSnooze(dayCount: SnoozeDays): string {
     const date = getSnoozeDate(reminder, today, dayCount)
-    if (date > addDays(today, dayCount))
+    if (date > addDays(today, dayCount)) {
       return `Already set for ${formatCompactDate(date, today, locale)}`
-    return `${dayCount === 1 ? 'Tomorrow' : formatWeekdayDate(date, locale)} at ${formatHour(NOTIFICATION_HOUR, locale)}`
+    }
+    const dayText = dayCount === 1 ? 'Tomorrow' : formatWeekdayDate(date, locale)
+    return `${dayText} at ${formatHour(NOTIFICATION_HOUR, locale)}`
   }
 
   return (

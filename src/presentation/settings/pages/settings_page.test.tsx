@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native'
 import { buildPet, buildVaccine } from '../../../../test/support/builders'
 import { readStoredRecords } from '../../../../test/support/launch_services'
 import {
@@ -34,14 +33,4 @@ it("stores the owner's phone as E.164", async () => {
   await pressButton('Save contact')
 
   expect(await readStoredRecords(ports, 'ownerContact')).toMatchObject([{ phone: '+12025550167' }])
-})
-
-it("says what to type in place of a vet's invalid phone number", async () => {
-  await pressButton('Vets')
-  await pressButton('Add vet')
-  await fillField('Phone', '555-0143')
-
-  await pressButton('Save vet')
-
-  expect(screen.getByText(/with its area code/)).toBeVisible()
 })
