@@ -19,7 +19,7 @@ export interface NoticeProps {
   icon?: LucideIcon
   /** Shows a spinner instead of the icon. */
   isBusy?: boolean
-  /** Shown beside the text if they fit, and otherwise below it. */
+  /** Shown below the text. A single one goes beside the text if it fits. */
   actions?: readonly Action[]
   style?: StyleProp<ViewStyle>
 }
@@ -55,7 +55,7 @@ export function Notice({
           </Text>
         </Column>
         {actions.length > 0 && (
-          <Row canWrap style={styles.actions}>
+          <Row canWrap style={[styles.actions, actions.length > 1 && { width: '100%' }]}>
             {actions.map(({ label, onPress }) => (
               <Touchable key={label} onPress={() => onPress()} style={styles.action}>
                 <Text variant="label" weight="semibold" tone={tone}>

@@ -6,15 +6,21 @@ import { Row } from './stack'
 import { Text } from './text'
 import { Touchable } from './touchable'
 
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Takes only the width of its labels. */
+  isCompact?: boolean
+}
+
 export function SegmentedControl<Value>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  isCompact = false,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles()
   return (
-    <Row canWrap role="radiogroup" aria-label={label} style={styles.track}>
+    <Row canWrap={!isCompact} role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value
         return (
@@ -23,7 +29,11 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              !isCompact && styles.growingSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <Text variant="label" color={isSelected ? 'heading' : 'muted'} align="center">
               {option.label}
@@ -38,11 +48,12 @@ export function SegmentedControl<Value>({
 const useStyles = createStylesHook(({ colors, isDark }) => ({
   track: { borderRadius: RADII.sheet, backgroundColor: colors.tint },
   segment: {
-    flexGrow: 1,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.sheet,
     borderWidth: 3,
     borderColor: colors.tint,
   },
+  // In Yoga, unlike CSS, a growing child makes a content-sized parent fill the available width.
+  growingSegment: { flexGrow: 1 },
   selectedSegment: { backgroundColor: isDark ? colors.outline : colors.card },
 }))

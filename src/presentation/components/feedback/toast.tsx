@@ -51,11 +51,11 @@ function Toast({ message, actions, onHide }: ToastProps): ReactElement {
   const maxWidth = Math.min(useWindowDimensions().width - 2 * SPACING.lg, MAX_WIDTH)
   const width = actions.length > 0 ? maxWidth : undefined
   return (
-    <Row canWrap justify="flex-end" style={[styles.toast, { width, maxWidth }]}>
+    <Row canWrap style={[styles.toast, { width, maxWidth }]}>
       <Text color="onBar" style={styles.message}>
         {message}
       </Text>
-      <Row canWrap justify="flex-end" style={styles.actions}>
+      <Row canWrap justify="flex-end" style={actions.length > 0 && styles.actions}>
         {actions.map(({ label, onPress }) => (
           <Touchable
             key={label}
@@ -84,7 +84,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.toast,
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
-  message: { flexGrow: 1, padding: SPACING.md },
-  actions: { maxWidth: '100%' },
+  message: { padding: SPACING.md },
+  actions: { flexGrow: 1, maxWidth: '100%' },
   action: { maxWidth: '100%', paddingHorizontal: SPACING.md },
 }))

@@ -33,10 +33,11 @@ export function ReminderPreview({
   )
   if (!dueOn) return null
 
+  const leadNotifyAt = getNotifyAt(dueOn, leadDays)
   const notifyOn =
     dueOn === storedDueOn
       ? pendingReminder?.effectiveNotifyAt.date
-      : getFirstNotificationDate(getNotifyAt(dueOn, leadDays), clock.now())
+      : getFirstNotificationDate(leadNotifyAt, clock.now())
   if (!notifyOn) return null
   if (permission !== 'granted') {
     return (
@@ -47,5 +48,9 @@ export function ReminderPreview({
       />
     )
   }
-  return <Notice icon={Bell} message={`We'll remind you on ${formatDate(notifyOn, locale)}`} />
+  const isWithinLeadTime = leadNotifyAt.date < notifyOn && notifyOn < dueOn
+  const suffix = isWithinLeadTime ? ', and again on the day' : ''
+  return (
+    <Notice icon={Bell} message={`We'll remind you on ${formatDate(notifyOn, locale)}${suffix}`} />
+  )
 }

@@ -1,11 +1,12 @@
 import MailClock from 'lucide-react-native/icons/mail-clock'
 import MailX from 'lucide-react-native/icons/mail-x'
 import type { ReactElement } from 'react'
+import { SPACING } from '@/theme/geometry'
 import { Card } from '../../components/card'
 import { DestructiveButton } from '../../components/destructive_button'
 import { IconCircle } from '../../components/icon_circle'
 import { RowContent } from '../../components/list_row'
-import { Notice } from '../../components/notice'
+import { Text } from '../../components/text'
 import { getCloudErrorMessage } from '../../sync/cloud_error_messages'
 
 interface PendingInviteCardProps {
@@ -26,7 +27,7 @@ export function PendingInviteCard({
         title={name}
         subtitle="Hasn't joined yet"
       />
-      <Notice message={`To join, they open Tailkeep and sign in to ${hostName}.`} />
+      <Text variant="caption">To join, they open Tailkeep and sign in to {hostName}.</Text>
       <DestructiveButton
         isCompact
         label="Withdraw invite"
@@ -39,6 +40,7 @@ export function PendingInviteCard({
         }}
         failureMessage={getCloudErrorMessage}
         onConfirm={onWithdraw}
+        style={{ alignSelf: 'flex-start', margin: -SPACING.sm }}
       />
     </Card>
   )

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   // Aligns the last control's glyph, not its touch target, with the card's padding.
   header: { marginRight: -SPACING.sm },
   title: {
+    flexGrow: 1,
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
     alignContent: 'center',

@@ -27,7 +27,7 @@ export function SignInButtons(): ReactElement {
         />
       )}
       <Button
-        variant={authorizer ? 'outline' : 'primary'}
+        variant={authorizer ? 'tinted' : 'primary'}
         label={authorizer ? 'Use an app password' : 'Sign in to your cloud'}
         isDisabled={isBusy}
         onPress={() => navigation.navigate('ConnectForm')}
