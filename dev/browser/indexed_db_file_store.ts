@@ -9,6 +9,8 @@ export async function loadIndexedDbDisk(): Promise<Map<string, Uint8Array>> {
 
 /** Mirrors its files to IndexedDB, and serves them as object URLs. */
 export class IndexedDbFileStore extends MemoryFileStore {
+  private lastWrite?: Promise<void>
+
   override getUri(path: string): string {
     const content = this.getContent(path)
     const url = objectUrls.get(content) ?? URL.createObjectURL(new Blob([content.slice()]))
@@ -16,9 +18,15 @@ export class IndexedDbFileStore extends MemoryFileStore {
     return url
   }
 
+  /** Resolves once the content would survive a reload. */
+  override async write(path: string, content: Uint8Array | string): Promise<void> {
+    await super.write(path, content)
+    await this.lastWrite
+  }
+
   override async importFile(sourceUri: string, path: string): Promise<void> {
     const response = await fetch(sourceUri)
-    this.setContent(path, await response.bytes())
+    await this.write(path, await response.bytes())
   }
 
   override async removeFile(path: string): Promise<void> {
@@ -28,6 +36,6 @@ export class IndexedDbFileStore extends MemoryFileStore {
 
   protected override setContent(path: string, content: Uint8Array): void {
     super.setContent(path, content)
-    void set(this.rootUri + path, content)
+    this.lastWrite = set(this.rootUri + path, content)
   }
 }

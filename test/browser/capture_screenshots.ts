@@ -17,12 +17,17 @@ const PHONES = [
   },
 ]
 
+/** Toasts from the steps that lead to a scene, which would cover a part of it. */
+const SETUP_TOAST_PATTERN =
+  /^(Saved( \d+ records?)?|Deleted|Connected|Invite sent|You joined the family)$/
+
 for (const [name, openScene] of loadScenes()) {
   for (const { width, height, insets, sampleAction } of PHONES) {
     test(`${name} at ${width}`, async ({ app, page, context }) => {
       await page.setViewportSize({ width, height })
       app.sampleAction = sampleAction
       await openScene(app)
+      await app.getText(SETUP_TOAST_PATTERN).waitFor({ state: 'hidden' })
 
       // Set last: in a browser, insets make the toast library's empty containers intercept clicks.
       const session = await context.newCDPSession(page)

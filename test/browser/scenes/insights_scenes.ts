@@ -13,7 +13,7 @@ async function openLocalSheet(app) {
 async function saveServiceAfterOptingIn(app) {
   await openPatterns(app, 'Moss')
   await app.waitForText('Discuss with your vet')
-  await app.page.reload()
+  await app.pressButton(/^Back$/)
   await saveService(app)
 }
 

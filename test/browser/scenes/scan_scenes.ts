@@ -74,7 +74,6 @@ export const SCENES = {
     await app.pressButton('Confirm and save')
     await app.pressButton('Back')
     await scanWithCamera(app)
-    await app.getText('Saved 1 record').waitFor({ state: 'hidden' })
   },
   scan_review_invoice: async (app) => {
     await scanPhoto(app, INVOICE_PHOTO)

@@ -12,9 +12,7 @@ export async function saveService(app) {
   await app.fillField('Model', 'example-model')
   await app.fillField('API key', 'example-key')
   await app.pressButton('Save service')
-  await app.getButton('AI service ai.example.com').waitFor()
-  // Reloading removes the toast.
-  await app.page.reload()
+  await app.pressTab('Pets')
 }
 
 export async function openConsentSheet(app) {
