@@ -15,6 +15,7 @@ import { Button } from '../../components/button'
 import { RowCard } from '../../components/card'
 import { EmptyState } from '../../components/empty_state'
 import { HouseholdArtwork } from '../../components/household_artwork'
+import { IconArtwork } from '../../components/icon_artwork'
 import { IconCircle } from '../../components/icon_circle'
 import { ListRow } from '../../components/list_row'
 import { Notice } from '../../components/notice'
@@ -35,7 +36,7 @@ export function BackupIntroScreen({ onCreate }: { onCreate(): void }): ReactElem
     return (
       <Screen title="Backup">
         <EmptyState
-          artwork={<IconCircle icon={Archive} tone="weight" size={96} />}
+          artwork={<IconArtwork icon={Archive} tone="weight" />}
           title="Nothing to back up yet"
           message="Add a pet first, or bring your records over from another phone."
           action={{

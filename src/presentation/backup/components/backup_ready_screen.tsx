@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Share from 'lucide-react-native/icons/share'
 import { useState, type ReactElement } from 'react'
 import { Button } from '../../components/button'
-import { useRunTask } from '../../components/feedback/use_run_task'
+import { useBusyTask } from '../../components/feedback/use_busy_task'
 import { Notice } from '../../components/notice'
 import { Screen } from '../../components/screen/screen'
 import { useAnnouncement } from '../use_announcement'
@@ -19,14 +19,12 @@ interface BackupReadyScreenProps {
 }
 
 export function BackupReadyScreen({ file, onShare, onDone }: BackupReadyScreenProps): ReactElement {
-  const runTask = useRunTask()
-  const [isSharing, setIsSharing] = useState(false)
+  const { isBusy, runTask } = useBusyTask("Couldn't open the share sheet.")
   const [hasOpenedShareSheet, setHasOpenedShareSheet] = useState(false)
   useAnnouncement(TITLE)
 
   async function shareBackup(): Promise<void> {
-    setIsSharing(true)
-    await onShare().finally(() => setIsSharing(false))
+    await onShare()
     setHasOpenedShareSheet(true)
   }
 
@@ -38,8 +36,8 @@ export function BackupReadyScreen({ file, onShare, onDone }: BackupReadyScreenPr
           <Button
             icon={Share}
             label="Save or share"
-            isBusy={isSharing}
-            onPress={() => runTask(shareBackup, "Couldn't open the share sheet.")}
+            isBusy={isBusy}
+            onPress={() => runTask(shareBackup)}
           />
           {hasOpenedShareSheet && <Button isCompact variant="text" label="Done" onPress={onDone} />}
         </>

@@ -1,8 +1,8 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { usePorts } from '@/hooks/app_context'
 import { Button } from '../../components/button'
-import { useRunTask } from '../../components/feedback/use_run_task'
+import { useBusyTask } from '../../components/feedback/use_busy_task'
 
 /** A backup that was renamed, or stored by a cloud drive, may no longer have the zip type. */
 const MIME_TYPES = ['*/*']
@@ -16,22 +16,15 @@ interface ChooseBackupButtonProps {
 
 export function ChooseBackupButton({ label, onChoose }: ChooseBackupButtonProps): ReactElement {
   const { filePicker } = usePorts()
-  const runTask = useRunTask()
   // The picker copies the file before it returns, which takes a while for a large one.
-  const [isPicking, setIsPicking] = useState(false)
+  const { isBusy, runTask } = useBusyTask(FAILURE_MESSAGE)
 
   async function pickFile(): Promise<void> {
-    setIsPicking(true)
-    const file = await filePicker.pickFile(MIME_TYPES).finally(() => setIsPicking(false))
+    const file = await filePicker.pickFile(MIME_TYPES)
     if (file) onChoose(file)
   }
 
   return (
-    <Button
-      icon={FolderOpen}
-      label={label}
-      isBusy={isPicking}
-      onPress={() => runTask(pickFile, FAILURE_MESSAGE)}
-    />
+    <Button icon={FolderOpen} label={label} isBusy={isBusy} onPress={() => runTask(pickFile)} />
   )
 }

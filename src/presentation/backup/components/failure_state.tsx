@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import type { FailureText } from '../failure_texts'
 import { useAnnouncement } from '../use_announcement'
 
@@ -9,7 +9,7 @@ export function FailureState({ title, message }: FailureText): ReactElement {
   useAnnouncement(title)
   return (
     <EmptyState
-      artwork={<IconCircle icon={TriangleAlert} tone="warning" size={96} />}
+      artwork={<IconArtwork icon={TriangleAlert} tone="warning" />}
       title={title}
       message={message}
     />

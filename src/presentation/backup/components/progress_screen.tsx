@@ -6,7 +6,7 @@ import { useDisplayContext } from '@/hooks/use_display_context'
 import { Button } from '../../components/button'
 import { Card } from '../../components/card'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { Meter } from '../../components/meter'
 import { Screen } from '../../components/screen/screen'
 import { Column, Row } from '../../components/stack'
@@ -42,7 +42,7 @@ export function ProgressScreen({
       <Column justify="center" style={{ flexGrow: 1 }}>
         <Column>
           <EmptyState
-            artwork={<IconCircle icon={icon} tone="info" size={96} />}
+            artwork={<IconArtwork icon={icon} tone="info" />}
             title={title}
             message="Keep Tailkeep open until it's done."
           />

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react'
 import { useServices } from '@/hooks/app_context'
 import { useEditDenial } from '@/hooks/use_access'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { Notice } from '../../components/notice'
 import { Screen } from '../../components/screen/screen'
 import { StepList } from '../../components/step_list'
@@ -31,7 +31,7 @@ export function RestorePage({ navigation }: PageProps<'RestoreBackup'>): ReactEl
     return (
       <Screen title="Restore">
         <EmptyState
-          artwork={<IconCircle icon={Lock} tone="info" size={96} />}
+          artwork={<IconArtwork icon={Lock} tone="info" />}
           title="These records are read-only"
           message="You are no longer in this family. Go back to your own records to restore a backup."
           action={{ label: 'See options', onPress: () => navigation.navigate('Family') }}
@@ -48,7 +48,7 @@ export function RestorePage({ navigation }: PageProps<'RestoreBackup'>): ReactEl
           footer={<ChooseBackupButton label="Choose file" onChoose={startTask} />}
         >
           <EmptyState
-            artwork={<IconCircle icon={ArchiveRestore} tone="weight" size={96} />}
+            artwork={<IconArtwork icon={ArchiveRestore} tone="weight" />}
             title="Bring your records back"
             message="Nothing changes until you confirm."
           />

@@ -5,7 +5,7 @@ import { getVets } from '@/domain/vault/household'
 import { useVaultIndex } from '@/hooks/use_vault'
 import { Card } from '../../components/card'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { CloseButton } from '../../components/screen/header'
 import { Screen } from '../../components/screen/screen'
 import type { PageProps } from '../../navigation/routes'
@@ -27,7 +27,7 @@ export function EmergencyPage({ navigation, route }: PageProps<'Emergency'>): Re
           <VetCallList title="Your vets" vets={otherVets} />
           <Card>
             <EmptyState
-              artwork={<IconCircle icon={PhoneCall} tone="danger" size={72} />}
+              artwork={<IconArtwork icon={PhoneCall} tone="danger" />}
               title="No emergency vet yet"
               message="Add one, and SOS will call them in a single tap from any screen."
               action={{

@@ -1,12 +1,12 @@
 import { useCallback, type ReactElement } from 'react'
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import type { ExportJob } from '@/domain/export/export_job'
 import { EXPORT_TITLES } from '@/domain/export/export_request'
 import { usePorts, useServices } from '@/hooks/app_context'
 import { useAsyncValue } from '@/hooks/use_async_value'
-import { useTheme } from '@/hooks/use_theme'
 import { SPACING } from '@/theme/geometry'
 import { Notice } from '../../components/notice'
+import { Spinner } from '../../components/spinner'
 import { Column } from '../../components/stack'
 import { Touchable } from '../../components/touchable'
 
@@ -20,7 +20,6 @@ interface ReportViewProps {
 export function ReportView({ job, onPress }: ReportViewProps): ReactElement {
   const { HtmlView } = usePorts()
   const { exports } = useServices()
-  const { colors } = useTheme()
   const preview = useAsyncValue(useCallback(() => exports.renderPreview(job), [exports, job]))
 
   if (preview.status === 'loaded') {
@@ -40,7 +39,7 @@ export function ReportView({ job, onPress }: ReportViewProps): ReactElement {
   return (
     <Column isFlexible justify="center" style={{ padding: SPACING.lg }}>
       {preview.status === 'loading' ? (
-        <ActivityIndicator aria-label="Preparing the preview" color={colors.primary} />
+        <Spinner label="Preparing the preview" />
       ) : (
         <Notice
           tone="danger"

@@ -35,7 +35,8 @@ export function ExportPage({ navigation, route }: PageProps<'Export'>): ReactEle
           <RowContent
             title="Wallet card"
             subtitle="Vaccine dates at the front desk"
-            trailing={isLocked ? <Badge icon={Lock} tone="info" label="Plus" /> : <Chevron />}
+            trailing={isLocked && <Badge icon={Lock} tone="info" label="Plus" />}
+            accessory={<Chevron />}
           />
           <CardStatusNotice petId={petId} />
         </Card>
@@ -46,7 +47,7 @@ export function ExportPage({ navigation, route }: PageProps<'Export'>): ReactEle
             leading={<PageArtwork />}
             title="Boarding kit PDF"
             subtitle="What a kennel asks for, on one page"
-            trailing={<Chevron />}
+            accessory={<Chevron />}
           />
           {warnings.length > 0 && <Notice tone="warning" message={warnings.join('\n')} />}
         </Card>
@@ -57,7 +58,7 @@ export function ExportPage({ navigation, route }: PageProps<'Export'>): ReactEle
             leading={<IconCircle icon={PackageOpen} tone="document" size={PAGE_ARTWORK_WIDTH} />}
             title="Share pack"
             subtitle="For a sitter or a new clinic"
-            trailing={<Chevron />}
+            accessory={<Chevron />}
           />
         </Card>
       </Touchable>

@@ -91,7 +91,7 @@ function UnavailableState({ history: { pet } }: { history: PetHistory }): ReactE
     <EmptyState
       artwork={<BadgedAvatar pet={pet} badge={RECORD_ICONS.vaccine} />}
       title="No vaccines to show"
-      message="A wallet card needs at least one vaccine."
+      message="Add a vaccine first, and its dates will go on the card."
       action={isEditable ? addAction : undefined}
     />
   )

@@ -35,7 +35,7 @@ export function MedicationCard({
           }
           title={medication.name}
           subtitle={describeDosage(medication)}
-          trailing={<Chevron />}
+          accessory={<Chevron />}
         />
         {isActive && medication.instructions ? <Text>{medication.instructions}</Text> : null}
         <Divider />

@@ -38,7 +38,7 @@ export function MedicationsPage({ pet }: PetTabProps): ReactElement {
       }}
       empty={{
         badge: RECORD_ICONS.medication,
-        title: 'No medications',
+        title: 'No medications yet',
         message: 'Keep doses at hand, and get a reminder before a refill is due.',
       }}
     />

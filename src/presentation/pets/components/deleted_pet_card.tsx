@@ -1,15 +1,15 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Trash from 'lucide-react-native/icons/trash-2'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { formatCount } from '@/domain/common/text'
 import type { Pet } from '@/domain/pets/pet'
 import { useServices } from '@/hooks/app_context'
 import { Button } from '../../components/button'
 import { Card } from '../../components/card'
+import { DestructiveButton } from '../../components/destructive_button'
 import { useShowToast } from '../../components/feedback/toast'
 import { useRunTask } from '../../components/feedback/use_run_task'
 import { RowContent } from '../../components/list_row'
-import { ConfirmDialog } from '../../components/overlays/confirm_dialog'
 import { PetAvatar } from '../../components/pet_avatar'
 import { Row } from '../../components/stack'
 
@@ -17,17 +17,11 @@ export function DeletedPetCard({ pet }: { pet: Pet }): ReactElement {
   const { deletedPets } = useServices()
   const runTask = useRunTask()
   const showToast = useShowToast()
-  const [isConfirmingErase, setIsConfirmingErase] = useState(false)
   const remainingDays = deletedPets.getRemainingDays(pet)
 
   async function restorePet(): Promise<void> {
     await deletedPets.restorePet(pet)
     showToast(`${pet.name} is back`)
-  }
-
-  function erasePet(): Promise<void> {
-    setIsConfirmingErase(false)
-    return deletedPets.purgePet(pet)
   }
 
   return (
@@ -51,26 +45,21 @@ export function DeletedPetCard({ pet }: { pet: Pet }): ReactElement {
           onPress={() => runTask(restorePet)}
           style={{ flexGrow: 1 }}
         />
-        <Button
+        <DestructiveButton
           isCompact
-          variant="dangerText"
           label="Erase now"
           accessibilityLabel={`Erase ${pet.name} now`}
-          onPress={() => setIsConfirmingErase(true)}
+          dialog={{
+            icon: Trash,
+            title: `Erase ${pet.name}?`,
+            message: "All their records and documents will be erased. This can't be undone.",
+            confirmLabel: 'Erase',
+          }}
+          failureMessage="Couldn't erase everything. Please try again."
+          onConfirm={() => deletedPets.purgePet(pet)}
           style={{ flexGrow: 1 }}
         />
       </Row>
-      {isConfirmingErase && (
-        <ConfirmDialog
-          isDestructive
-          icon={Trash}
-          title={`Erase ${pet.name}?`}
-          message="All their records and documents will be erased. This can't be undone."
-          confirmLabel="Erase"
-          onConfirm={() => runTask(erasePet, "Couldn't erase everything. Please try again.")}
-          onCancel={() => setIsConfirmingErase(false)}
-        />
-      )}
     </Card>
   )
 }

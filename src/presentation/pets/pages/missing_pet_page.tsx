@@ -1,7 +1,7 @@
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import type { ReactElement } from 'react'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { Screen } from '../../components/screen/screen'
 import { useRootNavigation } from '../../navigation/routes'
 
@@ -11,7 +11,7 @@ export function MissingPetPage(): ReactElement {
   return (
     <Screen title="Pet">
       <EmptyState
-        artwork={<IconCircle icon={PawPrint} tone="info" size={96} />}
+        artwork={<IconArtwork icon={PawPrint} tone="info" />}
         title="This pet was deleted"
         message="You can bring them back from Recently deleted, in Settings."
         action={{

@@ -4,7 +4,7 @@ import { RETENTION_DAYS } from '@/domain/pets/deleted_pets'
 import { getDeletedPets } from '@/domain/vault/household'
 import { useVault } from '@/hooks/use_vault'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { Notice } from '../../components/notice'
 import { Screen } from '../../components/screen/screen'
 import { DeletedPetCard } from '../components/deleted_pet_card'
@@ -19,7 +19,7 @@ export function RecentlyDeletedPage(): ReactElement {
         <Notice message={RETENTION_MESSAGE} />
       ) : (
         <EmptyState
-          artwork={<IconCircle icon={Trash} tone="info" size={96} />}
+          artwork={<IconArtwork icon={Trash} tone="info" />}
           title="Nothing here"
           message={RETENTION_MESSAGE}
         />

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { Screen } from '../../components/screen/screen'
 import { EmergencyVetList } from '../../emergency/components/emergency_vet_list'
 
@@ -12,7 +12,7 @@ export function CrashPage({ onRetry }: { onRetry(): void }): ReactElement {
     <Screen footer={<Button label="Back to Pets" onPress={onRetry} />}>
       <StatusBar style="auto" />
       <EmptyState
-        artwork={<IconCircle icon={TriangleAlert} tone="warning" size={96} />}
+        artwork={<IconArtwork icon={TriangleAlert} tone="warning" />}
         title="Something went wrong"
         message="That screen couldn't be shown. Everything you saved is safe."
       />

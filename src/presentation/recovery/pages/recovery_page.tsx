@@ -8,7 +8,7 @@ import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
 import { useShowToast } from '../../components/feedback/toast'
 import { useRunTask } from '../../components/feedback/use_run_task'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { ConfirmDialog } from '../../components/overlays/confirm_dialog'
 import { Screen } from '../../components/screen/screen'
 import { EmergencyVetList } from '../../emergency/components/emergency_vet_list'
@@ -83,7 +83,7 @@ export function RecoveryPage({ failure }: { failure: LoadFailure }): ReactElemen
     <Screen footer={footer}>
       <StatusBar style="auto" />
       <EmptyState
-        artwork={<IconCircle icon={DatabaseBackup} tone="warning" size={96} />}
+        artwork={<IconArtwork icon={DatabaseBackup} tone="warning" />}
         {...FAILURE_TEXTS[failure.reason]}
       />
       <EmergencyVetList />

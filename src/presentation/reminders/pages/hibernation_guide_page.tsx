@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/app_context'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
 import { useRunTask } from '../../components/feedback/use_run_task'
-import { IconCircle } from '../../components/icon_circle'
+import { IconArtwork } from '../../components/icon_artwork'
 import { Screen } from '../../components/screen/screen'
 import { StepList } from '../../components/step_list'
 import { useOpenAppSettings } from '../../components/use_open_app_settings'
@@ -42,7 +42,7 @@ export function HibernationGuidePage({ navigation }: PageProps<'HibernationGuide
       }
     >
       <EmptyState
-        artwork={<IconCircle icon={MoonStar} tone="weight" size={96} />}
+        artwork={<IconArtwork icon={MoonStar} tone="weight" />}
         title="Don't let Android pause Tailkeep"
         message="A paused app can't send notifications, and a booster may be a year away."
       />

@@ -9,6 +9,7 @@ import { useReminderHistory } from '@/hooks/use_reminders'
 import { usePet } from '@/hooks/use_vault'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
+import { IconArtwork } from '../../components/icon_artwork'
 import { IconCircle } from '../../components/icon_circle'
 import { ListRow } from '../../components/list_row'
 import { CardList } from '../../components/screen/card_list'
@@ -24,7 +25,7 @@ export function ReminderHistoryPage(): ReactElement {
         renderItem={(reminder) => <HistoryRow reminder={reminder} />}
         emptyState={
           <EmptyState
-            artwork={<IconCircle icon={History} tone="info" size={96} />}
+            artwork={<IconArtwork icon={History} tone="info" />}
             title="No history yet"
             message="Reminders that are done or cancelled are listed here."
           />

@@ -11,8 +11,8 @@ import { useDisplayContext } from '@/hooks/use_display_context'
 import { AddButton } from '../../components/add_button'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
+import { IconArtwork } from '../../components/icon_artwork'
 import { IconButton } from '../../components/icon_button'
-import { IconCircle } from '../../components/icon_circle'
 import { CardList } from '../../components/screen/card_list'
 import { Screen } from '../../components/screen/screen'
 import { Row } from '../../components/stack'
@@ -95,7 +95,7 @@ export function RemindersPage(): ReactElement {
         )}
         emptyState={
           <EmptyState
-            artwork={<IconCircle icon={CalendarCheck} tone="medication" size={96} />}
+            artwork={<IconArtwork icon={CalendarCheck} tone="medication" />}
             title={selectedDate ? 'Nothing due that day' : 'No reminders'}
             message="Vaccines, refills and annual exams appear here by themselves."
             action={canAddReminder ? addAction : addPetAction}

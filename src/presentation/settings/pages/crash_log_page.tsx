@@ -11,6 +11,7 @@ import { Button } from '../../components/button'
 import { RowCard } from '../../components/card'
 import { EmptyState } from '../../components/empty_state'
 import { useRunTask } from '../../components/feedback/use_run_task'
+import { IconArtwork } from '../../components/icon_artwork'
 import { IconCircle } from '../../components/icon_circle'
 import { ListRow } from '../../components/list_row'
 import { Notice } from '../../components/notice'
@@ -26,7 +27,7 @@ export function CrashLogPage(): ReactElement {
     return (
       <Screen title="Crash log">
         <EmptyState
-          artwork={<IconCircle icon={CircleCheck} tone="medication" size={96} />}
+          artwork={<IconArtwork icon={CircleCheck} tone="medication" />}
           title="No problems recorded"
           message="If something goes wrong, a report will appear here for you to share."
         />

@@ -8,6 +8,7 @@ import Wallet from 'lucide-react-native/icons/wallet'
 import type { ReactElement } from 'react'
 import { RowCard } from '../../components/card'
 import { EmptyState } from '../../components/empty_state'
+import { IconArtwork } from '../../components/icon_artwork'
 import { IconCircle } from '../../components/icon_circle'
 import { ListRow } from '../../components/list_row'
 import { Screen } from '../../components/screen/screen'
@@ -30,7 +31,7 @@ const DATA_FLOWS = [
     icon: Wallet,
     tone: 'vaccine',
     title: 'You make a wallet card',
-    text: 'Our signing service gets only checksums of the card. It cannot read the card, and stores nothing.',
+    text: 'Our signing service gets only a fingerprint of the card. It cannot read the card, and stores nothing.',
   },
   {
     icon: ShoppingBag,
@@ -56,7 +57,7 @@ export function PrivacyPage(): ReactElement {
   return (
     <Screen title="Privacy">
       <EmptyState
-        artwork={<IconCircle icon={ShieldCheck} tone="medication" size={80} />}
+        artwork={<IconArtwork icon={ShieldCheck} tone="medication" />}
         title="Your records stay yours"
         message="We collect no data. There is no account, no advertising and no tracking, and nothing is ever sold."
       />

@@ -70,7 +70,7 @@ export function SettingsPage(): ReactElement {
           <ListRow
             leading={<IconCircle {...RECORD_ICONS.weight} />}
             title="Units"
-            trailing={<WeightUnitToggle />}
+            accessory={<WeightUnitToggle />}
           />
         </RowCard>
       </Section>

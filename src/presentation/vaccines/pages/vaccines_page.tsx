@@ -36,7 +36,7 @@ export function VaccinesPage({ pet }: PetTabProps): ReactElement {
       empty={{
         badge: RECORD_ICONS.vaccine,
         title: 'No vaccines yet',
-        message: "Add one and we'll remind you before it expires.",
+        message: "Add the latest dose and we'll remind you before it expires.",
       }}
     />
   )

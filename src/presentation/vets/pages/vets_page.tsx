@@ -8,6 +8,7 @@ import { useDisplayContext } from '@/hooks/use_display_context'
 import { useVault } from '@/hooks/use_vault'
 import { Button } from '../../components/button'
 import { EmptyState } from '../../components/empty_state'
+import { IconArtwork } from '../../components/icon_artwork'
 import { IconCircle } from '../../components/icon_circle'
 import { ListRow } from '../../components/list_row'
 import { RECORD_ICONS } from '../../components/record_icons'
@@ -51,7 +52,7 @@ export function VetsPage({ navigation }: PageProps<'Vets'>): ReactElement {
         )}
         emptyState={
           <EmptyState
-            artwork={<IconCircle {...RECORD_ICONS.visit} size={96} />}
+            artwork={<IconArtwork {...RECORD_ICONS.visit} />}
             title="No vets yet"
             message="Add your usual vet, and one to call in an emergency."
           />

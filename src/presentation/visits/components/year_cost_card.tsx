@@ -11,10 +11,11 @@ import { IconCircle } from '../../components/icon_circle'
 import { Column, Row } from '../../components/stack'
 import { Text } from '../../components/text'
 
+/** Totals the latest year that has a visit. `visits` must not be empty. */
 export function YearCostCard({ visits }: { visits: readonly Visit[] }): ReactElement {
   const { currencyCode } = usePorts().locale
-  const { today, locale } = useDisplayContext()
-  const year = today.slice(0, 4)
+  const { locale } = useDisplayContext()
+  const year = String(Math.max(...visits.map(({ date }) => Number(date.slice(0, 4)))))
   const yearVisits = visits.filter(({ date }) => date.startsWith(year))
   return (
     <Card accessible>
