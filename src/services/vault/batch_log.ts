@@ -19,7 +19,7 @@ export interface StoredBatch extends BatchContent {
 /** The append-only batches under one storage key prefix. Calls must not overlap. */
 export class BatchLog {
   /** The readable batches, in the order of writing. */
-  batches: StoredBatch[] = []
+  batches: readonly StoredBatch[] = []
   unreadableKeys: string[] = []
   /** Grows with every write. */
   lastSequence = 0
@@ -46,7 +46,8 @@ export class BatchLog {
     const json = serializeBatch(records, { isPendingSync })
     await this.storage.setItem(key, json)
     this.lastSequence += 1
-    this.batches.push({ key, records, isPendingSync, isSmall: json.length < SMALL_BATCH_LENGTH })
+    const isSmall = json.length < SMALL_BATCH_LENGTH
+    this.batches = [...this.batches, { key, records, isPendingSync, isSmall }]
   }
 
   /** Writes `outputs`, and only then removes `inputs`. */

@@ -4,36 +4,40 @@ import { compareRevisions, selectWinningRevisions } from '@/domain/vault/merge'
 import type { StoredRecord } from '@/domain/vault/vault_record'
 import type { BatchContent } from './batch_log'
 
+interface TableEntry {
+  record: StoredRecord
+  isPendingSync: boolean
+}
+
 /** The winning revision of every record, tombstones included, with its pending-sync marker. */
 export class RecordTable {
-  private readonly recordsById = new Map<string, StoredRecord>()
-  private readonly syncedIds = new Set<string>()
+  private readonly entriesById = new Map<string, TableEntry>()
 
   get recordCount(): number {
-    return this.recordsById.size
+    return this.entriesById.size
   }
 
   getRecord(id: string): StoredRecord | undefined {
-    return this.recordsById.get(id)
+    return this.entriesById.get(id)?.record
   }
 
   getAllRecords(): StoredRecord[] {
-    return Array.from(this.recordsById.values())
+    return Array.from(this.entriesById.values(), (entry) => entry.record)
   }
 
   isPendingSync(id: string): boolean {
-    return !this.syncedIds.has(id)
+    return this.entriesById.get(id)?.isPendingSync ?? false
   }
 
   /** Keeps each winning revision. For a revision that is already current, the later marker wins. */
-  applyBatch(records: readonly StoredRecord[], isPendingSync: boolean): void {
+  applyBatch({ records, isPendingSync }: BatchContent): void {
     for (const record of records) {
-      const current = this.recordsById.get(record.id)
-      const order = current ? compareRevisions(record, current) : 1
-      if (order < 0) continue
-      if (order > 0) this.recordsById.set(record.id, record)
-      if (isPendingSync) this.syncedIds.delete(record.id)
-      else this.syncedIds.add(record.id)
+      const entry = this.entriesById.get(record.id)
+      if (!entry || compareRevisions(record, entry.record) > 0) {
+        this.entriesById.set(record.id, { record, isPendingSync })
+      } else if (compareRevisions(record, entry.record) === 0) {
+        entry.isPendingSync = isPendingSync
+      }
     }
   }
 
@@ -51,9 +55,8 @@ export class RecordTable {
 
   *createBatches(ids: readonly string[]): Generator<BatchContent> {
     const currentRecords = ids.flatMap((id) => this.getRecord(id) ?? [])
-    for (const [isPendingSync, group] of groupBy(currentRecords, ({ id }) =>
-      this.isPendingSync(id),
-    )) {
+    const recordsByMarker = groupBy(currentRecords, ({ id }) => this.isPendingSync(id))
+    for (const [isPendingSync, group] of recordsByMarker) {
       for (const records of splitIntoBatches(group)) yield { records, isPendingSync }
     }
   }

@@ -25,6 +25,7 @@ export class StoredVault {
   readonly table = new RecordTable()
   private readonly keyPrefix: string
   private readonly snapshotPath: string
+  private readonly preservedSnapshotDirectory: string
   private readonly log: BatchLog
   private hasCompactionFailed = false
 
@@ -34,6 +35,7 @@ export class StoredVault {
   ) {
     this.keyPrefix = `vaults/${name}/`
     this.snapshotPath = `snapshots/${name}.json`
+    this.preservedSnapshotDirectory = `snapshots/${name}`
     this.log = new BatchLog(ports.storage, `${this.keyPrefix}batches/`)
   }
 
@@ -41,8 +43,7 @@ export class StoredVault {
   async load(): Promise<LoadFailure | undefined> {
     try {
       await this.log.read()
-      for (const batch of this.log.batches)
-        this.table.applyBatch(batch.records, batch.isPendingSync)
+      for (const batch of this.log.batches) this.table.applyBatch(batch)
       return await this.findDataLoss()
     } catch (error) {
       const reason = error instanceof NewerFormatError ? 'newerFormat' : 'storageError'
@@ -52,7 +53,7 @@ export class StoredVault {
 
   async writeBatch(records: readonly StoredRecord[], isPendingSync: boolean): Promise<void> {
     await this.log.append({ records, isPendingSync })
-    this.table.applyBatch(records, isPendingSync)
+    this.table.applyBatch({ records, isPendingSync })
   }
 
   /** Replaces `inputs` with the current revision of each record in them. */
@@ -102,7 +103,7 @@ export class StoredVault {
   async acknowledgeDataLoss(): Promise<void> {
     const { documentFiles, clock } = this.ports
     if (documentFiles.exists(this.snapshotPath)) {
-      const preservedPath = `snapshots/${this.name}.${clock.now()}.json`
+      const preservedPath = `${this.preservedSnapshotDirectory}/${clock.now()}.json`
       await documentFiles.importFile(documentFiles.getUri(this.snapshotPath), preservedPath)
     }
     await this.writeRecoveryState({ acknowledgedKeys: this.log.unreadableKeys, isRestoring: false })
@@ -110,9 +111,11 @@ export class StoredVault {
 
   /** Removes the snapshot first: an empty store beside a snapshot would be a failed load. */
   async erase(): Promise<void> {
-    await this.ports.documentFiles.removeFile(this.snapshotPath)
-    const keys = await this.ports.storage.getAllKeys()
-    await this.ports.storage.multiRemove(keys.filter((key) => key.startsWith(this.keyPrefix)))
+    const { documentFiles, storage } = this.ports
+    await documentFiles.removeFile(this.snapshotPath)
+    await documentFiles.removeDirectory(this.preservedSnapshotDirectory)
+    const keys = await storage.getAllKeys()
+    await storage.multiRemove(keys.filter((key) => key.startsWith(this.keyPrefix)))
   }
 
   private async findDataLoss(): Promise<LoadFailure | undefined> {
@@ -121,8 +124,9 @@ export class StoredVault {
     if (this.log.unreadableKeys.some((key) => !acknowledgedKeys.includes(key))) {
       return { reason: 'unreadableBatch', hasSnapshot }
     }
-    if (isRestoring || (hasSnapshot && this.log.batches.length === 0))
+    if (isRestoring || (hasSnapshot && this.log.batches.length === 0)) {
       return { reason: 'emptyStore', hasSnapshot }
+    }
     return undefined
   }
 
