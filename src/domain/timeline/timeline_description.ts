@@ -16,7 +16,7 @@ export interface EntryDescription {
 export function describeTimelineEntry(
   { record, isEnd, previousGrams }: TimelineEntry,
   index: VaultIndex,
-  { locale, weightUnit }: DisplayContext,
+  { today, locale, weightUnit }: DisplayContext,
 ): EntryDescription {
   switch (record.type) {
     case 'vaccine':
@@ -28,11 +28,13 @@ export function describeTimelineEntry(
       }
     case 'visit':
       return { title: record.reason, subtitle: describeVisit(record, index, locale) }
-    case 'medication':
+    case 'medication': {
+      const startVerb = record.startOn > today ? 'Starts' : 'Started'
       return {
-        title: `${isEnd ? 'Finished' : 'Started'} ${record.name}`,
+        title: `${isEnd ? 'Finished' : startVerb} ${record.name}`,
         subtitle: describeDosage(record),
       }
+    }
     case 'weight':
       return {
         title: formatWeight(record.grams, weightUnit, locale),
