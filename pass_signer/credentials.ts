@@ -16,16 +16,19 @@ export interface Credentials {
 /** Throws for credentials whose signatures Wallet would reject without an explanation. */
 export function parseCredentials(pems: CredentialPems): Credentials {
   const x509Certificate = new X509Certificate(pems.certificate)
-  if (!x509Certificate.checkPrivateKey(createPrivateKey(pems.privateKey)))
+  if (!x509Certificate.checkPrivateKey(createPrivateKey(pems.privateKey))) {
     throw new Error('privateKey does not belong to certificate')
-  if (!x509Certificate.verify(new X509Certificate(pems.wwdrCertificate).publicKey))
+  }
+  if (!x509Certificate.verify(new X509Certificate(pems.wwdrCertificate).publicKey)) {
     throw new Error('certificate was not issued by wwdrCertificate')
+  }
 
   const certificate = forge.pki.certificateFromPem(pems.certificate)
   const passTypeIdentifier = certificate.subject.getField({ type: USER_ID_OID })?.value
   const teamIdentifier = certificate.subject.getField('OU')?.value
-  if (!passTypeIdentifier || !teamIdentifier)
+  if (!passTypeIdentifier || !teamIdentifier) {
     throw new Error('certificate has no UID or OU; expected a Pass Type ID certificate')
+  }
 
   return {
     identity: { passTypeIdentifier, teamIdentifier },

@@ -38,13 +38,15 @@ export function createSignerServer({
     // Node reads no more of a body than its declared length.
     const contentLength = request.headers['content-length']
     if (contentLength === undefined) return { status: 411, body: 'Content-Length is required' }
-    if (Number(contentLength) > MAX_BODY_BYTES)
+    if (Number(contentLength) > MAX_BODY_BYTES) {
       return { status: 413, body: `Content-Length exceeds ${MAX_BODY_BYTES}` }
+    }
 
     const manifest = await readText(request)
     if (!isValidManifest(manifest)) return { status: 400, body: 'The body is not a pass manifest' }
-    if (getTime() > credentials.certificate.validity.notAfter.getTime())
+    if (getTime() > credentials.certificate.validity.notAfter.getTime()) {
       return { status: 503, body: 'The signing certificate has expired' }
+    }
 
     const headers = { 'Content-Type': 'application/pkcs7-signature' }
     return { status: 200, body: signManifest(manifest, credentials), headers }
@@ -52,8 +54,9 @@ export function createSignerServer({
 
   async function handleRequest(request: IncomingMessage): Promise<Reply> {
     if (request.method === 'POST') return handleSigningRequest(request)
-    if (request.method !== 'GET')
+    if (request.method !== 'GET') {
       return { status: 405, body: 'Expected GET or POST', headers: { Allow: 'GET, POST' } }
+    }
     const headers = { 'Content-Type': 'application/json' }
     return { status: 200, body: JSON.stringify(credentials.identity), headers }
   }

@@ -1,9 +1,9 @@
 import { chromium, type Browser } from '@playwright/test'
 import { readFileSync } from 'node:fs'
-import { AVATAR_BACKGROUNDS, type ToneColors } from '../src/theme/colors'
-import { createLogoSvg } from '../src/theme/logo'
-import { SPECIES_ARTWORK } from '../src/theme/species_artwork'
-import { WIDGET_PALETTES } from '../src/theme/widget_colors'
+import { AVATAR_BACKGROUNDS, type ToneColors } from '@/theme/colors'
+import { createLogoSvg } from '@/theme/logo'
+import { SPECIES_ARTWORK } from '@/theme/species_artwork'
+import { WIDGET_PALETTES } from '@/theme/widget_colors'
 import { getChromiumLaunchOptions } from './chromium'
 
 /** The largest artwork in an iOS widget is 64 points wide, at three pixels a point. */

@@ -99,13 +99,15 @@ export class FakePushGateway implements PushGateway {
     const id = getNotificationId(notification.reminderId, notification.slot)
     const timestamp = toTimestamp(notification.triggerAt)
     // Android drops a past trigger silently.
-    if (timestamp <= this.clock.now())
+    if (timestamp <= this.clock.now()) {
       throw new Error(`Notification ${id} has a past trigger, ${notification.triggerAt.date}`)
+    }
     this.pendingById.set(id, { ...notification, timestamp })
   }
 
   private removePending(reminderId: string): void {
-    for (const slot of NOTIFICATION_SLOTS)
+    for (const slot of NOTIFICATION_SLOTS) {
       this.pendingById.delete(getNotificationId(reminderId, slot))
+    }
   }
 }

@@ -11,8 +11,9 @@ export class FakePassSigner implements PassSigner {
   constructor(private readonly network: NetworkMonitor) {}
 
   async sign(vaccineCard: VaccineCard): Promise<Uint8Array> {
-    if (this.availability === 'unreachable' || !(await this.network.isOnline()))
+    if (this.availability === 'unreachable' || !(await this.network.isOnline())) {
       throw new SignerUnreachableError('Simulated connection failure')
+    }
     if (this.availability === 'refusing') throw new Error('Simulated refusal')
     return strToU8(JSON.stringify(vaccineCard))
   }

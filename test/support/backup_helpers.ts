@@ -18,8 +18,9 @@ export const HOUSEHOLD = {
 /** `files` maps the paths of vault files to their content. */
 export async function createPortsWithFiles({ files = {}, ...options } = {}) {
   const ports = await createSeededPorts(options)
-  for (const [path, content] of Object.entries(files))
+  for (const [path, content] of Object.entries(files)) {
     await ports.documentFiles.write(path, content)
+  }
   return ports
 }
 

@@ -3,8 +3,13 @@ import { groupBy } from '../common/collections'
 import { formatCount, joinDetails } from '../common/text'
 import type { Pet } from '../pets/pet'
 import { getFilePaths } from '../vault/vault_files'
-import { isLiveRecordOfType, type RecordType, type StoredRecord } from '../vault/vault_record'
-import { hasPetFields, isLive } from './restore_plan'
+import {
+  hasPetFields,
+  isLive,
+  isLiveRecordOfType,
+  type RecordType,
+  type StoredRecord,
+} from '../vault/vault_record'
 
 const NO_BREAK_SPACE = '\u00a0'
 

@@ -1,6 +1,5 @@
-import type { Pet } from '../pets/pet'
 import { compareRevisions } from '../vault/merge'
-import type { StoredRecord } from '../vault/vault_record'
+import { hasPetFields, isLive, type StoredRecord } from '../vault/vault_record'
 
 export interface RestoreOptions {
   /** Also brings back the records that were deleted after the backup was created. */
@@ -48,15 +47,6 @@ export function planRestore(
     }
   }
   return plan
-}
-
-export function isLive(record: StoredRecord | undefined): boolean {
-  return record !== undefined && record.deletedAt === undefined
-}
-
-/** True for a pet, also in Recently deleted; false once it has been purged. */
-export function hasPetFields(record: StoredRecord | undefined): record is Pet {
-  return record?.type === 'pet' && 'name' in record
 }
 
 /** Bringing back a Done that the user undid would silence a reminder that is still due. */

@@ -1,5 +1,6 @@
 import { toCalendarDate, type CalendarDate } from '../calendar/calendar_date'
 import type { Pet } from '../pets/pet'
+import { getFileExtension } from '../vault/vault_files'
 import type { Attachment } from './attachments'
 import { EXPORT_TITLES, type ExportKind } from './export_request'
 
@@ -22,18 +23,20 @@ export function getExportBaseName(pet: Pet, kind: ExportKind, today: CalendarDat
 /** Gives each included file a unique name, such as "2026-12-14 Blood panel - page 2.jpg". */
 export function nameAttachmentFiles(attachments: readonly Attachment[]): NamedFile[] {
   // Windows and macOS treat names that differ only in case as one file.
-  const lowercaseNames = new Set<string>()
-  return attachments
-    .filter(({ omission }) => !omission)
-    .flatMap((attachment) => {
-      for (let copyNumber = 1; ; copyNumber += 1) {
-        const files = nameFiles(attachment, copyNumber)
-        const names = files.map(({ fileName }) => fileName.toLowerCase())
-        if (names.some((name) => lowercaseNames.has(name))) continue
-        for (const name of names) lowercaseNames.add(name)
-        return files
-      }
-    })
+  const filesByLowercaseName = new Map<string, NamedFile>()
+
+  function hasNameCollision(files: readonly NamedFile[]): boolean {
+    return files.some(({ fileName }) => filesByLowercaseName.has(fileName.toLowerCase()))
+  }
+
+  for (const attachment of attachments.filter(({ omission }) => !omission)) {
+    let copyNumber = 1
+    while (hasNameCollision(nameFiles(attachment, copyNumber))) copyNumber += 1
+    for (const file of nameFiles(attachment, copyNumber)) {
+      filesByLowercaseName.set(file.fileName.toLowerCase(), file)
+    }
+  }
+  return [...filesByLowercaseName.values()]
 }
 
 function nameFiles({ document, filePaths }: Attachment, copyNumber: number): NamedFile[] {
@@ -42,8 +45,8 @@ function nameFiles({ document, filePaths }: Attachment, copyNumber: number): Nam
   const baseName = `${toCalendarDate(document.createdAt)} ${title}${copySuffix}`
   return filePaths.map((path, index) => {
     const pageSuffix = filePaths.length > 1 ? ` - page ${index + 1}` : ''
-    const extension = path.slice(path.lastIndexOf('.'))
-    return { documentId: document.id, path, fileName: baseName + pageSuffix + extension }
+    const fileName = `${baseName}${pageSuffix}.${getFileExtension(path)}`
+    return { documentId: document.id, path, fileName }
   })
 }
 

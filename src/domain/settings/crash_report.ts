@@ -15,8 +15,9 @@ export function toCrashReport(
   occurredAt: Timestamp,
   appVersion: string,
 ): CrashReport {
-  if (!(error instanceof Error))
+  if (!(error instanceof Error)) {
     return { occurredAt, appVersion, errorName: 'Error', stackFrames: [] }
+  }
 
   const lines = (error.stack ?? '').replace(error.message, '').split('\n')
   const stackFrames = lines.map((line) => line.trim()).filter((line) => line.startsWith('at '))

@@ -12,6 +12,10 @@ export function createVaultFilePath(fileId: string, extension: string): string {
   return `files/${fileId}.${extension}`
 }
 
+export function getFileExtension(path: string): string {
+  return path.slice(path.lastIndexOf('.') + 1)
+}
+
 export function isVaultFilePath(value: unknown): value is string {
   return typeof value === 'string' && FILE_PATH_PATTERN.test(value)
 }

@@ -1,5 +1,5 @@
 import { groupBy } from '../common/collections'
-import type { RecordOfType, RecordType, StoredRecord } from './vault_record'
+import { hasPetFields, type RecordOfType, type RecordType, type StoredRecord } from './vault_record'
 
 /**
  * Records by pet id, then by type, in no particular order. It is immutable, and an update keeps
@@ -61,5 +61,5 @@ function updateLists(
 }
 
 function hasContent(record: StoredRecord): boolean {
-  return record.deletedAt === undefined || (record.type === 'pet' && 'name' in record)
+  return record.deletedAt === undefined || hasPetFields(record)
 }

@@ -36,6 +36,15 @@ export interface StoredRecord extends RecordMetadata {
   petId?: string
 }
 
+export function isLive(record: StoredRecord | undefined): boolean {
+  return record !== undefined && record.deletedAt === undefined
+}
+
+/** True for a pet, also in Recently deleted; false once it has been purged. */
+export function hasPetFields(record: StoredRecord | undefined): record is Pet {
+  return record?.type === 'pet' && 'name' in record
+}
+
 export function isLiveRecordOfType<Type extends RecordType>(
   record: StoredRecord | undefined,
   type: Type,

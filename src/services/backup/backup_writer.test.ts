@@ -11,7 +11,7 @@ import {
 } from '../../../test/support/backup_helpers'
 import { buildPet } from '../../../test/support/builders'
 
-it('archives the records, their files and a manifest', async () => {
+it('writes the entries of the backup format', async () => {
   const archive = await createArchiveOf(HOUSEHOLD)
 
   expect(Object.keys(unzipSync(archive))).toEqual([

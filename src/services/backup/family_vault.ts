@@ -1,7 +1,7 @@
 import { replaceFilePaths } from '@/domain/family/pet_transfer'
 import { PERSONAL_VAULT } from '@/domain/settings/device_settings'
 import { getReferencedFilePaths } from '@/domain/sync/referenced_files'
-import { createVaultFilePath, getFilePaths } from '@/domain/vault/vault_files'
+import { createVaultFilePath, getFileExtension, getFilePaths } from '@/domain/vault/vault_files'
 import type { StoredRecord } from '@/domain/vault/vault_record'
 import type { Vault } from '../vault/vault'
 import type { BackupPorts } from './backup_ports'
@@ -33,8 +33,7 @@ export function renamePersonalFiles(
   const familyPaths = new Set(getReferencedFilePaths(vault.index))
   for (const path of revisions.flatMap(getFilePaths)) {
     if (familyPaths.has(path) || !documentFiles.exists(path)) continue
-    const extension = path.slice(path.lastIndexOf('.') + 1)
-    newPaths.set(path, createVaultFilePath(cryptography.createUuid(), extension))
+    newPaths.set(path, createVaultFilePath(cryptography.createUuid(), getFileExtension(path)))
   }
 
   function applyNewPaths(record: StoredRecord): StoredRecord {

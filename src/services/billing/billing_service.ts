@@ -19,8 +19,9 @@ export function createBillingService(
 ): BillingService {
   const refreshEntitlement = coalesceRuns(async () => {
     const entitlement = await billing.entitlement()
-    if (entitlement.tier === 'paid')
+    if (entitlement.tier === 'paid') {
       return settings.update({ entitlement, editablePetId: undefined })
+    }
     // Offline, the system's cache can lack a renewal that has happened.
     if (await network.isOnline()) await settings.update({ entitlement })
   })
@@ -35,10 +36,9 @@ export function createBillingService(
 
   /** Otherwise an older pet that arrives by sync, restore or undelete would take the free slot. */
   function reserveSlotForOnlyPet(): void {
+    if (!vault.isReady || getTier(vault.index, settings.getState()) === 'paid') return
     const [pet, secondPet] = getLivingPets(vault.index)
-    if (!pet || secondPet || !vault.isReady || getTier(vault.index, settings.getState()) === 'paid')
-      return
-    chooseEditablePet(pet.id).catch(reportError)
+    if (pet && !secondPet) chooseEditablePet(pet.id).catch(reportError)
   }
 
   return {

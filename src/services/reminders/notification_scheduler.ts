@@ -45,8 +45,9 @@ export class NotificationScheduler {
     }
     const leadTime = findLeadTime(reminder)
     const previousLeadTime = findLeadTime(previous)
-    if (!leadTime || !previousLeadTime || leadTime.date === previousLeadTime.date)
+    if (!leadTime || !previousLeadTime || leadTime.date === previousLeadTime.date) {
       return 'scheduled'
+    }
 
     const isStillPending = previousLeadTime.date >= getNextNotificationDate(this.clock.now())
     return isStillPending

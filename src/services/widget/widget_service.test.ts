@@ -141,7 +141,7 @@ describe('a failed write', () => {
     expect(widgetStore.getTitles()).toEqual(['Apoquel refill'])
   })
 
-  it('is retried after 1, 2 and 4 seconds', async () => {
+  it('is retried with a doubling delay', async () => {
     const { clock, widgetStore } = await launchWithFailingStore()
     const writeCounts = []
 

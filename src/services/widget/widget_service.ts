@@ -1,3 +1,4 @@
+import { getBackoffDelayMs } from '@/domain/common/backoff'
 import { createWidgetSnapshot } from '@/domain/widget/widget_snapshot'
 import type { Ports } from '@/ports/ports'
 import type { Unsubscribe } from '@/ports/unsubscribe'
@@ -5,8 +6,7 @@ import { combineSubscriptions, type BackgroundService } from '../common/backgrou
 import { coalesceRuns } from '../common/task_queue'
 import type { CoreServices } from '../core_services'
 
-const FIRST_RETRY_DELAY_MS = 1000
-const MAX_RETRY_DELAY_MS = 300_000
+const RETRY_BACKOFF = { firstDelayMs: 1000, maxDelayMs: 300_000 }
 
 export type WidgetService = BackgroundService
 
@@ -29,15 +29,10 @@ export function createWidgetService(
       failureCount = 0
     } catch (error) {
       if (failureCount === 0) reportError(error)
-      scheduleRetry()
+      failureCount += 1
+      cancelRetry = clock.setTimeout(writeSnapshot, getBackoffDelayMs(failureCount, RETRY_BACKOFF))
     }
   })
-
-  function scheduleRetry(): void {
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS)
-    failureCount += 1
-    cancelRetry = clock.setTimeout(writeSnapshot, delayMs)
-  }
 
   return {
     start() {
