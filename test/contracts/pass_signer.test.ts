@@ -74,14 +74,15 @@ describe('the requests to the signer', () => {
 
     await createPassFiles()
 
-    const options = { credentials: 'omit', signal: expect.any(AbortSignal) }
-    const headers = { 'Content-Type': 'application/json' }
+    const options = { credentials: 'omit', redirect: 'manual', signal: expect.any(AbortSignal) }
+    const headers = { 'Cache-Control': 'no-cache, no-store' }
+    const jsonHeaders = { ...headers, 'Content-Type': 'application/json' }
     const body = expect.stringMatching(
       /^\{("(pass\.json|(icon|logo|thumbnail)(@\dx)?\.png)":"[0-9a-f]{40}",?)+\}$/,
     )
     expect(fetchSpy.mock.calls).toEqual([
-      [server.url, { ...options, method: 'GET' }],
-      [server.url, { ...options, method: 'POST', headers, body }],
+      [server.url, { ...options, method: 'GET', headers }],
+      [server.url, { ...options, method: 'POST', headers: jsonHeaders, body }],
     ])
   })
 

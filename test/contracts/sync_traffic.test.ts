@@ -64,7 +64,7 @@ describe('a vault of 10,000 records on webdav-server', () => {
 
     const requests = await recordRequests(() => syncDevices(device))
 
-    const bodies = Buffer.concat(requests.flatMap(({ body }) => body ?? []))
+    const bodies = Buffer.concat(requests.map(({ body = '' }) => Buffer.from(body)))
     expect(bodies.toString()).toContain(NOTES)
     expect(bodies.length).toBeLessThan(5000)
   })

@@ -129,8 +129,11 @@ describe('a request', () => {
 })
 
 describe('a pull', () => {
-  it('does not take a malformed listing for an empty vault', async () => {
-    await startFixedServer(207, { body: '<html>Maintenance</html>' })
+  it.each([
+    ['another document', '<html>Maintenance</html>'],
+    ['truncated', '<multistatus><response><href>/records/</href></response>'],
+  ])('rejects a listing that is %s', async (_, body) => {
+    await startFixedServer(207, { body })
 
     await expect(openStore().pull()).rejects.toMatchObject({ problem: 'unreachable' })
   })

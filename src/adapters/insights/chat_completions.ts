@@ -1,7 +1,9 @@
+import { strFromU8 } from 'fflate'
 import * as yup from 'yup'
 import { InsightsError, type InsightsFailure } from '@/domain/insights/insight'
 import type { Clock } from '@/ports/device/clock'
 import type { InsightsConnection } from '@/ports/insights/insights_ports'
+import { fetchWithTimeout, HttpTimeoutError } from '../http/fetch_with_timeout'
 
 export interface ChatMessage {
   role: 'system' | 'user'
@@ -34,31 +36,19 @@ export async function requestChatCompletion(
   messages: readonly ChatMessage[],
   { clock, signal }: { clock: Clock; signal?: AbortSignal },
 ): Promise<string> {
-  const timeout = new AbortController()
-  const cancelTimeout = clock.setTimeout(() => timeout.abort(), TIMEOUT_MS)
-  try {
-    const response = await fetch(address, {
-      method: 'POST',
-      headers: {
-        'Content-Type': 'application/json',
-        ...(key && { Authorization: `Bearer ${key}` }),
-      },
-      // Some compatible servers reject `temperature`, `max_tokens` or `response_format`.
-      body: JSON.stringify({ model, messages }),
-      credentials: 'omit',
-      // A redirect would take the payload to an address that the user has not approved.
-      redirect: 'manual',
-      signal: signal ? AbortSignal.any([signal, timeout.signal]) : timeout.signal,
-    })
-    const body = await response.text()
-    if (!response.ok) throw new InsightsError(FAILURES_BY_STATUS[response.status] ?? 'refused')
-    return readContent(body)
-  } catch (error) {
-    if (error instanceof InsightsError) throw error
-    throw new InsightsError(timeout.signal.aborted ? 'timeout' : 'unreachable')
-  } finally {
-    cancelTimeout()
+  const request = {
+    method: 'POST',
+    url: address,
+    headers: { 'Content-Type': 'application/json', ...(key && { Authorization: `Bearer ${key}` }) },
+    // Some compatible servers reject `temperature`, `max_tokens` or `response_format`.
+    body: JSON.stringify({ model, messages }),
   }
+  const options = { clock, timeoutMs: TIMEOUT_MS, signal }
+  const { isOk, status, body } = await fetchWithTimeout(request, options).catch((error) => {
+    throw new InsightsError(error instanceof HttpTimeoutError ? 'timeout' : 'unreachable')
+  })
+  if (!isOk) throw new InsightsError(FAILURES_BY_STATUS[status] ?? 'refused')
+  return readContent(strFromU8(body))
 }
 
 function readContent(body: string): string {

@@ -16,7 +16,7 @@ afterEach(() => restorers.forEach((restoreProperty) => restoreProperty()))
 // LangChain uses each of these on some code path, and Node would hide an upgrade that reaches one.
 it('generates insights without the web APIs that React Native lacks', async () => {
   const insights = [{ text: 'The weight fell by 7%.', basis: [0] }]
-  const response = { ok: true, text: async () => toCompletion(JSON.stringify({ insights })) }
+  const response = new Response(toCompletion(JSON.stringify({ insights })))
   replaceProperty(globalThis, 'fetch', async () => response)
   replaceProperty(globalThis, 'crypto', undefined)
   replaceProperty(globalThis, 'navigator', { product: 'ReactNative', userAgent: undefined })

@@ -3,6 +3,7 @@ import type { Credentials } from '@/domain/sync/cloud_account'
 import { SyncError, type SyncProblem } from '@/domain/sync/sync_error'
 import type { Clock } from '@/ports/device/clock'
 import type { SessionOptions } from '@/ports/sync/sync_ports'
+import { fetchWithTimeout, type HttpRequest, type HttpResponse } from '../http/fetch_with_timeout'
 
 export const BASE_TIMEOUT_MS = 30_000
 /** A transfer slower than 20 kB a second times out. */
@@ -19,57 +20,22 @@ const PROBLEMS_BY_STATUS: Record<number, SyncProblem> = {
   507: 'storageFull',
 }
 
-interface HttpRequest {
-  method: string
-  url: string
-  headers?: Record<string, string>
-  body?: Uint8Array
-  /** The expected size of the response in bytes. */
-  responseSize?: number
-}
-
-export interface HttpResponse {
-  method: string
-  status: number
-  isOk: boolean
-  body: Uint8Array
-}
-
-export type SendRequest = (request: HttpRequest) => Promise<HttpResponse>
+/** `responseSize` is the expected size of the response in bytes, which extends the timeout. */
+export type SendRequest = (request: HttpRequest, responseSize?: number) => Promise<HttpResponse>
 
 export function createHttpClient(
   clock: Clock,
   { getCredentials, signal }: SessionOptions,
 ): SendRequest {
-  return async ({ method, url, headers, body, responseSize = 0 }) => {
+  return async (request, responseSize = 0) => {
     const authorization = formatAuthorization(await getCredentials())
-    const controller = new AbortController()
-    const abortRequest = (): void => controller.abort()
-    const timeoutMs = BASE_TIMEOUT_MS + ((body?.length ?? 0) + responseSize) / MIN_BYTES_PER_MS
-    const cancelTimeout = clock.setTimeout(abortRequest, timeoutMs)
-    signal?.addEventListener('abort', abortRequest)
-    if (signal?.aborted) abortRequest()
+    const headers = { ...request.headers, Authorization: authorization }
+    const transferSize = (request.body?.length ?? 0) + responseSize
+    const timeoutMs = BASE_TIMEOUT_MS + transferSize / MIN_BYTES_PER_MS
     try {
-      const response = await fetch(url, {
-        method,
-        headers: {
-          ...headers,
-          Authorization: authorization,
-          'Cache-Control': 'no-cache, no-store',
-        },
-        body: body as Uint8Array<ArrayBuffer> | undefined,
-        // A session cookie would outlive a revoked password, and a redirect could leave HTTPS.
-        credentials: 'omit',
-        redirect: 'manual',
-        signal: controller.signal,
-      })
-      const responseBody = new Uint8Array(await response.arrayBuffer())
-      return { method, status: response.status, isOk: response.ok, body: responseBody }
+      return await fetchWithTimeout({ ...request, headers }, { clock, timeoutMs, signal })
     } catch (cause) {
-      throw new SyncError('unreachable', `${method} got no complete response`, { cause })
-    } finally {
-      cancelTimeout()
-      signal?.removeEventListener('abort', abortRequest)
+      throw new SyncError('unreachable', `${request.method} got no complete response`, { cause })
     }
   }
 }

@@ -1,5 +1,6 @@
-import { strFromU8, strToU8 } from 'fflate'
-import { assertServerAvailable, type HttpResponse, type SendRequest } from './http_client'
+import { strFromU8 } from 'fflate'
+import type { HttpResponse } from '../http/fetch_with_timeout'
+import { assertServerAvailable, type SendRequest } from './http_client'
 
 interface OcsRequest {
   method: 'GET' | 'POST' | 'DELETE'
@@ -22,7 +23,7 @@ export async function sendOcsRequest<Data>(
       Accept: 'application/json',
       ...(isPost && { 'Content-Type': 'application/x-www-form-urlencoded' }),
     },
-    body: isPost ? strToU8(new URLSearchParams(parameters).toString()) : undefined,
+    body: isPost ? new URLSearchParams(parameters).toString() : undefined,
   })
   assertServerAvailable(response)
   try {

@@ -1,8 +1,9 @@
 import { XMLParser } from 'fast-xml-parser'
-import { strFromU8, strToU8 } from 'fflate'
+import { strFromU8 } from 'fflate'
 import { SyncError } from '@/domain/sync/sync_error'
+import type { HttpResponse } from '../http/fetch_with_timeout'
 import type { CloudDrive, DriveEntry } from './cloud_drive'
-import { toSyncError, type HttpResponse, type SendRequest } from './http_client'
+import { toSyncError, type SendRequest } from './http_client'
 
 export const MULTI_STATUS = 207
 const NOT_FOUND = 404
@@ -12,6 +13,8 @@ const LOCKED = 423
 const PROPFIND_BODY =
   '<?xml version="1.0" encoding="utf-8"?>' +
   '<d:propfind xmlns:d="DAV:"><d:prop><d:resourcetype/><d:getcontentlength/></d:prop></d:propfind>'
+
+const MULTI_STATUS_END_TAG = /<\/(\w+:)?multistatus\s*>/
 
 interface DavResponse {
   href: string
@@ -31,7 +34,7 @@ export function createWebDavDrive(sendRequest: SendRequest, filesUrl: string): C
     },
 
     async readFile(path, responseSize) {
-      const response = await sendRequest({ method: 'GET', url: getUrl(path), responseSize })
+      const response = await sendRequest({ method: 'GET', url: getUrl(path) }, responseSize)
       if (response.status === NOT_FOUND) return undefined
       // Nextcloud locks a file during its upload, where other servers return the part they have.
       if (response.status === LOCKED) return new Uint8Array()
@@ -67,11 +70,15 @@ export function sendPropfind(
     // Apache redirects a directory URL that lacks the trailing slash.
     url: `${directoryUrl}/`,
     headers: { Depth: String(depth), 'Content-Type': 'application/xml; charset=utf-8' },
-    body: strToU8(PROPFIND_BODY),
+    body: PROPFIND_BODY,
   })
 }
 
 function parseFileEntries(xml: string): DriveEntry[] {
+  // The parser would read a truncated document as a shorter listing.
+  if (!MULTI_STATUS_END_TAG.test(xml)) {
+    throw new SyncError('unreachable', 'PROPFIND returned no complete multistatus document')
+  }
   const parser = new XMLParser({
     removeNSPrefix: true,
     parseTagValue: false,
@@ -81,7 +88,7 @@ function parseFileEntries(xml: string): DriveEntry[] {
     const responses: DavResponse[] = parser.parse(xml).multistatus.response
     return responses.flatMap((response) => toFileEntry(response) ?? [])
   } catch (cause) {
-    throw new SyncError('unreachable', 'PROPFIND returned no multistatus document', { cause })
+    throw new SyncError('unreachable', 'PROPFIND returned a malformed document', { cause })
   }
 }
 

@@ -3,6 +3,7 @@ import * as yup from 'yup'
 import { SignerUnreachableError } from '@/domain/wallet/card_status'
 import type { PassIdentity } from '@/domain/wallet/pass_definition'
 import type { Clock } from '@/ports/device/clock'
+import { fetchWithTimeout, type HttpRequest } from '../http/fetch_with_timeout'
 
 const TIMEOUT_MS = 20_000
 
@@ -19,31 +20,22 @@ interface SignerClient {
 }
 
 export function createSignerClient(url: string, clock: Clock): SignerClient {
-  async function sendRequest(init: RequestInit): Promise<{ status: number; body: Uint8Array }> {
-    const controller = new AbortController()
-    const cancelTimeout = clock.setTimeout(() => controller.abort(), TIMEOUT_MS)
-    try {
-      const response = await fetch(url, { ...init, credentials: 'omit', signal: controller.signal })
-      return { status: response.status, body: new Uint8Array(await response.arrayBuffer()) }
-    } catch (cause) {
-      throw new SignerUnreachableError(`${init.method} ${url} got no response`, { cause })
-    } finally {
-      cancelTimeout()
-    }
-  }
-
-  async function fetchBody(init: RequestInit): Promise<Uint8Array> {
-    const { status, body } = await sendRequest(init)
-    if (status !== 200) throw new Error(`${init.method} ${url} returned ${status}; expected 200`)
+  async function fetchBody(request: HttpRequest): Promise<Uint8Array> {
+    const options = { clock, timeoutMs: TIMEOUT_MS }
+    const { method, status, body } = await fetchWithTimeout(request, options).catch((cause) => {
+      throw new SignerUnreachableError(`${request.method} ${url} got no response`, { cause })
+    })
+    if (status !== 200) throw new Error(`${method} ${url} returned ${status}; expected 200`)
     return body
   }
 
   return {
     fetchIdentity: async () =>
-      identitySchema.validate(JSON.parse(strFromU8(await fetchBody({ method: 'GET' })))),
+      identitySchema.validate(JSON.parse(strFromU8(await fetchBody({ method: 'GET', url })))),
     fetchSignature: (manifest) =>
       fetchBody({
         method: 'POST',
+        url,
         headers: { 'Content-Type': 'application/json' },
         body: manifest,
       }),
