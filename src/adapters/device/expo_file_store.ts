@@ -1,4 +1,4 @@
-import { Directory, File } from 'expo-file-system'
+import { Directory, File, FileMode } from 'expo-file-system'
 import type { FileStore } from '@/ports/device/file_store'
 
 export function createExpoFileStore(root: Directory): FileStore {
@@ -24,7 +24,8 @@ export function createExpoFileStore(root: Directory): FileStore {
       // `File.write` is not atomic.
       const temporaryFile = createEmptyFile(`${path}.tmp`)
       temporaryFile.write(content)
-      await temporaryFile.move(getFile(path), { overwrite: true })
+      // During an asynchronous move, a second write to `path` could replace `temporaryFile`.
+      temporaryFile.moveSync(getFile(path), { overwrite: true })
     },
 
     async importFile(sourceUri, path) {
@@ -44,7 +45,7 @@ export function createExpoFileStore(root: Directory): FileStore {
     },
 
     openReader(path) {
-      const handle = getFile(path).open()
+      const handle = getFile(path).open(FileMode.ReadOnly)
       return {
         read(offset, length) {
           handle.offset = offset
