@@ -1,6 +1,7 @@
 import { AppState, type AppStateStatus } from 'react-native'
 import type { AppLifecycle } from '@/ports/device/app_lifecycle'
 import type { Unsubscribe } from '@/ports/unsubscribe'
+import { refreshTimeZone } from './hermes_time_zone'
 
 function subscribeToStatus(expectedStatus: AppStateStatus, listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', (status) => {
@@ -10,6 +11,10 @@ function subscribeToStatus(expectedStatus: AppStateStatus, listener: () => void)
 }
 
 export const appStateLifecycle: AppLifecycle = {
-  onForeground: (listener) => subscribeToStatus('active', listener),
+  onForeground: (listener) =>
+    subscribeToStatus('active', () => {
+      refreshTimeZone()
+      listener()
+    }),
   onBackground: (listener) => subscribeToStatus('background', listener),
 }
