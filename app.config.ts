@@ -21,6 +21,7 @@ const BUILD_NUMBER = version.split('.').reduce((number, part) => number * 1000 +
 const CAMERA_USAGE = 'Tailkeep uses the camera to photograph your pet and their vet documents.'
 const PHOTOS_USAGE =
   'Tailkeep opens the photos that you choose of your pet and their vet documents.'
+const SAVE_PHOTO_USAGE = 'Tailkeep saves a document to your photos when you choose Save Image.'
 const LOCAL_NETWORK_USAGE =
   'Tailkeep connects to your own cloud or AI service when it is on your home network.'
 
@@ -61,7 +62,10 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
       bundleIdentifier: applicationId,
       buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
-      infoPlist: { NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE },
+      infoPlist: {
+        NSLocalNetworkUsageDescription: LOCAL_NETWORK_USAGE,
+        NSPhotoLibraryAddUsageDescription: SAVE_PHOTO_USAGE,
+      },
       privacyManifests: {
         NSPrivacyTracking: false,
         NSPrivacyCollectedDataTypes: [],
@@ -84,16 +88,16 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
         monochromeImage: './assets/adaptive_icon.png',
         backgroundColor: LIGHT_THEME.colors.bar,
       },
-      blockedPermissions: [
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.RECORD_AUDIO',
-        'android.permission.READ_EXTERNAL_STORAGE',
-      ],
     },
     plugins: [
       // Mods run in reverse order, so this one must be first to see what the others add.
       './plugins/with_local_notifications_only',
+      './plugins/with_minimal_permissions',
       './plugins/with_vault_storage',
+      './plugins/with_single_use_launch_url',
+      './plugins/with_android_accent_color',
+      // The dev server's link must open the development build, not a variant installed beside it.
+      ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
       [
         'expo-notifications',
         { icon: './assets/notification_icon.png', color: LIGHT_THEME.colors.primary },
@@ -116,7 +120,8 @@ export function createAppConfig(variantName: keyof typeof VARIANTS): ExpoConfig 
           microphonePermission: false,
         },
       ],
-      'expo-localization',
+      // The text is English, and a mirrored layout would reverse the chart's date labels.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-camera',
         {

@@ -3,7 +3,8 @@ import 'tsx/cjs'
 import { createAppConfig } from '../app.config'
 
 // The native project is built from the repository root; this config only serves the dev entry.
-const { name, slug, version, scheme, userInterfaceStyle, extra } = createAppConfig('development')
+const { name, slug, version, scheme, userInterfaceStyle, ios, android, extra } =
+  createAppConfig('development')
 
 const config: ExpoConfig = {
   name,
@@ -13,6 +14,9 @@ const config: ExpoConfig = {
   userInterfaceStyle,
   extra,
   platforms: ['ios', 'android', 'web'],
+  // Expo CLI opens the installed development build by these identifiers.
+  ios: { bundleIdentifier: ios?.bundleIdentifier },
+  android: { package: android?.package },
   web: { favicon: '../assets/icon.png' },
 }
 

@@ -1,5 +1,6 @@
 import plist from '@expo/plist'
 import { XMLParser } from 'fast-xml-parser'
+import { execFileSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
 
 export const PLATFORMS = ['ios', 'android']
@@ -34,4 +35,20 @@ export function readExportMetadata(platform) {
 /** Returns the path of each bundled module, from the repository root and with a leading slash. */
 export function readBundledModules(platform) {
   return JSON.parse(readText(`dist/${readExportMetadata(platform).bundle}.map`)).sources
+}
+
+function runExpoTool(toolName, commandArguments, variables) {
+  const allArguments = [require.resolve(`expo/bin/${toolName}`), ...commandArguments, '--json']
+  const options = { env: { ...process.env, ...variables } }
+  return JSON.parse(execFileSync(process.execPath, allArguments, options))
+}
+
+/** Returns the app config as prebuild would resolve it under the environment `variables`. */
+export function introspectConfig(variables) {
+  return runExpoTool('cli', ['config', '--type', 'introspect'], variables)
+}
+
+/** `platform` is 'apple' or 'android'. */
+export function listAutolinkedModules(platform) {
+  return runExpoTool('autolinking', ['resolve', '--platform', platform]).modules
 }

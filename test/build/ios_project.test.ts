@@ -9,6 +9,7 @@ it('has a usage string of its own for exactly the permissions in use', () => {
   expect(Object.fromEntries(usageEntries)).toEqual({
     NSCameraUsageDescription: expect.stringMatching(/^Tailkeep /),
     NSLocalNetworkUsageDescription: expect.stringMatching(/^Tailkeep /),
+    NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Tailkeep /),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Tailkeep /),
   })
 })
