@@ -1,11 +1,14 @@
 import { registerRootComponent } from 'expo'
-import { createElement } from 'react'
-import { readBuildConfig } from '@/adapters/build_config'
+import { createElement, useState, type ReactElement } from 'react'
 import { createProductionPorts } from '@/adapters/production_ports'
 import { registerAndroidWidgetTask } from '@/adapters/widget/android_widget_task'
 import { App } from '@/app/app'
 
-const ports = createProductionPorts()
+/** Android also runs this file to update the widget, so the ports are created only on mount. */
+function Root(): ReactElement {
+  const [ports] = useState(() => createProductionPorts())
+  return createElement(App, { ports })
+}
 
-registerAndroidWidgetTask(ports, readBuildConfig().scheme)
-registerRootComponent(() => createElement(App, { ports }))
+registerAndroidWidgetTask()
+registerRootComponent(Root)

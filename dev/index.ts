@@ -1,9 +1,6 @@
 import { registerRootComponent } from 'expo'
 import { createElement, lazy, Suspense } from 'react'
-import { readBuildConfig } from '@/adapters/build_config'
-import { asyncKeyValueStorage } from '@/adapters/device/async_key_value_storage'
-import { readDeviceLocale } from '@/adapters/device/device_locale'
-import { systemClock } from '@/adapters/device/system_clock'
+import { Text } from 'react-native'
 import { registerAndroidWidgetTask } from '@/adapters/widget/android_widget_task'
 import type { Ports } from '@/ports/ports'
 import type { StandIns } from './panel/dev_controls'
@@ -26,8 +23,11 @@ const DevRoot = lazy(async () => {
   return { default: await createDevApp(standIns) }
 })
 
-registerAndroidWidgetTask(
-  { clock: systemClock, locale: readDeviceLocale(), storage: asyncKeyValueStorage },
-  readBuildConfig().scheme,
+const fallback = createElement(
+  Text,
+  { style: { margin: 'auto', padding: 24, textAlign: 'center' } },
+  'Building the app. The first start takes about a minute.',
 )
-registerRootComponent(() => createElement(Suspense, null, createElement(DevRoot)))
+
+registerAndroidWidgetTask()
+registerRootComponent(() => createElement(Suspense, { fallback }, createElement(DevRoot)))

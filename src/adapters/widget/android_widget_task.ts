@@ -13,6 +13,10 @@ import {
 } from '@/domain/widget/widget_snapshot'
 import type { DevicePorts } from '@/ports/device/device_ports'
 import { renderAndroidWidget } from '@/widgets/android/android_layout'
+import { readBuildConfig } from '../build_config'
+import { asyncKeyValueStorage } from '../device/async_key_value_storage'
+import { readDeviceLocale } from '../device/device_locale'
+import { systemClock } from '../device/system_clock'
 
 export const SNAPSHOT_KEY = 'device/widget-snapshot'
 
@@ -32,7 +36,14 @@ export function renderSnapshot(
  * Lets Android draw the widget without the app: when it is added, resized or due for its periodic
  * update. An entry point must call this synchronously, because the task starts right after it.
  */
-export function registerAndroidWidgetTask(ports: TaskPorts, scheme: string): void {
+export function registerAndroidWidgetTask(
+  ports: TaskPorts = {
+    clock: systemClock,
+    locale: readDeviceLocale(),
+    storage: asyncKeyValueStorage,
+  },
+  scheme: string = readBuildConfig().scheme,
+): void {
   if (Platform.OS !== 'android') return
   registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
     const snapshot = await ports.storage

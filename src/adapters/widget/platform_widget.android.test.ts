@@ -8,6 +8,7 @@ import { buildSnapshotDueOn, FULL_SNAPSHOT } from '../../../test/support/widget_
 import { registerAndroidWidgetTask, SNAPSHOT_KEY } from './android_widget_task'
 import { createWidgetAdapters } from './widget_adapters'
 
+jest.mock('@react-native-async-storage/async-storage', () => ({}))
 jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({ AndroidWidget: {} }))
 
 const SCHEME = 'tailkeep-preview'
