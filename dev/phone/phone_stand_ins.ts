@@ -25,6 +25,12 @@ export async function createPhoneStandIns(): Promise<StandIns<Ports>> {
       ...sync.ports,
       ...insights.ports,
     },
-    ...collectControls([clock, billing, wallet, sync, insights]),
+    ...collectControls({
+      Clock: clock,
+      Store: billing,
+      Wallet: wallet,
+      'Cloud and family': sync,
+      'AI service': insights,
+    }),
   }
 }
