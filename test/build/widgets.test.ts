@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs'
+import metroConfig from '../../metro.config'
 import {
   readAndroidManifest,
   readBundledModules,
@@ -87,6 +88,12 @@ describe('Android', () => {
 
   it('bundles the headless task', () => {
     expect(findBundledModules('android', /android_widget_task/)).toHaveLength(1)
+  })
+
+  it('inlines requires, so that the headless task evaluates no screen', async () => {
+    const { transform } = await metroConfig.transformer.getTransformOptions()
+
+    expect(transform.inlineRequires).toBe(true)
   })
 
   it('bundles nothing of @expo/ui or expo-widgets, which throw on import', () => {
