@@ -21,6 +21,18 @@ export function createFamilyActions(
     return { ...draft, updatedAt: clock.now(), revisionId: cryptography.createUuid() }
   }
 
+  function createRobinsPet(): StoredRecord {
+    return stampDraft({
+      id: 'juniper',
+      type: 'pet',
+      name: 'Juniper',
+      species: 'cat',
+      breed: 'Maine Coon',
+      avatarColor: 'rose',
+      createdAt: clock.now(),
+    })
+  }
+
   async function acceptInvite(): Promise<void> {
     const { account, listReceivedShares, openStore } = await signIn('sam')
     const [share] = await listReceivedShares()
@@ -34,17 +46,15 @@ export function createFamilyActions(
     await store.createVault('robin-vault')
     await store.push([
       stampDraft({ ...createMember(account, 'owner', clock.now()), tier: 'paid' }),
-      stampDraft({
-        id: 'juniper',
-        type: 'pet',
-        name: 'Juniper',
-        species: 'cat',
-        breed: 'Maine Coon',
-        avatarColor: 'rose',
-        createdAt: clock.now(),
-      }),
+      createRobinsPet(),
     ])
     await store.invite('jordan@example.com')
+  }
+
+  async function deletePet(): Promise<void> {
+    const { account, openStore } = await signIn('robin')
+    const tombstone = { ...createRobinsPet(), deletedAt: clock.now() }
+    await openStore(getOwnVaultPath(account)).push([tombstone])
   }
 
   async function removeMembers(): Promise<void> {
@@ -56,6 +66,7 @@ export function createFamilyActions(
   return [
     { label: 'Sam accepts your invite', run: acceptInvite },
     { label: 'Robin invites you', run: sendInvite },
+    { label: 'Robin deletes Juniper', run: deletePet },
     { label: 'Robin removes you', run: removeMembers },
   ]
 }
