@@ -22,8 +22,8 @@ const buildVaccineScan = (fields) => ({ vaccines: [buildParsedVaccine(fields)] }
 const buildMedicationScan = (fields) => ({ medications: [buildParsedMedication(fields)] })
 const dueOnlyScan = buildVaccineScan({ givenOn: buildField() })
 
-function findMatch(scan, storedRecord) {
-  const context = buildReviewContext({ records: [storedRecord] })
+function findMatch(scan, ...records) {
+  const context = buildReviewContext({ records })
   return findStoredMatch(createReview(buildParsedScan(scan), context).items[0], 'biscuit', context)
 }
 
@@ -65,9 +65,26 @@ describe('findStoredMatch', () => {
     expect(findMatch(scan, storedRecord)).toBe('duplicate')
   })
 
+  it('reports a combination that is stored as separate doses as a duplicate', () => {
+    const scan = buildVaccineScan({ name: buildField('C5') })
+    const doses = [buildVaccine({ name: 'DHPP' }), buildVaccine({ name: 'Bordetella' })]
+
+    expect(findMatch(scan, ...doses)).toBe('duplicate')
+  })
+
   it.each([
     ['a dose that adds an expiry', buildVaccineScan(), buildVaccine({ expiresOn: undefined })],
     ['a second invoice of one day', { visit: buildParsedVisit() }, buildVisit({ costCents: 900 })],
+    [
+      'a combination that is stored in part',
+      buildVaccineScan({ name: buildField('C5') }),
+      buildVaccine({ name: 'C3' }),
+    ],
+    [
+      'a medication that is stored with its strength',
+      buildMedicationScan(),
+      buildMedication({ name: 'Apoquel (oclacitinib) 5.4 mg' }),
+    ],
     [
       'a new refill date',
       buildMedicationScan({ refillOn: buildField('2027-02-01') }),
@@ -80,11 +97,6 @@ describe('findStoredMatch', () => {
   it.each([
     ['a booster', buildVaccineScan(), buildVaccine({ givenOn: '2025-06-15' })],
     ["another pet's dose", buildVaccineScan(), buildVaccine({ petId: 'moss' })],
-    [
-      'a combination that is stored in part',
-      buildVaccineScan({ name: buildField('C5') }),
-      buildVaccine({ name: 'C3' }),
-    ],
     [
       'a new course of a finished medication',
       buildMedicationScan(),

@@ -7,13 +7,7 @@ import { getPetRecords } from '../../vault/vault_index'
 import { parseCostCents } from '../../visits/cost'
 import { parseWeightGrams } from '../../weight/weight_input'
 import type { FieldName } from './review_field'
-import {
-  findField,
-  getValue,
-  type ItemKind,
-  type ReviewContext,
-  type ReviewItem,
-} from './review_item'
+import { findField, getValue, type ReviewContext, type ReviewItem } from './review_item'
 
 /** Covers the rounding of a weight that was typed in another unit. */
 const WEIGHT_TOLERANCE = 0.005
@@ -21,60 +15,19 @@ const WEIGHT_TOLERANCE = 0.005
 /** A `duplicate` adds nothing to a stored record. A `similar` item differs from one in a detail. */
 export type StoredMatch = 'duplicate' | 'similar'
 
-/** Returns one entry per stored record of the same event: whether the details agree too. */
-type Comparison = (item: ReviewItem, pet: Pet, context: ReviewContext) => boolean[]
+interface Comparison {
+  isSimilar: boolean
+  isDuplicate: boolean
+}
 
-const COMPARISONS: Record<ItemKind, Comparison> = {
-  vaccine: (item, pet, { index }) =>
-    getPetRecords(index, pet.id, 'vaccine')
-      .filter(
-        ({ name, givenOn }) => hasValue(item, 'givenOn', givenOn) && coversItem(name, item, pet),
-      )
-      .map(({ expiresOn }) => isEmptyOrHasValue(item, 'expiresOn', expiresOn)),
+const COMPARED_MEDICATION_FIELDS = ['name', 'dose', 'frequency', 'refillOn'] as const
 
-  reminder: (item, pet, { index }) =>
-    [
-      ...getPetRecords(index, pet.id, 'customReminder'),
-      ...getPetRecords(index, pet.id, 'vaccine').map(({ name, expiresOn }) => ({
-        title: name,
-        dueOn: expiresOn,
-      })),
-    ]
-      .filter(
-        ({ title, dueOn }) => hasValue(item, 'expiresOn', dueOn) && coversItem(title, item, pet),
-      )
-      .map(() => true),
-
-  visit: (item, pet, { index, locale }) => {
-    const scannedCents = parseCostCents(getValue(item, 'cost'), locale)
-    return getPetRecords(index, pet.id, 'visit')
-      .filter(({ date }) => hasValue(item, 'date', date))
-      .map(({ costCents, reason }) =>
-        scannedCents === null
-          ? isEmptyOrHasValue(item, 'reason', reason)
-          : scannedCents === costCents,
-      )
-  },
-
-  weight: (item, pet, { index, weightUnit, locale }) => {
-    const scannedGrams = parseWeightGrams(getValue(item, 'weight'), weightUnit, locale) ?? 0
-    return getPetRecords(index, pet.id, 'weight')
-      .filter(({ date }) => hasValue(item, 'date', date))
-      .map(({ grams }) => Math.abs(grams - scannedGrams) <= grams * WEIGHT_TOLERANCE)
-  },
-
-  medication: (item, pet, { index, today }) =>
-    getPetRecords(index, pet.id, 'medication')
-      .filter(({ name }) => hasValue(item, 'name', name))
-      .filter(
-        (stored) => isMedicationActive(stored, today) || hasValue(item, 'startOn', stored.startOn),
-      )
-      .map(
-        ({ dose, frequency, refillOn }) =>
-          isEmptyOrHasValue(item, 'dose', dose) &&
-          isEmptyOrHasValue(item, 'frequency', frequency) &&
-          isEmptyOrHasValue(item, 'refillOn', refillOn),
-      ),
+const COMPARATORS = {
+  vaccine: compareVaccine,
+  reminder: compareReminder,
+  visit: compareVisit,
+  weight: compareWeight,
+  medication: compareMedication,
 }
 
 export function findStoredMatch(
@@ -83,9 +36,82 @@ export function findStoredMatch(
   context: ReviewContext,
 ): StoredMatch | undefined {
   const pet = findPet(context.index, petId)
-  const agreements = pet ? COMPARISONS[item.kind](item, pet, context) : []
-  if (agreements.length === 0) return undefined
-  return agreements.includes(true) ? 'duplicate' : 'similar'
+  if (!pet) return undefined
+  const { isDuplicate, isSimilar } = COMPARATORS[item.kind](item, pet, context)
+  if (isDuplicate) return 'duplicate'
+  return isSimilar ? 'similar' : undefined
+}
+
+/** A combination vaccine can be stored as one dose per component. */
+function compareVaccine(item: ReviewItem, pet: Pet, { index }: ReviewContext): Comparison {
+  const components = getVaccineComponents(getValue(item, 'name'), pet.species)
+  const doses = getPetRecords(index, pet.id, 'vaccine').filter(({ givenOn }) =>
+    hasValue(item, 'givenOn', givenOn),
+  )
+  const equalDoses = doses.filter(({ expiresOn }) =>
+    isEmptyOrHasValue(item, 'expiresOn', expiresOn),
+  )
+  return {
+    isSimilar: components.some((component) => includesComponent(doses, component, pet)),
+    isDuplicate: components.every((component) => includesComponent(equalDoses, component, pet)),
+  }
+}
+
+function compareReminder(item: ReviewItem, pet: Pet, { index }: ReviewContext): Comparison {
+  const components = getVaccineComponents(getValue(item, 'name'), pet.species)
+  const reminders = getPetRecords(index, pet.id, 'customReminder')
+  const dueRecords = [
+    ...reminders.map(({ title, dueOn }) => ({ name: title, expiresOn: dueOn })),
+    ...getPetRecords(index, pet.id, 'vaccine'),
+  ].filter(({ expiresOn }) => hasValue(item, 'expiresOn', expiresOn))
+  return {
+    isSimilar: components.some((component) => includesComponent(dueRecords, component, pet)),
+    isDuplicate: components.every((component) => includesComponent(dueRecords, component, pet)),
+  }
+}
+
+function compareVisit(item: ReviewItem, pet: Pet, { index, locale }: ReviewContext): Comparison {
+  const scannedCents = parseCostCents(getValue(item, 'cost'), locale)
+  const visits = getPetRecords(index, pet.id, 'visit').filter(({ date }) =>
+    hasValue(item, 'date', date),
+  )
+  return {
+    isSimilar: visits.length > 0,
+    isDuplicate: visits.some(({ costCents, reason }) =>
+      scannedCents === null
+        ? isEmptyOrHasValue(item, 'reason', reason)
+        : scannedCents === costCents,
+    ),
+  }
+}
+
+function compareWeight(item: ReviewItem, pet: Pet, context: ReviewContext): Comparison {
+  const { index, weightUnit, locale } = context
+  const scannedGrams = parseWeightGrams(getValue(item, 'weight'), weightUnit, locale) ?? 0
+  const entries = getPetRecords(index, pet.id, 'weight').filter(({ date }) =>
+    hasValue(item, 'date', date),
+  )
+  return {
+    isSimilar: entries.length > 0,
+    isDuplicate: entries.some(
+      ({ grams }) => Math.abs(grams - scannedGrams) <= grams * WEIGHT_TOLERANCE,
+    ),
+  }
+}
+
+function compareMedication(item: ReviewItem, pet: Pet, context: ReviewContext): Comparison {
+  const medications = getPetRecords(context.index, pet.id, 'medication')
+    .filter(({ name }) => isNameVariant(name, getValue(item, 'name')))
+    .filter(
+      (stored) =>
+        isMedicationActive(stored, context.today) || hasValue(item, 'startOn', stored.startOn),
+    )
+  return {
+    isSimilar: medications.length > 0,
+    isDuplicate: medications.some((stored) =>
+      COMPARED_MEDICATION_FIELDS.every((name) => isEmptyOrHasValue(item, name, stored[name])),
+    ),
+  }
 }
 
 /** An ambiguous date that is not answered yet has two candidates. */
@@ -102,10 +128,21 @@ function isEmptyOrHasValue(item: ReviewItem, name: FieldName, storedValue?: stri
   return getCandidates(item, name).length === 0 || hasValue(item, name, storedValue)
 }
 
-/** Whether a vaccine named `storedName` has every component of the item's vaccine. */
-function coversItem(storedName: string, item: ReviewItem, { species }: Pet): boolean {
-  const storedComponents = getVaccineComponents(storedName, species)
-  return getVaccineComponents(getValue(item, 'name'), species).every((component) =>
-    storedComponents.includes(component),
+function includesComponent(
+  records: readonly { name: string }[],
+  component: string,
+  pet: Pet,
+): boolean {
+  return records.some(({ name }) => getVaccineComponents(name, pet.species).includes(component))
+}
+
+/** Returns whether one name has every word of the other, as "Apoquel 16 mg" and "Apoquel" do. */
+function isNameVariant(left: string, right: string): boolean {
+  const leftWords = normalizeText(left).match(/[^ (),]+/g)
+  const rightWords = normalizeText(right).match(/[^ (),]+/g)
+  if (!leftWords || !rightWords) return false
+  return (
+    leftWords.every((word) => rightWords.includes(word)) ||
+    rightWords.every((word) => leftWords.includes(word))
   )
 }
