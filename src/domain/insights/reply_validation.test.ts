@@ -42,8 +42,25 @@ describe('validateReply', () => {
     'She is probably suffering from stress.',
     'Weight loss at this age: DIABETES.',
     'The pattern is a sign of old age.',
+    'The weight loss looks like stress.',
+    'Your cat seems dehydrated.',
+    'Your dog appears to be in pain.',
+    'The visits are linked to a poor diet.',
+    'The weight loss reflects muscle wasting.',
+    'This is a food intolerance.',
+    'The pattern is common in cats with bladder stones.',
   ])('drops the diagnosis "%s"', (text) => {
     expect(validateText(text)).toEqual([])
+  })
+
+  it.each([
+    ['UTI', 'Routine checkup'],
+    ['heart trouble', 'Heartworm test'],
+  ])('drops the condition "%s", which is only part of a word in "%s"', (condition, reason) => {
+    const payload = { ...REQUEST.payload, visits: [{ index: 2, reason }] }
+    const reply = [{ text: `The last visit was for ${condition}.`, basis: [2] }]
+
+    expect(validateReply(reply, { ...REQUEST, payload })).toEqual([])
   })
 
   it.each([

@@ -10,7 +10,7 @@ import {
   type Matcher,
 } from './text_patterns'
 
-const TITLES = ['dr', 'mr', 'mrs', 'ms']
+const TITLES = ['dr', 'mr', 'mrs', 'ms', 'prof']
 const CONNECTORS = new Set([...TITLES, 'and', 'at', 'for', 'in', 'of', 'on', 'the'])
 /** These identify no clinic on their own, and a visit reason needs them. */
 const GENERIC_ORGANIZATION_WORDS = new Set(
@@ -26,7 +26,7 @@ const WORD_PATTERN = new RegExp(`${LETTER}+`, 'g')
 const POSSESSIVE_WORD_PATTERN = new RegExp(`${LETTER}+(?:'s(?!${LETTER}))?`, 'g')
 /** A name beside a title is removed whether or not the vault knows it. */
 const TITLED_NAME_PATTERN = new RegExp(
-  `\\b(?:${TITLES.join('|')})[. ]+${LETTER}+(?:['-]${LETTER}+)*|[\\u3400-\\u9fff](?:医生|醫生|先生)`,
+  `\\b(?:(?:${TITLES.join('|')})[. ]+)+${LETTER}+(?:['-]${LETTER}+)*|[\\u3400-\\u9fff](?:医生|醫生|先生)`,
   'g',
 )
 

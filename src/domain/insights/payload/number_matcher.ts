@@ -1,4 +1,3 @@
-import type { Identifier } from './identifiers'
 import { foldText } from './text_folding'
 import {
   findMatches,
@@ -16,8 +15,8 @@ const MIN_KNOWN_DIGIT_COUNT = 4
 const DIGIT_SEQUENCE_PATTERN = new RegExp(`[+(]*\\d(?:(?:${SEPARATOR}|x)*\\d)*`, 'g')
 
 /** Returns a matcher for phone, microchip and policy numbers, whatever their separators. */
-export function createNumberMatcher(numbers: readonly Identifier[]): Matcher {
-  const knownNumbers = numbers.map(({ value }) => removeSeparators(foldText(value))).filter(Boolean)
+export function createNumberMatcher(numbers: readonly string[]): Matcher {
+  const knownNumbers = numbers.map((number) => removeSeparators(foldText(number))).filter(Boolean)
   const patterns = knownNumbers.map(createNumberPattern)
 
   function isKnownPart(digits: string): boolean {

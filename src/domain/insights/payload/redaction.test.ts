@@ -39,6 +39,7 @@ describe('createRedactor', () => {
 
   it.each([
     ['Harbor Animal Hospital', 'Hospital stay at Harbor', 'Hospital stay at _'],
+    ['1420 Elm Street', 'X-ray at 1420 Elm St', 'X-ray at _ _ St'],
     ['Animal Eye Care', 'Sore eye, sent to animal eye care', 'Sore eye, sent to _'],
   ])('removes the clinic %s but not its generic words', (clinic, text, expectedText) => {
     expect(redactWith('organization', clinic, text)).toBe(expectedText)
@@ -63,9 +64,13 @@ describe('createRedactor', () => {
     'jo.b+pets@mail.example',
     'jo @ mail.example',
     'jo(at)mail.example',
+    'jo.b at mail.com',
+    'jo at mail dot com',
+    'clinic.co.uk/p/4',
     'https://clinic.example/p?id=4',
     '+44 20 7946 0000',
     "Dr. O'Hara",
+    'Prof. Dr. Weber',
   ])('removes %s without knowing it', (text) => {
     expect(createRedactor([])(`Ask ${text} first`)).toBe('Ask [removed] first')
   })

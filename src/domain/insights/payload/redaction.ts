@@ -12,6 +12,8 @@ const EMAIL_OR_LINK_PATTERN = new RegExp(
   [
     `(?:${ADDRESS_PART})?@${ADDRESS_PART}`,
     `${ADDRESS_PART} ?(?:@|[([]at[)\\]]) ?${ADDRESS_PART}\\.${LETTER}{2,}`,
+    // Only a common top-level domain marks an address, because "at home.vomited" is none.
+    `(?:${ADDRESS_PART} at )?${ADDRESS_PART}(?:\\.| dot )(?:com|net|org|co\\.[a-z]{2})\\b\\S*`,
     '(?:https?://|www\\.)\\S+',
   ].join('|'),
   'g',
@@ -24,10 +26,15 @@ const EMAIL_OR_LINK_PATTERN = new RegExp(
 export function createRedactor(identifiers: readonly Identifier[]): (text: string) => string {
   const matchers: Matcher[] = [
     createNameMatcher(identifiers.filter(({ kind }) => kind !== 'number')),
-    createNumberMatcher(identifiers.filter(({ kind }) => kind === 'number')),
+    createNumberMatcher(identifiers.flatMap(getNumbers)),
     (text) => findMatches(text, EMAIL_OR_LINK_PATTERN),
   ]
   return (text) => redactMatches(text, matchers)
+}
+
+/** An address has a street number and a postal code. A shorter number could be an age or a dose. */
+function getNumbers({ kind, value }: Identifier): string[] {
+  return kind === 'number' ? [value] : (value.match(/\d{4,}/g) ?? [])
 }
 
 function redactMatches(text: string, matchers: readonly Matcher[]): string {
