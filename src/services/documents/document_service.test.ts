@@ -89,9 +89,69 @@ describe('adding a document', () => {
 
     expect(listFiles(ports)).toEqual([])
   })
+
+  it('erases its vault files at the launch after a termination before the write', async () => {
+    const services = await launchWithStagedPhotos(2)
+    jest.spyOn(services.ports.storage, 'setItem').mockReturnValueOnce(new Promise(jest.fn()))
+    void services.documents.addDocument(DETAILS, services.area)
+    await flushPromises()
+
+    const { ports } = await relaunchServices(services)
+
+    expect(listFiles(ports)).toEqual([])
+  })
+
+  it('keeps its vault files at the launch after a termination just after the write', async () => {
+    const services = await launchWithStagedPhotos(2)
+    jest.spyOn(services.ports.cacheFiles, 'removeFile').mockReturnValueOnce(new Promise(jest.fn()))
+    void services.documents.addDocument(DETAILS, services.area)
+    await flushPromises()
+
+    const { ports } = await relaunchServices(services)
+
+    expect(listVaultFiles(ports)).toHaveLength(2)
+  })
 })
 
 describe('OCR text', () => {
+  it('is recognized at the first search after a termination', async () => {
+    const services = await launchWithStagedPhotos(1)
+    deferOcr(services.ports)
+    const document = await services.documents.addDocument(DETAILS, services.area)
+    const { documents, vault, ports } = await relaunchServices(services)
+    const finishOcr = deferOcr(ports)
+
+    await documents.readTexts([document])
+    await finishOcr()
+
+    const textsById = await documents.readTexts([vault.getRecord(document.id)])
+    expect(textsById.get(document.id).original).toBe('Total T4')
+  })
+
+  it('is not recognized again at each search of a photo without text', async () => {
+    const { documents, area, ports } = await launchWithStagedPhotos(1)
+    const document = await documents.addDocument(DETAILS, area)
+
+    await documents.readTexts([document])
+    await flushPromises()
+
+    expect(ports.ocrReader.read).toHaveBeenCalledTimes(1)
+  })
+
+  it('does not restore a document that another device deleted meanwhile', async () => {
+    const { documents, vault, area, ports } = await launchWithStagedPhotos(1)
+    const finishOcr = deferOcr(ports)
+    const { id, type } = await documents.addDocument(DETAILS, area)
+    ports.clock.advanceBy(1000)
+    const tombstone = vault.stampEdit({ id, type, deletedAt: ports.clock.now() })
+    ports.clock.advanceBy(1000)
+    await finishOcr()
+
+    await vault.merge([tombstone], { isPendingSync: false })
+
+    expect(await readStoredRecords(ports, 'document')).toEqual([])
+  })
+
   it('does not undo a rename made while it was being recognized', async () => {
     const { documents, area, ports } = await launchWithStagedPhotos(1)
     const finishOcr = deferOcr(ports)
@@ -114,6 +174,19 @@ describe('OCR text', () => {
     await finishOcr()
 
     expect(listFiles(ports)).toEqual([])
+  })
+
+  it('does not copy its document into a vault that is being opened', async () => {
+    const { documents, settings, vault, area, ports } = await launchWithStagedPhotos(1)
+    const finishOcr = deferOcr(ports)
+    await documents.addDocument(DETAILS, area)
+    jest.spyOn(ports.storage, 'getAllKeys').mockImplementationOnce(() => finishOcr().then(() => []))
+
+    await settings.update({ openVault: { name: 'family', role: 'member' } })
+    await vault.open('family')
+    await flushPromises()
+
+    expect(vault.getAllRecords()).toEqual([])
   })
 
   it('can fail without losing the document', async () => {

@@ -4,7 +4,8 @@ import type { Draft } from '@/domain/vault/record_metadata'
 import { createVaultFilePath } from '@/domain/vault/vault_files'
 import type { RecordDraft } from '@/domain/vault/vault_record'
 import type { DevicePorts } from '@/ports/device/device_ports'
-import type { RecordService } from '../records/record_service'
+import type { StorageServices } from '../storage_services'
+import { SAVE_JOURNAL_PATH, type SaveJournal } from './save_journal'
 import type { StagingArea } from './staging_area'
 
 export interface NewDocument extends DocumentDetails {
@@ -20,7 +21,7 @@ export interface NewDocument extends DocumentDetails {
  */
 export function saveStagedDocument(
   { cacheFiles, clock, cryptography, documentFiles }: DevicePorts,
-  records: RecordService,
+  { records, vault, reportError }: StorageServices,
   area: StagingArea,
   { petId, title, tag, ocrText, createLinkedDrafts }: NewDocument,
 ): Promise<PetDocument> {
@@ -58,8 +59,14 @@ export function saveStagedDocument(
       ...(ocrText ? { ocrTextPath } : {}),
       createdAt: clock.now(),
     }
+    const journal: SaveJournal = {
+      vaultName: vault.store.getState().name,
+      documentId: id,
+      paths: [ocrTextPath, ...files.map(({ vaultPath }) => vaultPath)],
+    }
 
     try {
+      await cacheFiles.write(SAVE_JOURNAL_PATH, JSON.stringify(journal))
       for (const { path, vaultPath } of files) {
         await documentFiles.importFile(cacheFiles.getUri(path), vaultPath)
       }
@@ -70,6 +77,8 @@ export function saveStagedDocument(
       await documentFiles.removeFile(ocrTextPath)
       for (const { path, vaultPath } of files) await restoreStagedFile(vaultPath, path)
       throw error
+    } finally {
+      await cacheFiles.removeFile(SAVE_JOURNAL_PATH).catch(reportError)
     }
   })
 }

@@ -33,10 +33,8 @@ export interface ScanService extends BackgroundService {
   saveScan(area: StagingArea, scan: ConfirmedScan): Promise<void>
 }
 
-export function createScanService(
-  ports: Ports,
-  { calendar, records, settings, vault }: CoreServices,
-): ScanService {
+export function createScanService(ports: Ports, core: CoreServices): ScanService {
+  const { calendar, settings, vault } = core
   return {
     async readScan(area, { signal, onProgress }) {
       assertAllowed(findEditDenial(vault.index, settings.getState()))
@@ -61,7 +59,7 @@ export function createScanService(
     },
 
     async saveScan(area, { pages, review, context }) {
-      await saveStagedDocument(ports, records, area, {
+      await saveStagedDocument(ports, core, area, {
         ...getDocumentDetails(review),
         petId: review.petId,
         ocrText: joinOcrText(pages),
