@@ -37,5 +37,6 @@ export function findMatchingLine(text: string, title: string, query: string): st
   const word = normalizeText(query)
     .split(' ')
     .find((candidate) => !normalizeText(title).includes(candidate))
-  return word && text.split('\n').find((line) => normalizeText(line).includes(word))
+  if (!word) return undefined
+  return text.split('\n').find((line) => normalizeText(line).includes(word))
 }

@@ -47,9 +47,9 @@ interface DeviceTier {
 }
 
 /**
- * Tells whether one of the owner's devices should write its tier to `owner`. The devices can
+ * Returns whether one of the owner's devices should write its tier to `owner`. The devices can
  * disagree, since a purchase belongs to one store. A paid device therefore renews the record, and a
- * free one ends the cover only after its own lapse, or when no device has renewed it.
+ * free one downgrades it only after its own downgrade, or when no device has renewed it.
  */
 export function shouldPublishTier(
   owner: Member,

@@ -1,6 +1,7 @@
 import * as yup from 'yup'
 import { createTextSchema, lineSchema } from '../common/field_schemas'
 import { cleanPastedText } from '../common/pasted_text'
+import { getHostName } from '../sync/cloud_account'
 
 /** An OpenAI-compatible chat completions endpoint. */
 export interface InsightsEndpoint {
@@ -43,7 +44,7 @@ export function normalizeKey(text: string): string {
 }
 
 export function getEndpointHost({ address }: InsightsEndpoint): string {
-  return new URL(address).host
+  return getHostName(address)
 }
 
 function findAddressError(text: string): string | undefined {

@@ -11,12 +11,12 @@ interface AngledOcrLine extends OcrLine {
   angle: number
 }
 
-/** The boxes of `lines` refer to the image after it has been turned back by `rotation`. */
+/** The boxes of `lines` refer to the image after a counterclockwise rotation by `rotation`. */
 export interface UprightOcrPage extends OcrPage {
   rotation: Rotation
 }
 
-/** Makes a page that was photographed sideways or upside down read like an upright one. */
+/** Rotates the boxes of `lines` so that most of the text is upright. */
 export function toUprightPage(lines: readonly AngledOcrLine[]): UprightOcrPage {
   function countCharacters(rotation: Rotation): number {
     return lines

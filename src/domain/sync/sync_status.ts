@@ -5,9 +5,6 @@ import type { OpenVault } from '../settings/device_settings'
 import type { CloudAccount } from './cloud_account'
 import type { SyncProblem } from './sync_error'
 
-const FIRST_RETRY_DELAY_MS = 5000
-const MAX_RETRY_DELAY_MS = 15 * 60_000
-
 export interface SyncActivity {
   isSyncing: boolean
   /** The outcome of the last attempt. It stays set while the next one runs. */
@@ -26,11 +23,6 @@ export function getSyncState(
   if (role === 'removedMember') return 'removed'
   if (!account) return 'notConnected'
   return problem ?? (isSyncing || pendingRecordCount > 0 ? 'syncing' : 'synced')
-}
-
-/** Doubles with each consecutive failure. */
-export function getRetryDelayMs(failureCount: number): number {
-  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS)
 }
 
 /** "Today, 9:41 AM" or "Jan 6, 9:41 AM" */

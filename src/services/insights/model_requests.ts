@@ -43,16 +43,24 @@ export function createModelRequests(
 ): ModelRequests {
   /** Aborted and replaced whenever the approved endpoint changes, as it does on opting out. */
   let controller = new AbortController()
-  const getRefresher = memoizeByKey((petId: string) => coalesceRuns(() => refreshPet(petId)))
+  const getPetTask = memoizeByKey((petId: string) => coalesceRuns(() => updateOutcome(petId)))
 
-  async function refreshPet(petId: string): Promise<void> {
+  function refreshInsights(petId: string): Promise<void> {
+    const runTask = getPetTask(petId)
+    return runTask()
+  }
+
+  async function updateOutcome(petId: string): Promise<void> {
     const { signal } = controller
     const endpoint = findApprovedEndpoint(store.getState())
     if (!endpoint || !vault.isReady) return
 
     const request = await buildRequest(petId, endpoint)
     const outcome = store.getState().outcomesByPetId[petId]
-    if (!request) return outcome && saveOutcome(petId, undefined, signal)
+    if (!request) {
+      if (outcome) await saveOutcome(petId, undefined, signal)
+      return
+    }
     if (outcome?.status !== 'queued' && outcome?.payloadDigest === request.payloadDigest) return
 
     if (!(await network.isOnline())) await saveOutcome(petId, { status: 'queued' }, signal)
@@ -113,12 +121,12 @@ export function createModelRequests(
 
   async function retryRequest(petId: string): Promise<void> {
     await saveOutcome(petId, undefined, controller.signal)
-    await getRefresher(petId)()
+    await refreshInsights(petId)
   }
 
-  function runQueue(): void {
-    const queued = filterOutcomes(store.getState(), ({ status }) => status === 'queued')
-    for (const petId of Object.keys(queued)) getRefresher(petId)().catch(reportError)
+  function sendQueuedRequests(): void {
+    const queuedOutcomes = filterOutcomes(store.getState(), ({ status }) => status === 'queued')
+    for (const petId of Object.keys(queuedOutcomes)) refreshInsights(petId).catch(reportError)
   }
 
   function cancelRequests(): void {
@@ -128,15 +136,17 @@ export function createModelRequests(
 
   return {
     retryRequest,
-    refreshInsights: (petId) => getRefresher(petId)(),
+    refreshInsights,
     start() {
-      runQueue()
+      sendQueuedRequests()
       return combineSubscriptions(
         store.subscribe((state, previousState) => {
           if (findApprovedEndpoint(state) !== findApprovedEndpoint(previousState)) cancelRequests()
         }),
-        network.onChange((isOnline) => isOnline && runQueue()),
-        lifecycle.onForeground(runQueue),
+        network.onChange((isOnline) => {
+          if (isOnline) sendQueuedRequests()
+        }),
+        lifecycle.onForeground(sendQueuedRequests),
         cancelRequests,
       )
     },

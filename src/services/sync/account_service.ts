@@ -83,7 +83,7 @@ export function createAccountService(
       }),
 
     async connectInBrowser() {
-      if (!authorizer) throw new Error('The build configures no OAuth issuer')
+      if (!authorizer) throw new Error('authorizer is undefined; OAUTH_ISSUER is not set')
       const tokens = await authorizer.signIn()
       if (tokens) await connectAccount(authorizer.serverUrl, tokens)
       return tokens !== null
@@ -101,7 +101,7 @@ export function createAccountService(
 
     forgetAccount: () =>
       applyChange(async () => {
-        if (!isPersonalVaultOpen()) throw new Error('A family vault is open; expected personal')
+        if (!isPersonalVaultOpen()) throw new Error('openVault.role is not owner')
         await connection.credentials.clearCredentials()
         await connection.progress.update(INITIAL_PROGRESS)
         await connection.store.update({

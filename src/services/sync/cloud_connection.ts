@@ -36,7 +36,7 @@ export interface AccountSession extends CloudSession {
 /** Runs `task` through `CloudConnection.runChange`, then starts a sync. */
 export type ApplyChange = (task: () => Promise<void>) => Promise<void>
 
-/** This device's cloud account, and the lock that keeps transfers apart from changes to it. */
+/** This device's cloud account, and the mutex between transfers and account changes. */
 export class CloudConnection {
   readonly store: DeviceStore<ConnectionState>
   readonly progress: DeviceStore<SyncProgress>
@@ -50,14 +50,14 @@ export class CloudConnection {
     this.credentials = createCredentialStore(ports)
   }
 
-  /** Runs `task` while the account and the open vault stay the same. `signal` asks it to end. */
+  /** Runs `task` while the account and the open vault stay the same. `signal` aborts it. */
   runTransfer<Result>(task: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
     return this.enqueue(() => task(this.transferController.signal))
   }
 
   /**
    * Aborts the transfers in progress, waits for them to end, then runs `task`. Every change of the
-   * account or the open vault goes through here, so no pull or push can land in another vault.
+   * account or the open vault goes through here, so no pull or push can write to another vault.
    */
   runChange(task: () => Promise<void>): Promise<void> {
     this.transferController.abort()

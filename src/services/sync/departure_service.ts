@@ -46,7 +46,8 @@ export function createDepartureService(
       .map(({ id }) => id)
       .filter((id) => !previousPets.some((pet) => pet.id === id))
     if (newIds.length === 0) return
-    const addedIds = vault.getPendingRecords().flatMap(({ id }) => (newIds.includes(id) ? id : []))
+    const pendingIds = new Set(vault.getPendingRecords().map(({ id }) => id))
+    const addedIds = newIds.filter((id) => pendingIds.has(id))
     connection.store
       .update(({ addedPetIds = [] }) => ({ addedPetIds: [...addedPetIds, ...addedIds] }))
       .catch(reportError)

@@ -57,7 +57,7 @@ beforeEach(async () => {
 describe('joining without own pets', () => {
   beforeEach(() => acceptInvitation(member))
 
-  it("shows only the family's pets, also after a restart", async () => {
+  it("shows only the family's pets after a restart", async () => {
     expect(getPetNames(await relaunchServices(member))).toEqual(['Biscuit'])
   })
 

@@ -8,7 +8,7 @@ import type { RemoteFile } from '@/ports/sync/sync_store'
 import { filterPaths } from './filter_paths'
 import type { SyncContext } from './sync_progress'
 
-/** Empties the queue. A record waits for its own files, and for no other record's. */
+/** Pushes the pending records. A refused file blocks only the record that refers to it. */
 export async function pushChanges(context: SyncContext): Promise<void> {
   const { vault, store, progress } = context
   const pendingRecords = vault.getPendingRecords()

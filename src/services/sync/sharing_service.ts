@@ -47,7 +47,7 @@ export function createSharingService(
   return {
     async inviteMember(emailText) {
       const { tier } = settings.getState().entitlement
-      if (!isOwner()) throw new Error('A family vault is open; only its owner can invite')
+      if (!isOwner()) throw new Error('openVault.role is not owner')
       if (tier !== 'paid') throw new AccessError('paidFeature')
       const email = parseEmailAddress(emailText)
       if (!email) throw new SetupError('unknownInvitee')

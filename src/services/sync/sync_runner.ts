@@ -18,9 +18,9 @@ const IDLE_ACTIVITY: SyncActivity = {
 }
 
 export interface SyncRunner {
-  /** `isSyncing` ends once the records are in step; downloads continue after that. */
+  /** `isSyncing` becomes false after the pull and the push; downloads continue after that. */
   store: ReadonlyStore<SyncActivity>
-  /** Tells whether the open vault has a cloud to sync with. */
+  /** Returns whether the open vault has a cloud to sync with. */
   isLinked(): boolean
   /** Syncs once and publishes the outcome to `store`. It never rejects. */
   runSync(): Promise<void>
@@ -38,7 +38,7 @@ export function createSyncRunner(
   const store = createStore<SyncActivity>(() => IDLE_ACTIVITY)
   const syncVault = createVaultSync(ports, core, connection)
   const requestRun = coalesceRuns(() => connection.runTransfer(attemptSync))
-  let isRunWaiting = false
+  let isRunQueued = false
 
   function isLinked(): boolean {
     const { name, role } = settings.getState().openVault
@@ -53,13 +53,13 @@ export function createSyncRunner(
   async function transferChanges(session: AccountSession): Promise<void> {
     if (!(await ports.network.isOnline())) throw new SyncError('offline', 'no network connection')
     const syncStore = await openLinkedStore(session, connection, settings)
-    publishActivity({ ...(await syncVault(syncStore)), isSyncing: isRunWaiting })
+    publishActivity({ ...(await syncVault(syncStore)), isSyncing: isRunQueued })
     // An edit must not wait behind a long download. The next run resumes it.
-    await downloader.downloadMissingFiles(syncStore, () => isRunWaiting)
+    await downloader.downloadMissingFiles(syncStore, () => isRunQueued)
   }
 
   async function attemptSync(signal: AbortSignal): Promise<void> {
-    isRunWaiting = false
+    isRunQueued = false
     if (signal.aborted || !isLinked()) return store.setState({ isSyncing: false })
     try {
       await connection.runInSession(transferChanges, signal)
@@ -67,7 +67,7 @@ export function createSyncRunner(
       if (signal.aborted || !isLinked()) return store.setState(IDLE_ACTIVITY)
       if (!(error instanceof SyncError)) reportError(error)
       const problem = error instanceof SyncError ? error.problem : 'deviceError'
-      publishActivity({ problem, isSyncing: isRunWaiting })
+      publishActivity({ problem, isSyncing: isRunQueued })
     }
   }
 
@@ -78,7 +78,7 @@ export function createSyncRunner(
     resetActivity: () => store.setState(IDLE_ACTIVITY),
     async runSync() {
       if (!isLinked()) return
-      isRunWaiting = true
+      isRunQueued = true
       store.setState({ isSyncing: true })
       await requestRun()
     },

@@ -1,12 +1,13 @@
-import { getRetryDelayMs } from '@/domain/sync/sync_status'
 import type { Ports } from '@/ports/ports'
 import type { Unsubscribe } from '@/ports/unsubscribe'
 import { combineSubscriptions } from '../common/background_service'
 import type { CoreServices } from '../core_services'
 import type { SyncRunner } from './sync_runner'
 
-const CHANGE_DELAY_MS = 1000
+const DEBOUNCE_MS = 1000
 const POLL_INTERVAL_MS = 5 * 60_000
+const FIRST_RETRY_DELAY_MS = 5000
+const MAX_RETRY_DELAY_MS = 15 * 60_000
 
 interface SyncScheduler {
   /** Syncs at once, whatever the backoff. It never rejects. */
@@ -21,7 +22,7 @@ export function createSyncScheduler(
   runner: SyncRunner,
 ): SyncScheduler {
   let cancelNextRun: Unsubscribe | undefined
-  let cancelChangeDelay: Unsubscribe | undefined
+  let cancelDebounce: Unsubscribe | undefined
   let failureCount = 0
   let isStarted = false
   let wasOnline: boolean | undefined
@@ -43,12 +44,12 @@ export function createSyncScheduler(
 
   /** Counting the queue reads the whole vault, so it is deferred rather than part of a save. */
   function handleVaultChange(): void {
-    cancelChangeDelay?.()
-    if (runner.isLinked()) cancelChangeDelay = clock.setTimeout(syncChanges, CHANGE_DELAY_MS)
+    cancelDebounce?.()
+    if (runner.isLinked()) cancelDebounce = clock.setTimeout(syncChanges, DEBOUNCE_MS)
   }
 
   function syncChanges(): void {
-    cancelChangeDelay?.()
+    cancelDebounce?.()
     if (!runner.isLinked()) return
     runner.updatePendingCount()
     const { problem, pendingRecordCount } = runner.store.getState()
@@ -62,10 +63,10 @@ export function createSyncScheduler(
     wasOnline = isOnline
   }
 
-  function stopTimeouts(): void {
+  function stopScheduling(): void {
     isStarted = false
     cancelNextRun?.()
-    cancelChangeDelay?.()
+    cancelDebounce?.()
   }
 
   return {
@@ -74,9 +75,10 @@ export function createSyncScheduler(
       isStarted = true
       void syncNow()
       return combineSubscriptions(
-        vault.store.subscribe((_, previous) =>
-          previous.status === 'failed' ? syncNow() : handleVaultChange(),
-        ),
+        vault.store.subscribe((_, previous) => {
+          if (previous.status === 'failed') void syncNow()
+          else handleVaultChange()
+        }),
         settings.subscribe(({ entitlement }, previous) => {
           if (entitlement.tier !== previous.entitlement.tier) void syncNow()
         }),
@@ -84,8 +86,13 @@ export function createSyncScheduler(
         // Timeouts stop in the background, where a delayed change would wait for the next launch.
         lifecycle.onBackground(syncChanges),
         network.onChange(handleNetworkChange),
-        stopTimeouts,
+        stopScheduling,
       )
     },
   }
+}
+
+/** Doubles with each consecutive failure. */
+function getRetryDelayMs(failureCount: number): number {
+  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS)
 }

@@ -5,7 +5,7 @@ import { detectVaccineGaps } from './vaccine_gaps'
 import { detectVisitPatterns } from './visit_patterns'
 import { detectWeightTrend } from './weight_trend'
 
-/** Returns what the on-device detectors find, the easiest to miss first. */
+/** Returns the patterns of the on-device detectors, in display order. */
 export function detectPatterns(
   { pet, weights, visits, vaccines }: PetHistory,
   today: CalendarDate,

@@ -13,7 +13,7 @@ const MIN_RECURRENCE_COUNT = 3
 
 const YEAR_DAYS = 365
 const SEASON_RADIUS_DAYS = 45
-const MIN_IN_SEASON_SHARE = 0.75
+const MIN_IN_SEASON_FRACTION = 0.75
 
 export const RECENT_MONTHS = 6
 export const COMPARISON_MONTHS = 12
@@ -29,7 +29,7 @@ export function detectVisitPatterns(visits: readonly Visit[], today: CalendarDat
       [],
   )
 
-  // Without an earlier visit, a rise cannot be told from the start of record keeping.
+  // Without an earlier visit, an increase is indistinguishable from the start of record keeping.
   const hasEarlierVisit = selectRecentVisits(visits, today, RECENT_MONTHS).length < visits.length
   const frequentVisits = hasEarlierVisit ? findFrequentVisits(complaints, today) : undefined
   const reportedVisits = new Set(reasons.flatMap(({ records }) => records))
@@ -66,7 +66,7 @@ function findSeasonalReason(
   const dates = getEpisodeDates(records)
   const isSeasonal =
     dates.some((date) => countSeasonYears(date, latestDate) === 1) &&
-    dates.length >= episodeDates.length * MIN_IN_SEASON_SHARE
+    dates.length >= episodeDates.length * MIN_IN_SEASON_FRACTION
   if (!isSeasonal) return undefined
   const label = getTopicLabel(topic, records)
   return { kind: 'seasonalReason', subject: topic, label, dates, records }

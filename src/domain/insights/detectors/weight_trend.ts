@@ -102,7 +102,7 @@ function findChange(
 
   const changes = entries.slice(radius, currentIndex).flatMap(({ date }, offset) => {
     const index = radius + offset
-    // An inner baseline has one more neighbour on each side, which outvotes a mistyped weight.
+    // An inner baseline uses a wider median, which excludes one mistyped weight.
     const isInner = offset > 0 && index < currentIndex - 1
     const from = findMedianEntry(entries, index, isInner ? radius + 1 : radius)
     if (!from || from.date >= to.date) return []

@@ -52,10 +52,17 @@ describe('buildInsightsPayload', () => {
     expect(buildPayload([...visits].reverse())).toEqual(buildPayload(visits))
   })
 
-  it('thins daily weights to 60 that span three years', () => {
+  describe('with 3,000 daily weights', () => {
     const { payload } = buildPayload(buildWeightSeries(Array(3000).fill(12_000), 1, 'biscuit'))
 
-    const dates = payload.weights.map(({ date }) => date)
-    expect([dates.length, dates[0], dates.at(-1)]).toEqual([60, '2024-01-31', TODAY])
+    it('keeps 60', () => {
+      expect(payload.weights).toHaveLength(60)
+    })
+
+    it('spans the last three years', () => {
+      const dates = payload.weights.map(({ date }) => date)
+
+      expect([dates[0], dates.at(-1)]).toEqual(['2024-01-31', TODAY])
+    })
   })
 })

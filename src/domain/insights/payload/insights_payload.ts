@@ -42,7 +42,8 @@ export function buildInsightsPayload(
   const recordIds: string[] = []
 
   function assignIndex(id: string): number {
-    return recordIds.push(id) - 1
+    recordIds.push(id)
+    return recordIds.length - 1
   }
 
   const payload: InsightsPayload = {

@@ -23,13 +23,16 @@ export function getItemContents(scan: ParsedScan, context: ReviewContext): ItemC
 
 /** Turns a reminder into a dose that asks for the date given. */
 export function toDoseContent(reminder: ItemContent): ItemContent {
+  const nameFields = reminder.fields.filter(({ name }) => name === 'name')
+  const expiryFields = reminder.fields.filter(({ name }) => name === 'expiresOn')
   return {
     kind: 'vaccine',
-    fields: reminder.fields.flatMap((field) =>
-      field.name === 'name'
-        ? [field, toReviewField('givenOn', ABSENT_FIELD, 'required')]
-        : [{ ...field, isOptional: true }, toReviewField('lotNo', ABSENT_FIELD, 'optional')],
-    ),
+    fields: [
+      ...nameFields,
+      toReviewField('givenOn', ABSENT_FIELD, 'required'),
+      ...expiryFields.map((field) => ({ ...field, isOptional: true })),
+      toReviewField('lotNo', ABSENT_FIELD, 'optional'),
+    ],
   }
 }
 

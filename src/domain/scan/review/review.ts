@@ -6,7 +6,7 @@ import { isUnresolved, type FieldName, type ReviewField } from './review_field'
 import type { ReviewContext, ReviewItem } from './review_item'
 import { findStoredMatch } from './stored_matches'
 
-/** What the user has made of a scan so far. It is immutable. */
+/** The immutable state of the Review screen. */
 export interface Review {
   petId?: string
   items: readonly ReviewItem[]
@@ -19,7 +19,7 @@ export function createReview(scan: ParsedScan, context: ReviewContext): Review {
   return scan.pet.status === 'matched' ? selectPet({ items }, scan.pet.petId, context) : { items }
 }
 
-/** Leaves out the new pet's duplicates, and brings back those of the previous pet. */
+/** Excludes the duplicates of `petId`, and includes those of the previous pet again. */
 export function selectPet(review: Review, petId: string, context: ReviewContext): Review {
   const items = review.items.map((item) => {
     const wasDuplicate = findStoredMatch(item, review.petId, context) === 'duplicate'

@@ -32,6 +32,8 @@ export function getDocumentDetails({ items }: Review): DocumentDetails {
 
 /** Returns the resolved value of the field `name`, provided that `items` has exactly one item. */
 function findSoleValue(items: readonly ReviewItem[], name: FieldName): string | undefined {
-  const field = items.length === 1 && items[0] && findField(items[0], name)
+  const [item] = items
+  if (!item || items.length > 1) return undefined
+  const field = findField(item, name)
   return field && !isUnresolved(field) ? field.value.trim() : undefined
 }
