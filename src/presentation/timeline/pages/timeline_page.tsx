@@ -19,7 +19,7 @@ import { TimelineRow } from '../components/timeline_row'
 
 const NO_FILTER: TimelineFilter = { type: 'all', query: '' }
 /** On a shorter screen the Patterns card would push the empty state's button out of view. */
-const MIN_HEIGHT_FOR_PATTERNS_FIRST = 800
+const MIN_HEIGHT_FOR_PATTERNS_FIRST = 760
 
 export function TimelinePage({ pet }: PetTabProps): ReactElement {
   const index = useVaultIndex()

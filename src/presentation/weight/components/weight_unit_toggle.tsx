@@ -16,6 +16,7 @@ export function WeightUnitToggle({ grams }: { grams?: number }): ReactElement {
   const usesMinorUnits = grams !== undefined && getDisplayUnit(grams, 'kg') === 'g'
   return (
     <SegmentedControl
+      isCompact
       label="Weight unit"
       options={usesMinorUnits ? MINOR_UNIT_OPTIONS : UNIT_OPTIONS}
       value={useDisplayContext().weightUnit}
