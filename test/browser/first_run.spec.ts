@@ -50,7 +50,7 @@ test("the pet's photo is still shown after a reload", async ({ app, page }) => {
 for (const viewport of [
   { width: 320, height: 568 },
   { width: 375, height: 667 },
-  { width: 390, height: 844 },
+  { width: 360, height: 760 },
 ]) {
   test(`the empty Timeline shows its action at a height of ${viewport.height}`, async ({
     app,

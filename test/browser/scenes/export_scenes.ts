@@ -13,7 +13,6 @@ async function openExportOfNewPet(app) {
   await app.launchEmpty()
   await app.addPet('Biscuit')
   await app.pressButton(/^Export$/)
-  await app.getText('Saved').waitFor({ state: 'hidden' })
 }
 
 function waitForPreview(app) {

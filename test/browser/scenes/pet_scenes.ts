@@ -2,7 +2,6 @@ async function openNewPet(app, tabName) {
   await app.launchEmpty()
   await app.addPet('Biscuit')
   await app.pressTab(tabName)
-  await app.getText('Saved').waitFor({ state: 'hidden' })
 }
 
 async function openProfile(app) {
@@ -77,7 +76,6 @@ export const SCENES = {
     await openDeleteDialog(app)
     await app.pressDialogButton('Delete')
     await app.pressButton('Recently deleted')
-    await app.getText(/^Deleted$/).waitFor({ state: 'hidden' })
   },
   pet_recently_deleted_empty: (app) => app.openSetting('Recently deleted'),
   timeline_empty: (app) => openNewPet(app, 'Timeline'),
