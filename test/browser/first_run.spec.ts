@@ -16,7 +16,7 @@ test('a new vaccine schedules its notification', async ({ app }) => {
   await addBiscuitWithRabies(app)
 
   await app.pressButton('Dev panel')
-  await app.pressButton('List notifications')
+  await app.runDevAction('List notifications')
 
   await expect(app.getText('2027-12-10 9:00 Rabies for Biscuit')).toBeVisible()
 })
