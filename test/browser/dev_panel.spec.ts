@@ -9,7 +9,7 @@ test('the dev panel runs an action of the group that is expanded', async ({ app 
   await app.pressButton(/^Store$/)
   await app.pressButton('Grant Plus')
 
-  await expect(app.getButton('Scan a document')).toBeVisible()
+  await expect(app.getButton('Add a pet first')).toBeVisible()
 })
 
 test('a desktop window shows the app at phone width', async ({ app, page }) => {

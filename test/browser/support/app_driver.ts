@@ -12,7 +12,6 @@ export class AppDriver {
   async launch() {
     await this.page.goto('/')
     await this.page.waitForFunction(() => globalThis.devController)
-    await this.runDevAction('Set date', TODAY)
     await this.waitForText('Accept and continue')
   }
 
