@@ -99,6 +99,18 @@ describe('an invited person on the free tier', () => {
   })
 })
 
+it('lets a member with unsent changes leave an unreachable cloud', async () => {
+  const member = await launchMember(owner)
+  member.ports.cloud.refusal = 'unreachable'
+  await member.records.saveRecord(buildPet({ breed: 'Basset' }))
+  await openFamily(member)
+
+  await pressButton('Leave family')
+  await pressButton('Leave')
+
+  expect(screen.queryByText('You share these pets')).toBeNull()
+})
+
 describe('a removed member', () => {
   beforeEach(async () => {
     const member = await launchMember(owner, { records: [buildCat()] })

@@ -14,10 +14,10 @@ import { MemberList } from './member_list'
 export function MemberOverview({ account }: { account: CloudAccount }): ReactElement {
   const { sync } = useServices()
   const { problem, pendingRecordCount } = useSyncStatus()
-  const unsentWarning =
-    problem && pendingRecordCount > 0
-      ? ` The family won't get ${formatCount(pendingRecordCount, 'change')} that couldn't be synced.`
-      : ''
+  const hasUnsentChanges = problem !== undefined && pendingRecordCount > 0
+  const unsentWarning = hasUnsentChanges
+    ? ` The family won't get ${formatCount(pendingRecordCount, 'change')} that couldn't be synced.`
+    : ''
   return (
     <>
       <Column>
@@ -33,11 +33,11 @@ export function MemberOverview({ account }: { account: CloudAccount }): ReactEle
         dialog={{
           icon: LogOut,
           title: 'Leave this family?',
-          message: `You keep the pets that you had before joining. All others are removed from this phone.${unsentWarning}`,
+          message: `You keep the pets that you brought or added. All others are removed from this phone.${unsentWarning}`,
           confirmLabel: 'Leave',
         }}
         failureMessage={getCloudErrorMessage}
-        onConfirm={sync.leaveFamily}
+        onConfirm={() => sync.leaveFamily({ discardsUnsentChanges: hasUnsentChanges })}
       />
     </>
   )

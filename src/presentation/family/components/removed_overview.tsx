@@ -24,7 +24,7 @@ export function RemovedOverview(): ReactElement {
           icon: Trash,
           title: 'Delete this copy?',
           message:
-            'You keep the pets that you had before joining. All others are removed from this phone.',
+            'You keep the pets that you brought or added. All others are removed from this phone.',
           confirmLabel: 'Delete',
         }}
         failureMessage={getCloudErrorMessage}
