@@ -28,9 +28,7 @@ export interface StandIns<Ports> {
 
 type Controls = Omit<StandIns<unknown>, 'ports'>
 
-export function collectControls(
-  standInsByGroup: Record<string, Controls> | Controls[],
-): Required<Controls> {
+export function collectControls(standInsByGroup: Record<string, Controls>): Required<Controls> {
   const entries = Object.entries(standInsByGroup)
   return {
     switches: entries.flatMap(([group, { switches = [] }]) =>
