@@ -32,6 +32,7 @@ const CAMERA_PROBLEMS = {
 
 /** The footer keeps this height with and without pages, so that the shutter does not move. */
 const FOOTER_ROW_HEIGHT = 80
+const MIN_STRIP_WIDTH = 80
 
 interface CaptureStepProps {
   petId: string | undefined
@@ -69,10 +70,14 @@ export function CaptureStep({ petId, staging, onDone }: CaptureStepProps): React
           </Text>
         ) : (
           <>
-            <Column isFlexible style={{ marginTop: -SPACING.sm }}>
+            <Column isFlexible style={{ minWidth: MIN_STRIP_WIDTH, marginTop: -SPACING.sm }}>
               <PageStrip staging={staging} pageWidth={48} />
             </Column>
-            <Button label={`Read ${formatCount(pageCount, 'page')}`} onPress={onDone} />
+            <Button
+              label={`Read ${formatCount(pageCount, 'page')}`}
+              onPress={onDone}
+              style={{ flexShrink: 1 }}
+            />
           </>
         )}
       </Row>
