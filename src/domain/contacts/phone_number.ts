@@ -7,7 +7,8 @@ import * as yup from 'yup'
 import { getDigits, normalizeNumerals } from '../common/decimal'
 
 /** "(24 hours)", "24/7" or "cell" */
-const TRAILING_NOTE_PATTERN = /(\([^(]*[a-z][^(]*\)| \(?24\/7\)?| (cell|mobile|home|work|office))$/i
+const TRAILING_NOTE_PATTERN =
+  /(\([^(a-z]*[a-z][^(]*\)| \(?24\/7\)?| (cell|mobile|home|work|office))$/i
 /** Their numbers vary so much in length that a local number is also a valid national one. */
 const OPEN_NUMBERING_REGIONS = ['AT', 'DE', 'FI', 'ID', 'SE']
 const MAX_LOCAL_NUMBER_LENGTH = 8

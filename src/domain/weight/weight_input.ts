@@ -62,7 +62,9 @@ function parseGrams(text: string, unit: MassUnit, locale: string): number | null
 
 function parseAmount(text: string, unit: MassUnit, locale: string): number | null {
   if (text.includes('/')) return parseFraction(text)
-  if (unit === 'g' || !isGroupedInteger(text, locale)) return parseDecimal(text, locale)
+  // Nobody weighs a pet in milligrams, so three decimals of a gram may be foreign grouping.
+  if (unit === 'g') return parseDecimal(text, locale, 2)
+  if (!isGroupedInteger(text, locale)) return parseDecimal(text, locale)
   // Scales show kilograms to three decimals, so "4,350" is 4.35 kg. "1,200 lb" could be a horse.
   return unit === 'kg' && /^\d+[.,]\d+$/.test(text) ? Number(text.replace(',', '.')) : null
 }
