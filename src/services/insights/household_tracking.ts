@@ -1,5 +1,6 @@
 import { filterOutcomes, type InsightsState } from '@/domain/insights/insights_state'
 import { findNewIdentifiers } from '@/domain/insights/payload/identifiers'
+import { hasPetFields } from '@/domain/vault/vault_record'
 import type { Unsubscribe } from '@/ports/unsubscribe'
 import { combineSubscriptions } from '../common/background_service'
 import type { DeviceStore } from '../common/device_store'
@@ -13,7 +14,7 @@ export function trackHousehold(
   /** A pet of another vault on this device has no record here, and is not erased. */
   function isErased(petId: string): boolean {
     const record = vault.getRecord(petId)
-    return record !== undefined && !('name' in record)
+    return record !== undefined && !hasPetFields(record)
   }
 
   function updateState(): void {

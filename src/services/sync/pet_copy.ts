@@ -4,7 +4,7 @@ import {
   selectTransferredRecords,
 } from '@/domain/family/pet_transfer'
 import type { Pet } from '@/domain/pets/pet'
-import { createVaultFilePath, getFilePaths } from '@/domain/vault/vault_files'
+import { createVaultFilePath, getFileExtension, getFilePaths } from '@/domain/vault/vault_files'
 import type { StoredRecord } from '@/domain/vault/vault_record'
 import type { VaultPorts } from '../vault/stored_vault'
 import type { Vault } from '../vault/vault'
@@ -40,8 +40,7 @@ async function copyFiles(
   const newPaths = new Map<string, string>()
   for (const path of getFilePaths(record)) {
     if (!documentFiles.exists(path)) continue
-    const extension = path.slice(path.lastIndexOf('.') + 1)
-    const newPath = createVaultFilePath(cryptography.createUuid(), extension)
+    const newPath = createVaultFilePath(cryptography.createUuid(), getFileExtension(path))
     await documentFiles.write(newPath, await documentFiles.readBytes(path))
     newPaths.set(path, newPath)
   }

@@ -1,3 +1,4 @@
+import { getBackoffDelayMs } from '@/domain/common/backoff'
 import type { Ports } from '@/ports/ports'
 import type { Unsubscribe } from '@/ports/unsubscribe'
 import { combineSubscriptions } from '../common/background_service'
@@ -6,8 +7,7 @@ import type { SyncRunner } from './sync_runner'
 
 const DEBOUNCE_MS = 1000
 const POLL_INTERVAL_MS = 5 * 60_000
-const FIRST_RETRY_DELAY_MS = 5000
-const MAX_RETRY_DELAY_MS = 15 * 60_000
+const RETRY_BACKOFF = { firstDelayMs: 5000, maxDelayMs: 15 * 60_000 }
 
 interface SyncScheduler {
   /** Syncs at once, whatever the backoff. It never rejects. */
@@ -38,7 +38,7 @@ export function createSyncScheduler(
     const { problem } = runner.store.getState()
     failureCount = problem ? failureCount + 1 : 0
     if (!isStarted || !runner.isLinked() || problem === 'signedOut') return
-    const delayMs = problem ? getRetryDelayMs(failureCount) : POLL_INTERVAL_MS
+    const delayMs = problem ? getBackoffDelayMs(failureCount, RETRY_BACKOFF) : POLL_INTERVAL_MS
     cancelNextRun = clock.setTimeout(syncNow, delayMs)
   }
 
@@ -90,9 +90,4 @@ export function createSyncScheduler(
       )
     },
   }
-}
-
-/** Doubles with each consecutive failure. */
-function getRetryDelayMs(failureCount: number): number {
-  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS)
 }

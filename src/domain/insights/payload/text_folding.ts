@@ -21,8 +21,6 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const IGNORED_PATTERN = /[\u0591-\u05bd\u064b-\u065f\ufe0f\u00ad\u0640\u200b-\u200f\u2060\ufeff]/
 const KATAKANA_PATTERN = /[\u30a1-\u30f6]/g
 const HIRAGANA_OFFSET = -0x60
-/** Devanagari, Bengali and Thai digits, which `normalizeNumerals` leaves as they are. */
-const NATIVE_DIGITS = '०१२३४५६७८९০১২৩৪৫৬৭৮৯๐๑๒๓๔๕๖๗๘๙'
 
 /**
  * Folds the case, accents, width and numerals of one code point. The result can be empty or
@@ -31,7 +29,6 @@ const NATIVE_DIGITS = '०१२३४५६७८९০১২৩৪৫৬৭৮
 export const foldCharacter = memoizeByKey((character: string): string => {
   if (IGNORED_PATTERN.test(character)) return ''
   if (/\s/.test(character)) return ' '
-  if (NATIVE_DIGITS.includes(character)) return String(NATIVE_DIGITS.indexOf(character) % 10)
   const folded = normalizeText(normalizeNumerals(character)).replace(KATAKANA_PATTERN, (kana) =>
     String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_OFFSET),
   )
