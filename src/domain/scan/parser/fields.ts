@@ -14,6 +14,10 @@ export function createField<Value>(value: Value | null, span: Span): ParsedField
   return flagIf(value === null || !span.isClear, field, 'unclearText')
 }
 
+export function listReadings<Value>({ value, readings }: ParsedField<Value>): readonly Value[] {
+  return readings ?? (value === null ? [] : [value])
+}
+
 /** An absent field stays unflagged. An earlier reason stays, unless it is `uncertainLabel`. */
 export function flagIf<Value>(
   condition: boolean,

@@ -5,7 +5,7 @@ import { findPrintedSpecies } from './pet/printed_species'
 import { analyzePages, containsText, type ScanPage } from './scan_document'
 import { readVaccines } from './vaccines/read_vaccines'
 import { readVisit } from './visit/read_visit'
-import { ANIMAL_WORD, HUMAN_MEDICINE_WORD, PATIENT_DETAIL } from './vocabulary/documents'
+import { ANIMAL_WORD, PATIENT_DETAIL } from './vocabulary/documents'
 import { VACCINE_PRODUCT } from './vocabulary/vaccines'
 import { readWeight } from './weight/read_weight'
 
@@ -26,21 +26,19 @@ export function parseScan({ pages: ocrPages, pets, today, locale }: ScanInput): 
   const pages = analyzePages(ocrPages, locale)
   if (!containsText(pages, LEGIBLE_WORD)) return { ...EMPTY_SCAN, readable: false }
 
-  const pet = matchPet(pages, pets)
   const isAboutAnimal = containsText(pages, ANIMAL_WORD) || containsText(pages, VACCINE_PRODUCT)
-  const isAboutPet = pet.status === 'matched' && !containsText(pages, HUMAN_MEDICINE_WORD)
-  if (!isAboutAnimal && !isAboutPet) return EMPTY_SCAN
+  let pet = matchPet(pages, pets)
+  if (!isAboutAnimal) {
+    if (pet.status !== 'matched') return EMPTY_SCAN
+    // The patient can be a person with the pet's name.
+    pet = { status: 'uncertain', petIds: [pet.petId] }
+  }
 
   const matchedPet = pets.find(({ id }) => pet.status === 'matched' && id === pet.petId)
   const species = matchedPet?.species ?? findPrintedSpecies(pages)
-  const visit = readVisit(pages, today, locale)
-  const context = {
-    today,
-    locale,
-    species,
-    visit,
-    isPatientUncertain: isPatientUncertain(pet, pages),
-  }
+  const isPatientUncertain = !isAboutAnimal || !hasOnePatient(pet, pages)
+  const visit = readVisit(pages, { today, locale, isPatientUncertain })
+  const context = { today, locale, species, visit, isPatientUncertain }
   return {
     readable: true,
     pet,
@@ -51,7 +49,7 @@ export function parseScan({ pages: ocrPages, pets, today, locale }: ScanInput): 
   }
 }
 
-function isPatientUncertain(pet: PetMatch, pages: readonly ScanPage[]): boolean {
-  if (pet.status === 'unmatched') return !containsText(pages, PATIENT_DETAIL)
-  return pet.status === 'uncertain' && pet.petIds.length > 1
+function hasOnePatient(pet: PetMatch, pages: readonly ScanPage[]): boolean {
+  if (pet.status === 'unmatched') return containsText(pages, PATIENT_DETAIL)
+  return pet.status !== 'uncertain' || pet.petIds.length === 1
 }

@@ -24,7 +24,7 @@ describe('the wording of a label', () => {
     expect(getRoles(`${label} 4/22/2026`)).toEqual([role])
   })
 
-  it.each(['Overdue booster given on', 'Previous vaccination', '3 refills by'])(
+  it.each(['Overdue booster given on', '3 refills by'])(
     'flags the date after the equivocal "%s"',
     (label) => {
       expect(analyzeText(`${label} 4/22/2026`).dates[0].field.flagReason).toBe('uncertainLabel')

@@ -75,7 +75,7 @@ function findDateLabel(
   return { ...label, isUncertain: label.isUncertain || hasRivalLabel || isEquivocal(label) }
 }
 
-/** Finds wording such as "overdue booster given on", "previous vaccination" or "3 refills by". */
+/** Finds wording such as "overdue booster given on" or "3 refills by". */
 function isEquivocal({ role, labelText }: DateLabel): boolean {
   return EQUIVOCAL_WORDS[role]?.test(labelText) ?? false
 }

@@ -1,5 +1,5 @@
 import { createCell, getCharacterWidth, type Cell, type Word } from './cell'
-import type { PositionedLine } from './orientation'
+import type { PositionedLine } from './deskew'
 import { getMedian } from './statistics'
 
 /** Rows from top to bottom, each with its cells from left to right. */

@@ -1,6 +1,11 @@
-import type { OcrBox } from '../../ocr_line'
-import type { PositionedLine } from './orientation'
+import type { OcrBox, OcrLine } from '../../ocr_line'
 import { findBest, getMedian } from './statistics'
+
+/** An OCR line with its box in corrected page coordinates. `line.box` stays in the image's. */
+export interface PositionedLine {
+  line: OcrLine
+  box: OcrBox
+}
 
 /** A row at `y` has the slope `slope + perspective * (y - originY)`. */
 interface Skew {
@@ -21,13 +26,14 @@ const MAX_SHEAR = 0.24
 const MIN_TEXT_HEIGHT_RATIO = 0.15
 
 /** Returns `lines` with the boxes that they would have in a straight photo. */
-export function deskewLines(lines: readonly PositionedLine[]): PositionedLine[] {
+export function deskewLines(lines: readonly OcrLine[]): PositionedLine[] {
   const boxes = lines.map(({ box }) => box)
-  const characterWidth = getMedian(lines.map(({ line, box }) => box.width / line.text.length))
+  const characterWidth = getMedian(lines.map(({ text, box }) => box.width / text.length))
   const shear = estimateShear(boxes, characterWidth / 2)
   const skew = estimateSkew(boxes, estimateSlopeMagnitude(lines), shear)
 
-  return lines.map(({ line, box }) => {
+  return lines.map((line) => {
+    const { box } = line
     const height = getTextHeight(box, skew.slope)
     const middle = getLevelMiddle(box, skew)
     const x = box.x - shear * (middle - skew.originY)
@@ -48,9 +54,9 @@ function estimateShear(boxes: readonly OcrBox[], tolerance: number): number {
 }
 
 /** A tilted line's box grows taller with each character, by the slope in character widths. */
-function estimateSlopeMagnitude(lines: readonly PositionedLine[]): number {
+function estimateSlopeMagnitude(lines: readonly OcrLine[]): number {
   const samples = lines
-    .map(({ line: { text }, box }) => ({
+    .map(({ text, box }) => ({
       length: text.length,
       height: (box.height * text.length) / box.width,
     }))

@@ -2,7 +2,6 @@ import { compareStrings } from '../../../common/collections'
 import type { OcrLine, OcrPage } from '../../ocr_line'
 import { buildCellGrid } from './cell_grid'
 import { deskewLines } from './deskew'
-import { orientLines } from './orientation'
 import { buildRows, type Row } from './rows'
 import { reflowSentences } from './sentences'
 import { getMedian } from './statistics'
@@ -18,9 +17,10 @@ const MIN_TEXT_CONFIDENCE = 0.3
 /** No printed line is longer. The limit bounds the work on each row. */
 const MAX_LINE_LENGTH = 250
 
+/** `page` must be upright within about 10 degrees, as `toUprightPage` returns it. */
 export function buildPageLayout(page: OcrPage, pageIndex: number): PageLayout {
   const textLines = page.lines.filter(isText).sort(compareLines)
-  const lines = deskewLines(orientLines(textLines))
+  const lines = deskewLines(textLines)
   const lineHeight = getMedian(lines.map(({ box }) => box.height))
   const grid = reflowSentences(buildCellGrid(lines, lineHeight, pageIndex), lineHeight)
   return { rows: buildRows(grid, lineHeight), lineHeight }

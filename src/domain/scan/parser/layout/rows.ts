@@ -8,8 +8,9 @@ import { VACCINE_FIELD_WORD, VACCINE_TERM } from '../vocabulary/vaccines'
 import { getBounds, type Bounds, type Cell } from './cell'
 import type { CellGrid } from './cell_grid'
 
-interface Heading {
+export interface Heading {
   section: Section
+  foldedText: string
   left: number
   rowIndex: number
 }
@@ -95,7 +96,7 @@ function isWrappedHeaderLine(cells: readonly Cell[], header: CellGrid): boolean 
 function readHeadings(cells: readonly Cell[], rowIndex: number): Heading[] | undefined {
   const headings = cells.filter(canBeHeading).flatMap(({ foldedText, left }) => {
     const section = classifyText(foldedText, SECTION_RULES)
-    return section ? [{ section, left, rowIndex }] : []
+    return section ? [{ section, foldedText, left, rowIndex }] : []
   })
   return headings.length === cells.length ? headings : undefined
 }

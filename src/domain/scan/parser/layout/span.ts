@@ -2,7 +2,7 @@ import type { FieldSource } from '../../parsed_scan'
 import type { Section } from '../vocabulary/sections'
 import { findMatches } from '../vocabulary/term_pattern'
 import { getBounds, type Bounds, type Cell } from './cell'
-import type { Row } from './rows'
+import type { Heading, Row } from './rows'
 
 /** The characters of `cell` from `start` up to `end`. */
 export interface Span extends Bounds {
@@ -69,9 +69,12 @@ export function getClause(span: Span): string {
   return [before, span.foldedText, after].join('')
 }
 
-export function getSection({ row, cell }: Span): Section | undefined {
-  const heading = row.headings.filter(({ left }) => left < cell.right).pop() ?? row.headings[0]
-  return heading?.section
+export function getHeading({ row, cell }: Span): Heading | undefined {
+  return row.headings.filter(({ left }) => left < cell.right).pop() ?? row.headings[0]
+}
+
+export function getSection(span: Span): Section | undefined {
+  return getHeading(span)?.section
 }
 
 export function isInHeader({ row }: Span): boolean {

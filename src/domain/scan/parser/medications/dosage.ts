@@ -2,7 +2,7 @@ import type { Frequency } from '../../../medications/medication'
 import type { ParsedField, ParsedMedication } from '../../parsed_scan'
 import { ABSENT_FIELD, createField, flagIf } from '../fields'
 import { createSpan, type Span } from '../layout/span'
-import { DIRECTION_VERB, FREQUENCY_RULES } from '../vocabulary/directions'
+import { ANY_FREQUENCY, DIRECTION_VERB, FREQUENCY_RULES } from '../vocabulary/directions'
 import {
   classifyText,
   concatPatterns,
@@ -21,7 +21,6 @@ const QUANTITY = concatPatterns(
   / ?(?:\(\d\) )?/,
   /(?:tablet|tab|capsule|cap|chewable|chew|m[l!]|cc|drop|unit|pump|pipette|tube|sachet|packet|scoop|mg\/kg)s?(?![a-z])/,
 )
-const ANY_FREQUENCY = unionPatterns(...FREQUENCY_RULES.map(([, pattern]) => pattern))
 const DIRECTIONS_START = unionPatterns(DIRECTION_VERB, QUANTITY, ANY_FREQUENCY)
 
 /** Reads the dosage from `cells`: the text from a drug's name up to the next drug. */

@@ -1,14 +1,18 @@
-import { memoizeByReference } from '../../../common/memoize'
+import { groupBy } from '../../../common/collections'
 import type { LabelledDate } from '../labels/labelled_dates'
+import type { Row } from '../layout/rows'
 import { compareSpans, createSpan, listCellSpans, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
 import { AMOUNT_PATTERN } from '../values/value_patterns'
 import { INGREDIENT_PATTERNS } from '../vocabulary/drugs'
 import { VACCINE_TERM } from '../vocabulary/vaccines'
-import { findDrugMentions, isExcludedDrug, type DrugMention } from './drug_mentions'
+import { findDrugNames, isExcludedDrug } from './drug_names'
 
-/** A mention with the text and the dates that describe it. */
-export interface DrugEntry extends DrugMention {
+/** One printing of a drug's name, with the text and the dates that describe it. */
+export interface DrugEntry {
+  span: Span
+  /** Whether the page names no other drug. */
+  isOnlyDrug: boolean
   cells: readonly Span[]
   dates: readonly LabelledDate[]
 }
@@ -16,32 +20,30 @@ export interface DrugEntry extends DrugMention {
 const MAX_ENTRY_ROW_COUNT = 6
 
 /** A brand and its generic name have the same key. */
-export function getDrugKey({ span: { foldedText } }: DrugMention): string {
+export function getDrugKey({ foldedText }: Span): string {
   return INGREDIENT_PATTERNS.find((pattern) => pattern.test(foldedText))?.source ?? foldedText
 }
 
 export function findDrugEntries(page: ScanPage): DrugEntry[] {
-  const mentions = findDrugMentions(page)
-  const isOnlyDrug = new Set(mentions.map(getDrugKey)).size === 1
-  const names = mentions.map(({ span }) => span)
-  const getName = memoizeByReference((span: Span) => findDrugName(span, names))
-  return mentions
-    .filter((mention) => !isExcludedDrug(mention))
-    .map((mention) => {
-      const isInEntry = (span: Span): boolean => getName(span) === mention.span
-      return {
-        ...mention,
-        cells: [
-          ...listEntryCells(mention.span, page).filter(isInEntry),
-          ...(isOnlyDrug ? listDirectionsAbove(mention.span, page) : []),
-        ],
-        dates: page.dates.filter(({ span }) => isOnlyDrug || isInEntry(span)),
-      }
-    })
+  const names = findDrugNames(page)
+  const isOnlyDrug = new Set(names.map(getDrugKey)).size === 1
+  const cellsByName = groupBy(listCellSpans(page.rows), (span) => findOwner(span, names))
+  const datesByName = groupBy(page.dates, ({ span }) => findOwner(span, names))
+  return names
+    .filter((name) => !isExcludedDrug(name))
+    .map((name) => ({
+      span: name,
+      isOnlyDrug,
+      cells: [
+        ...listEntryCells(name, cellsByName.get(name) ?? [], page),
+        ...(isOnlyDrug && name === names[0] ? listDirectionsAbove(name, page) : []),
+      ],
+      dates: isOnlyDrug ? page.dates : (datesByName.get(name) ?? []),
+    }))
 }
 
 /** Returns the last name to the left of `span`, in the nearest row that has names. */
-function findDrugName(span: Span, names: readonly Span[]): Span | undefined {
+function findOwner(span: Span, names: readonly Span[]): Span | undefined {
   const nameRow = names.filter(({ row }) => row.index <= span.row.index).pop()?.row
   const rowNames = names.filter(({ row }) => row === nameRow)
   const precedes = (name: Span): boolean =>
@@ -50,17 +52,19 @@ function findDrugName(span: Span, names: readonly Span[]): Span | undefined {
 }
 
 /** Returns the text from `name` up to the next charge, vaccine or section. */
-function listEntryCells(name: Span, { rows }: ScanPage): Span[] {
-  const nextRows = rows.slice(name.row.index + 1, name.row.index + MAX_ENTRY_ROW_COUNT)
-  const endIndex = nextRows.findIndex(
-    ({ foldedText, headings, index }) =>
-      AMOUNT_PATTERN.test(foldedText) ||
-      VACCINE_TERM.test(foldedText) ||
-      (headings[0]?.rowIndex === index && !/instructions/.test(foldedText)),
+function listEntryCells(name: Span, ownCells: readonly Span[], { rows }: ScanPage): Span[] {
+  const laterCells = ownCells.filter(
+    (span) =>
+      compareSpans(span, name) > 0 &&
+      span.row.index - name.row.index < MAX_ENTRY_ROW_COUNT &&
+      !rows.slice(name.row.index + 1, span.row.index + 1).some(endsEntry),
   )
-  const entryRows = [name.row, ...(endIndex < 0 ? nextRows : nextRows.slice(0, endIndex))]
-  const laterCells = listCellSpans(entryRows).filter((span) => compareSpans(span, name) > 0)
   return [createSpan(name.row, name.cell, name.start), ...laterCells]
+}
+
+function endsEntry({ foldedText, headings, index }: Row): boolean {
+  const isHeading = headings[0]?.rowIndex === index && !/instructions/.test(foldedText)
+  return isHeading || AMOUNT_PATTERN.test(foldedText) || VACCINE_TERM.test(foldedText)
 }
 
 /** Some labels print the directions before the drug. */

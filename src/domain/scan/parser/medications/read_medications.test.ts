@@ -1,5 +1,7 @@
 import { getValues, parseText } from '../../../../../test/support/scan_pages'
 
+const SUMMARY = 'Discharge summary\nDate: 11/18/2026\n'
+
 function readMedication(text) {
   return parseText(text).medications[0]
 }
@@ -78,6 +80,35 @@ describe('readMedications', () => {
 
   it('flags a drug that only general advice mentions', () => {
     expect(readMedication('For swelling, give Benadryl every 12 hours.').name.flagged).toBe(true)
+  })
+
+  it('does not flag a drug in the medication list of a visit', () => {
+    const { name } = readMedication(`${SUMMARY}Medications\nCerenia 16 mg once daily`)
+
+    expect(name.flagged).toBe(false)
+  })
+
+  it.each([
+    ['an unexpected heading', 'Overnight medications\nCerenia 16 mg once daily'],
+    ['an unexpected status', 'Medications\nCerenia 16 mg   once daily   On hold'],
+    ['no directions', 'Cerenia tablets   $24.00'],
+    ['a name that only its stem marks as a drug', 'Medications\nCaprofen 75 mg once daily'],
+  ])('flags a drug with %s', (_, text) => {
+    expect(readMedication(SUMMARY + text).name.flagReason).toBe('uncertainLabel')
+  })
+
+  it('flags a refill date between two drugs', () => {
+    const { refillOn } = readMedication(
+      'Apoquel once daily\nRefill due 1/21/2027\nGabapentin once daily',
+    )
+
+    expect(refillOn.flagReason).toBe('uncertainLabel')
+  })
+
+  it('flags a past refill date that follows no earlier date', () => {
+    const { refillOn } = readMedication('Fluoxetine 20 mg once daily\nRefill date: 12/14/2026')
+
+    expect(refillOn.flagReason).toBe('implausibleValue')
   })
 
   it('keeps an unknown drug that has a strength, flagged', () => {

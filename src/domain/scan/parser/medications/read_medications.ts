@@ -3,12 +3,14 @@ import { groupBy, sortDescending } from '../../../common/collections'
 import type { ParsedField, ParsedMedication } from '../../parsed_scan'
 import { ABSENT_FIELD, createField, flagIf, mergeFields } from '../fields'
 import { filterByRole } from '../labels/labelled_dates'
-import { getClause, getSection } from '../layout/span'
+import { isSentence } from '../layout/sentences'
+import { getHeading, getTextBefore } from '../layout/span'
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
 import { AMOUNT_PATTERN } from '../values/value_patterns'
-import { END_LABEL, NON_PRESCRIPTION_ITEM, PRESCRIBED, TAKE_HOME } from '../vocabulary/directions'
-import { PROPOSED } from '../vocabulary/services'
+import { END_LABEL, PRESCRIBED } from '../vocabulary/directions'
+import { DRUG_NAME, LISTED_DRUG_NAME } from '../vocabulary/drugs'
+import { hasOnlyWording, PRESCRIPTION_WORDING } from '../vocabulary/expected_wording'
 import { readDosage } from './dosage'
 import { findDrugEntries, getDrugKey, type DrugEntry } from './drug_entries'
 
@@ -20,7 +22,7 @@ export function readMedications(
   context: RecordContext,
 ): ParsedMedication[] {
   const entries = pages.filter(({ isEstimate }) => !isEstimate).flatMap(findDrugEntries)
-  const entriesByDrug = groupBy(entries, getDrugKey)
+  const entriesByDrug = groupBy(entries, ({ span }) => getDrugKey(span))
   return [...entriesByDrug.values()].map((drugEntries) => toMedication(drugEntries, context))
 }
 
@@ -29,12 +31,15 @@ function toMedication(entries: readonly DrugEntry[], context: RecordContext): Pa
   const dosage = readDosage(entries.flatMap(({ cells }) => cells))
   const dates = entries.flatMap((entry) => entry.dates)
   const startOn = mergeFields(filterByRole(dates, 'start').map(({ field }) => field))
-  const refillOn = readRefillDate(entries, startOn.value ?? context.visit?.date.value ?? null)
+  const refillOn = readRefillDate(
+    entries,
+    startOn.value ?? context.visit?.date.value ?? context.today,
+  )
 
-  const hasFrequency = dosage.frequency.source !== null
   const isDoubtful =
     context.isPatientUncertain ||
-    !entries.some((entry) => isTakenAtHome(entry, hasFrequency, context))
+    !dosage.frequency.source ||
+    !entries.some((entry) => isTakenAtHome(entry, context))
   const names = entries.map(({ span }) => createField(span.text, span))
   const name = names.find(({ flagged }) => !flagged) ?? names[0] ?? ABSENT_FIELD
   const visitDate = flagIf(true, context.visit?.date ?? ABSENT_FIELD, 'uncertainLabel')
@@ -48,29 +53,35 @@ function toMedication(entries: readonly DrugEntry[], context: RecordContext): Pa
 
 /** Directions alone are not enough, because general advice has them too. */
 function isTakenAtHome(
-  { span, isKnown, dates }: DrugEntry,
-  hasFrequency: boolean,
-  { visit }: RecordContext,
+  { span, isOnlyDrug, dates }: DrugEntry,
+  { visit, today }: RecordContext,
 ): boolean {
-  const section = getSection(span)
-  if (!isKnown || section === 'due' || PROPOSED.test(getClause(span))) return false
+  // A name after another drug's can be one of its ingredients.
+  if (!LISTED_DRUG_NAME.test(span.foldedText) || DRUG_NAME.test(getTextBefore(span))) return false
+  if (dates.some(({ labelText }) => END_LABEL.test(labelText))) return false
+  const isDispensingLabel =
+    isOnlyDrug &&
+    filterByRole(dates, 'start', 'refill').some(({ position }) => position !== 'column')
+  if (isDispensingLabel && !isSentence(span.cell)) return true
 
   const rowText = span.row.foldedText
-  const isInvoiced = visit?.date.flagged === false && AMOUNT_PATTERN.test(rowText)
-  if (!hasFrequency)
-    return isInvoiced && TAKE_HOME.test(rowText) && !NON_PRESCRIPTION_ITEM.test(rowText)
-  const isDispensed = filterByRole(dates, 'start', 'refill').length > 0
-  const hasEnded = dates.some(({ labelText }) => END_LABEL.test(labelText))
-  return (
-    !hasEnded &&
-    (isInvoiced || isDispensed || section === 'medications' || PRESCRIBED.test(rowText))
+  const heading = getHeading(span)
+  const isListed =
+    (heading?.section === 'medications' &&
+      hasOnlyWording(heading.foldedText, PRESCRIPTION_WORDING)) ||
+    PRESCRIBED.test(rowText) ||
+    AMOUNT_PATTERN.test(rowText)
+  const hasNextRefill = filterByRole(dates, 'refill').some(
+    ({ field }) => (field.value ?? '') >= today,
   )
+  const isCurrent = hasNextRefill || (isListed && visit?.date.flagged === false)
+  return isCurrent && hasOnlyWording(rowText, PRESCRIPTION_WORDING)
 }
 
 /** A due date on the drug's own row may be its next dose, so it is a flagged fallback. */
 function readRefillDate(
   entries: readonly DrugEntry[],
-  startOn: CalendarDate | null,
+  startOn: CalendarDate,
 ): ParsedField<CalendarDate> {
   const refillDates = entries.flatMap(({ dates }) => filterByRole(dates, 'refill'))
   const dueDates = entries.flatMap(({ dates, span }) =>
@@ -81,8 +92,15 @@ function readRefillDate(
   const dates = refillDates.length > 0 ? refillDates : dueDates
   const latestFirst = sortDescending(dates, ({ field }) => field.value ?? '')
   const refillOn = mergeFields(latestFirst.map(({ field }) => field))
-  const dayCount = startOn && refillOn.value ? countDays(startOn, refillOn.value) : 1
+  const dayCount = refillOn.value ? countDays(startOn, refillOn.value) : 1
   const isImplausible = dayCount <= 0 || dayCount > MAX_REFILL_INTERVAL_DAYS
   const field = flagIf(isImplausible, refillOn, 'implausibleValue')
-  return flagIf(refillDates.length === 0, field, 'uncertainLabel')
+  return flagIf(!entries.some(hasOwnRefillDate), field, 'uncertainLabel')
+}
+
+/** A refill date in another row can be another drug's. */
+function hasOwnRefillDate({ span: { row }, dates, isOnlyDrug }: DrugEntry): boolean {
+  return filterByRole(dates, 'refill').some(
+    ({ span, position }) => span.row === row || (isOnlyDrug && position !== 'column'),
+  )
 }

@@ -25,7 +25,10 @@ describe('matchPet', () => {
     '4 Moss Street',
     'Moss Creek Animal Hospital',
     'Colour    Biscuit',
-    'DOG BISCUIT    6.49',
+    'DOG BISCUIT',
+    'Town of Moss',
+    'Name: Moss Adeyemi',
+    'Patient: Moss "Pepper"',
     'Patient: Rex\nBiscuit is his best friend.',
   ])('preselects no pet for %j', (text) => {
     expect(matchText(text).status).not.toBe('matched')
@@ -47,7 +50,7 @@ describe('matchPet', () => {
     })
   })
 
-  it.each(['Species: Canine', 'Microchip: 999113004418870'])(
+  it.each(['Species: Canine', 'Microchip: 999113004418870', 'Microchip: 99911300441870'])(
     'doubts a namesake with "%s"',
     (detail) => {
       expect(matchText(`Patient: Moss\n${detail}`)).toEqual({

@@ -5,7 +5,8 @@ import { containsText, type ScanPage } from '../scan_document'
 import { findNameEvidence, type NameEvidence } from './name_evidence'
 import { findPrintedSpecies } from './printed_species'
 
-const ISO_MICROCHIP = /(?<!\d)\d(?:[ .*-]?\d){14}(?!\d)/
+/** Fifteen digits, of which OCR can lose one. */
+const ISO_MICROCHIP = /(?<!\d)\d(?:[ .*-]?\d){13,14}(?!\d)/
 const PATIENT_FIELD =
   /(?:^|\| )(?:patient|pet|animal|(?:patient|pet|animal|dog|cat)'?s? name|name of (?:pet|animal|dog|cat))(?::| \||$)/
 const MIN_MICROCHIP_LENGTH = 9

@@ -3,9 +3,9 @@ import { normalizeText } from '../../../common/text'
 import { findLabels } from '../labels/label_search'
 import { foldText, getOverlap } from '../layout/cell'
 import { isLabelCell } from '../layout/rows'
+import { isSentence } from '../layout/sentences'
 import { findSpans, getTextAfter, getTextBefore, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
-import { AMOUNT_PATTERN } from '../values/value_patterns'
 import { SIGNALMENT } from '../vocabulary/documents'
 import {
   NAME_LABEL,
@@ -33,6 +33,7 @@ const ENDS_WITH_INTRODUCTION = concatPatterns(
   compileTerms('that, give, bring*, keep, of, about, saw, seeing, examined, vaccinated, meet, and'),
   /\W{1,2}$/,
 )
+const ENDS_WITH_SPECIES = concatPatterns(SIGNALMENT, / ?$/)
 const STARTS_WITH_PROPER_NOUN = concatPatterns(
   /^,? (?:[a-z&]{1,12} )?/,
   compileTerms(`
@@ -44,7 +45,7 @@ const STARTS_WITH_PROPER_NOUN = concatPatterns(
 const STARTS_WITH_PREDICATE =
   /^(?:'s| is| was| has| had| needs| received| got| came| weigh[a-z]+|, it's|, \d+)\b/
 const OTHER_PARTY_HEADING = compileTerms(
-  'owner*, client, customer, adopter, mother, father, sire, dam',
+  'owner*, client, customer, adopter, guardian, consign*, veterinarian, mother, father, sire, dam',
 )
 const MAX_HEADING_DISTANCE_IN_ROWS = 4
 
@@ -73,15 +74,19 @@ function classifyName(span: Span, page: ScanPage): NameEvidence | undefined {
     ? getInlineLabel(before.replace(/: [a-z]+, $/, ':'))
     : getOuterLabel(span, page)
   if (OTHER_PARTY_LABEL.test(label)) return undefined
-  const isInProductName = /[a-z] $/.test(before) && AMOUNT_PATTERN.test(span.row.foldedText)
-  if (isInProductName || isSurnameFirst(span)) return 'bare'
-  if (PATIENT_LABEL.test(label)) return 'labelled'
+  if (isSurnameFirst(span)) return 'bare'
+  // Without a colon, "dog biscuit" can be a product.
+  const mayBeProduct =
+    ENDS_WITH_SPECIES.test(label) && !before.includes(':') && span.text !== span.cell.text
+  if (PATIENT_LABEL.test(label) && !mayBeProduct) return 'labelled'
   if (STARTS_WITH_PROPER_NOUN.test(after) || followsGivenName(span)) return undefined
+  if (before.endsWith('"') && after.startsWith('"')) return 'described'
+  if (precedesSurname(span)) return precedesSignalment(span, page) ? 'described' : 'bare'
   if (NAME_LABEL.test(label)) return classifyNameField(span, page)
 
-  const isQuoted = before.endsWith('"') && after.startsWith('"')
-  const isDescribed =
-    STARTS_WITH_PREDICATE.test(after) || ENDS_WITH_INTRODUCTION.test(before) || isQuoted
+  const isIntroduced =
+    isSentence(span.cell) && (ENDS_WITH_INTRODUCTION.test(before) || ENDS_WITH_SPECIES.test(before))
+  const isDescribed = STARTS_WITH_PREDICATE.test(after) || isIntroduced
   return isDescribed || precedesSignalment(span, page) ? 'described' : 'bare'
 }
 
@@ -104,6 +109,11 @@ function followsGivenName(span: Span): boolean {
   return /\b[A-Z][A-Za-z]{1,20}["”']?[ -]$/.test(span.cell.text.slice(0, span.start))
 }
 
+/** "Juniper Hale" */
+function precedesSurname({ cell, end }: Span): boolean {
+  return /^ [A-Z][a-z]/.test(cell.text.slice(end))
+}
+
 /** A field called "Name" is the owner's or the animal's, according to the heading above it. */
 function classifyNameField(span: Span, page: ScanPage): NameEvidence | undefined {
   const { index } = span.row
@@ -117,8 +127,9 @@ function classifyNameField(span: Span, page: ScanPage): NameEvidence | undefined
   return OTHER_PARTY_HEADING.test(heading?.foldedText ?? '') ? undefined : 'described'
 }
 
-/** "Moss, Gordon" */
+/** "Moss, Gordon", or a surname before the quoted name of the animal. */
 function isSurnameFirst(span: Span): boolean {
+  if (/^,? "[a-z]/.test(getTextAfter(span))) return true
   const nextWords = /^, [a-z]+(?: [a-z]+)?/.exec(getTextAfter(span))?.[0] ?? ''
   const isDescription = SIGNALMENT.test(nextWords) || OTHER_FIELD_LABEL.test(nextWords)
   return /^, [A-Z][A-Za-z]{2}/.test(span.cell.text.slice(span.end)) && !isDescription

@@ -1,9 +1,10 @@
 import { flagIf } from '../fields'
 import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
 import { areInSameSection } from '../layout/rows'
-import { isInHeader, type Span } from '../layout/span'
+import { getTextBefore, isInHeader, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
-import { SINGLE_DISEASE, VACCINATION_WORD, VACCINE_FIELD_WORD } from '../vocabulary/vaccines'
+import { DOSE_WORDING, hasOnlyWording } from '../vocabulary/expected_wording'
+import { VACCINATION_WORD, VACCINE_FIELD_WORD } from '../vocabulary/vaccines'
 import { findLotNumbers } from './lot_numbers'
 import type { Subject } from './subjects'
 import { canBeSameVaccine, createEntries, type VaccineEntry } from './vaccine_entries'
@@ -47,25 +48,23 @@ function assignDates(entries: readonly VaccineEntry[], page: ScanPage): void {
     const isOnlyVaccinationDate =
       date.role === 'given' && namesVaccination(date) && hasOneVaccine(entries)
     for (const owner of owners) {
-      const isCertain = owner.span.row === date.span.row || isOnlyVaccinationDate
+      const isCertain =
+        (owner.span.row === date.span.row || isOnlyVaccinationDate) &&
+        hasOnlyWording(`${date.labelText} | ${owner.span.row.foldedText}`, DOSE_WORDING)
       owner.dates.push({ ...date, field: flagIf(!isCertain, date.field, 'uncertainLabel') })
-      const hasOwnLot = owner.lots.some(({ field }) => field.flagReason !== 'uncertainLabel')
-      if (!hasOwnLot && mayNotBeDoses(owners, date)) owner.isDoubtful = true
+      if (mayNotOwnDate(owner, date, owners.length)) owner.isDoubtful = true
     }
   }
 }
 
-/** Names that share a date can be a preprinted list of options, or the diseases of one product. */
-function mayNotBeDoses(owners: readonly Subject[], date: LabelledDate): boolean {
-  return (
-    owners.length > 1 &&
-    owners.some(
-      ({ span }) =>
-        span.cell !== owners[0]?.span.cell ||
-        span.row !== date.span.row ||
-        SINGLE_DISEASE.test(span.foldedText),
-    )
-  )
+/**
+ * Names that share a date can be preprinted options, or the diseases of one product. An unexpected
+ * word beside a date in another row can be the name of another item.
+ */
+function mayNotOwnDate(owner: VaccineEntry, { span }: LabelledDate, ownerCount: number): boolean {
+  const hasOwnLot = owner.lots.some(({ field }) => field.flagReason !== 'uncertainLabel')
+  if (ownerCount > 1 && !hasOwnLot) return true
+  return span.row !== owner.span.row && !hasOnlyWording(getTextBefore(span), DOSE_WORDING)
 }
 
 /** On a certificate for one vaccine, only an item next to `value` can take it from the vaccine. */
@@ -108,7 +107,8 @@ function canOwnDate({ span, kind }: Subject, date: LabelledDate, page: ScanPage)
     return role === 'due' || isTableTitle(span, page) || areInSameSection(span.row, date.span.row)
   }
   // On an invoice, a due date that is apart from the vaccine is the payment's.
-  if (role === 'due' || role === 'expiry') return !page.hasPrices || followsClosely(date.span, span)
+  if (role === 'due') return !page.hasPrices || followsClosely(date.span, span)
+  if (role === 'expiry') return true
 
   const maxDistance = role === 'unlabelled' ? 1 : MAX_ROW_DISTANCE
   return kind !== 'title' && Math.abs(date.span.row.index - span.row.index) <= maxDistance

@@ -8,7 +8,7 @@ const MAX_DAYS_UNTIL_DUE = 3 * 365 + 31
 
 /** Tests the dates of `dose` against each other, `today` and the printed `birthDate`. */
 export function checkDose(dose: Dose, today: CalendarDate, birthDate: CalendarDate | null): Dose {
-  const interval = classifyInterval(dose.givenOn.value, dose.expiresOn.value)
+  const interval = classifyInterval(dose.givenOn, dose.expiresOn)
   const checkDate = (field: Dose['givenOn'], maxDaysAhead: number): Dose['givenOn'] => {
     if (!field.value) return field
     const daysAhead = countDays(today, field.value)
@@ -23,12 +23,13 @@ export function checkDose(dose: Dose, today: CalendarDate, birthDate: CalendarDa
     return flagIf(isImplausible, checkedField, 'implausibleValue')
   }
   const givenOn = checkDate(dose.givenOn, 0)
-  const expiresOn = checkDate(dose.expiresOn, MAX_DAYS_UNTIL_DUE)
+  const dueOn = checkDate(dose.expiresOn, MAX_DAYS_UNTIL_DUE)
+  const expiresOn = flagIf(dose.isExpiryDoubtful, dueOn, 'uncertainLabel')
 
   // Without one reliable value, the record itself may be a misreading.
-  const isSupported =
-    interval === 'exact' ||
-    [givenOn, expiresOn, dose.lotNo].some(({ value, flagged }) => value && !flagged)
+  const hasOwnDate = givenOn.flagReason !== 'uncertainLabel'
+  const values = hasOwnDate ? [givenOn, expiresOn, dose.lotNo] : [expiresOn]
+  const isSupported = interval === 'exact' || values.some(({ value, flagged }) => value && !flagged)
   const isDoubtful = dose.isDoubtful || !isSupported || dose.families.length === 0
   return { ...dose, givenOn, expiresOn, isDoubtful }
 }

@@ -19,7 +19,10 @@ interface DoseDates {
 export function resolveDoseDates(entry: VaccineEntry, today: CalendarDate): DoseDates {
   const labelled = {
     givenDates: filterByRole(entry.dates, 'given'),
-    dueDates: filterByRole(entry.dates, 'due', 'expiry'),
+    // Under a heading such as "Reminders", a past date can also be that of the last dose.
+    dueDates: filterByRole(entry.dates, 'due', 'expiry').map((date) =>
+      isLabelledByHeading(date) && !isFuture(date, today) ? markUncertain(date) : date,
+    ),
   }
   const openDates = listOpenDates(entry)
   if (labelled.givenDates.length > 0) return inferDueDates(labelled, openDates, today)
@@ -55,7 +58,7 @@ function inferDueDates(
 
   const isAnniversary = ({ field }: LabelledDate): boolean =>
     filterByRole(givenDates, 'given').some(
-      (given) => classifyInterval(given.field.value, field.value) === 'exact',
+      (given) => classifyInterval(given.field, field) === 'exact',
     )
   const laterDates = openDates.filter((date) => isFuture(date, today) || isAnniversary(date))
   // A schedule prints its planned doses like the given ones.
@@ -78,10 +81,9 @@ function listOpenDates({ dates, span }: VaccineEntry): LabelledDate[] {
 function inferFromOrder(dates: readonly LabelledDate[], today: CalendarDate): DoseDates {
   const isReadable = dates.every(({ field }) => field.value)
   const sorted = isReadable ? sortAscending(dates, ({ field }) => field.value ?? '') : [...dates]
-  const firstValue = sorted[0]?.field.value ?? null
-  const lastValue = sorted[sorted.length - 1]?.field.value ?? null
+  const [first, second, third] = sorted.map(({ field }) => field)
   const hasSharedHeader = dates.every(({ position }) => position === 'column')
-  const isExactPair = dates.length === 2 && classifyInterval(firstValue, lastValue) === 'exact'
+  const isExactPair = first && second && !third && classifyInterval(first, second) === 'exact'
   if (hasSharedHeader || isExactPair) {
     return { givenDates: sorted.slice(0, 1), dueDates: sorted.slice(-1) }
   }
@@ -89,6 +91,10 @@ function inferFromOrder(dates: readonly LabelledDate[], today: CalendarDate): Do
     givenDates: sorted.filter((date) => !isFuture(date, today)),
     dueDates: sorted.filter((date) => isFuture(date, today)),
   }
+}
+
+function isLabelledByHeading({ span, position }: LabelledDate): boolean {
+  return getSection(span) === 'due' && (position === 'section' || position === 'stacked')
 }
 
 function isFuture({ field }: LabelledDate, today: CalendarDate): boolean {

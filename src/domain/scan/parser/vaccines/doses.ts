@@ -8,9 +8,10 @@ import type { Span } from '../layout/span'
 import { findBest } from '../layout/statistics'
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
+import { DOSE_WORDING, hasOnlyWording } from '../vocabulary/expected_wording'
 import { classifyInterval } from './booster_interval'
 import { resolveDoseDates } from './dose_dates'
-import { findImpliedGivenDate } from './implied_dates'
+import { findImpliedGivenDate, hasAdministrationEvidence } from './implied_dates'
 import type { LotNumber } from './lot_numbers'
 import type { VaccineEntry } from './vaccine_entries'
 
@@ -19,24 +20,32 @@ export interface Dose extends Omit<ParsedVaccine, 'name'> {
   names: readonly Span[]
   families: readonly string[]
   isDoubtful: boolean
+  /** Whether `expiresOn` may describe something else, even at an exact booster interval. */
+  isExpiryDoubtful: boolean
 }
 
 /** Returns a dose for each date on which `entry` was given, or one dose if it prints none. */
 export function createDoses(entry: VaccineEntry, page: ScanPage, context: RecordContext): Dose[] {
   const { givenDates, dueDates } = resolveDoseDates(entry, context.today)
   if (givenDates.length === 0) {
-    return [createDose(entry, findImpliedGivenDate(entry, page, context), dueDates, entry.lots)]
+    const givenOn = findImpliedGivenDate(entry, page, context)
+    const isDoubtful =
+      entry.isDoubtful || (givenOn.source !== null && !hasAdministrationEvidence(entry))
+    return [createDose({ ...entry, isDoubtful }, givenOn, dueDates, entry.lots)]
   }
-  return givenDates.map((given) =>
-    createDose(
-      entry,
+  return givenDates.map((given) => {
+    // A further date can belong to a neighbor whose name is unknown or was lost by OCR.
+    const isDoubtful =
+      entry.isDoubtful || (givenDates.length > 1 && given.span.row !== entry.span.row)
+    return createDose(
+      { ...entry, isDoubtful },
       given.field,
       dueDates.filter(({ span }) => findLatest(listNearestDates(span, givenDates)) === given),
       entry.lots.filter(
         ({ span }) => findAligned(span, listNearestDates(span, givenDates)) === given,
       ),
-    ),
-  )
+    )
+  })
 }
 
 function createDose(
@@ -45,9 +54,13 @@ function createDose(
   dueDates: readonly LabelledDate[],
   lots: readonly LotNumber[],
 ): Dose {
-  const expiresOn = selectDueDate(givenOn.value, dueDates, lots)
+  const expiresOn = selectDueDate(givenOn, dueDates, lots)
   const lotNo = mergeFields(lots.map(({ field }) => field))
-  return { names, families, isDoubtful, givenOn, expiresOn, lotNo }
+  const isExpiryDoubtful = dueDates.every(
+    ({ role, span, labelText }) =>
+      (role === 'expiry' && followsLot(span, lots)) || !hasOnlyWording(labelText, DOSE_WORDING),
+  )
+  return { names, families, isDoubtful, isExpiryDoubtful, givenOn, expiresOn, lotNo }
 }
 
 /** Returns the `dates` in the row of `value`, or else in the nearest row above it. */
@@ -66,12 +79,11 @@ function findAligned(value: Span, dates: readonly LabelledDate[]): LabelledDate 
 
 /** After a lot number, a bare "Expires" is the vial's unless it is a booster interval away. */
 function selectDueDate(
-  givenOn: CalendarDate | null,
+  givenOn: ParsedField<CalendarDate>,
   dates: readonly LabelledDate[],
   lots: readonly LotNumber[],
 ): ParsedField<CalendarDate> {
-  const isExact = ({ field }: LabelledDate): boolean =>
-    classifyInterval(givenOn, field.value) === 'exact'
+  const isExact = ({ field }: LabelledDate): boolean => classifyInterval(givenOn, field) === 'exact'
   const dueDates = dates.filter(({ role }) => role !== 'expiry')
   const expiryDates = dates.filter((date) => isExact(date) || !followsLot(date.span, lots))
   const candidates = dueDates.length > 0 ? dueDates : expiryDates

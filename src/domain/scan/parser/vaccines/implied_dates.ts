@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../../../calendar/calendar_date'
-import type { ParsedField } from '../../parsed_scan'
+import type { ParsedField, ParsedVisit } from '../../parsed_scan'
 import { ABSENT_FIELD, flagIf } from '../fields'
 import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
 import { areInSameSection } from '../layout/rows'
@@ -8,15 +8,15 @@ import { getClause, getSection, isInHeader, type Span } from '../layout/span'
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
 import { AMOUNT_PATTERN } from '../values/value_patterns'
-import { DUE_TERMS } from '../vocabulary/date_labels'
+import { DUE_WORD } from '../vocabulary/date_labels'
+import { DOSE_WORDING, hasOnlyWording } from '../vocabulary/expected_wording'
 import { PROPOSED } from '../vocabulary/services'
-import { compileTerms } from '../vocabulary/term_pattern'
+import { compileTerms, findMatches } from '../vocabulary/term_pattern'
 import { VACCINE_TERM } from '../vocabulary/vaccines'
 import { findVisitDate } from '../visit/visit_date'
 import { classifyInterval } from './booster_interval'
 import type { VaccineEntry } from './vaccine_entries'
 
-const DUE_WORD = compileTerms(DUE_TERMS)
 const ADMINISTERED = compileTerms('given, gave, administered, received, vaccinated, today, sq, s c')
 const EARLIER = compileTerms(
   'last, ago, previous*, prior, elsewhere, history, up to date, utd, current',
@@ -45,9 +45,7 @@ export function findImpliedGivenDate(
   const date = groupDate ?? (pageDate.source ? pageDate : (visit?.date ?? ABSENT_FIELD))
   if (hasAdministrationEvidence(entry)) {
     const isVisitDate = visit?.date.value === date.value && !visit.date.flagged
-    // Prices that do not add up to the total may be a preprinted price list.
-    const mayBeOption = entry.lots.length === 0 && visit?.costCents.flagged === true
-    return flagIf(!isVisitDate || mayBeOption, date, 'uncertainLabel')
+    return flagIf(!isVisitDate || !isGivenAtVisit(entry, visit), date, 'uncertainLabel')
   }
   if (getSection(entry.span) === 'given') return flagIf(true, date, 'uncertainLabel')
   const rowText = entry.span.row.foldedText
@@ -56,9 +54,17 @@ export function findImpliedGivenDate(
   const isListed = entry.kind === 'vaccine' && !isSentence(entry.span.cell)
   const isLikely =
     entry.dates.length > 0
-      ? entry.dates.some(({ field }) => classifyInterval(date.value, field.value) === 'exact')
+      ? entry.dates.some(({ field }) => classifyInterval(date, field) === 'exact')
       : isListed && Boolean(groupDate ?? visit)
   return isLikely ? flagIf(true, date, 'uncertainLabel') : ABSENT_FIELD
+}
+
+/** Prices that do not add up to the total may be a preprinted price list. */
+function isGivenAtVisit({ span: { row }, lots }: VaccineEntry, visit: ParsedVisit): boolean {
+  const price = findMatches(row.foldedText, AMOUNT_PATTERN).pop()?.[0] ?? ''
+  const isCharged = /[1-9]/.test(price) && (lots.length > 0 || !visit.costCents.flagged)
+  const isStated = isCharged || row.foldedText.includes('today')
+  return isStated && hasOnlyWording(row.foldedText, DOSE_WORDING)
 }
 
 function isPlanned(span: Span): boolean {

@@ -83,7 +83,12 @@ function createLotField(span: Span, label: string): ParsedField<string> {
   // Manufacturers avoid O and I, and print no lower case, so these are misread characters.
   const hasLookalike = /[OIa-z]/.test(span.text)
   const mayContinue = /^(?:[^ ,;.)]| [a-z]?\d{1,6}[a-z]?(?![a-z\d/-]))/.test(getTextAfter(span))
+  const mayHavePrefix = /^[a-z\d]{1,2} $/.test(getTextBefore(span))
   const isUncertain = !LOT_LABEL.test(label) || OTHER_NUMBER_LABEL.test(label)
-  const field = flagIf(hasLookalike || mayContinue, createField(span.text, span), 'unclearText')
+  const field = flagIf(
+    hasLookalike || mayContinue || mayHavePrefix,
+    createField(span.text, span),
+    'unclearText',
+  )
   return flagIf(isUncertain, field, 'uncertainLabel')
 }

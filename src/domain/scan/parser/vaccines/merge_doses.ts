@@ -17,7 +17,7 @@ export function mergeDoses(doses: readonly Dose[]): Dose[] {
   const otherDoses = doses.filter(({ givenOn }) => !givenOn.source)
   for (const dose of [...givenDoses, ...otherDoses]) {
     const match = findSameDose(dose, merged)
-    if (!match || areSeparateRows(match, dose)) merged.push(dose)
+    if (!match || areSeparateDiseases(match, dose)) merged.push(dose)
     else merged[merged.indexOf(match)] = joinDoses(match, dose)
   }
   return merged.map((dose) =>
@@ -29,7 +29,8 @@ export function mergeDoses(doses: readonly Dose[]): Dose[] {
 
 /** Finds doses that are too close to be two, and a reminder that contradicts its dose. */
 function mayBeDuplicate(dose: Dose, other: Dose): boolean {
-  if (!shareFamily(dose, other) || !other.givenOn.value) return false
+  const shareLot = dose.lotNo.value !== null && dose.lotNo.value === other.lotNo.value
+  if (!(shareFamily(dose, other) || shareLot) || !other.givenOn.value) return false
   if (!dose.givenOn.value) return dose.givenOn.source === null
   return Math.abs(countDays(dose.givenOn.value, other.givenOn.value)) < MIN_DAYS_BETWEEN_DOSES
 }
@@ -57,13 +58,17 @@ function findSameDose(dose: Dose, others: readonly Dose[]): Dose | undefined {
 }
 
 /** "Distemper" and "Parvovirus" in one table may be two doses or one combination product. */
-function areSeparateRows(first: Dose, second: Dose): boolean {
-  const [upper] = first.names
-  const [lower] = second.names
-  if (!upper || !lower || !areInSameSection(upper.row, lower.row)) return false
+function areSeparateDiseases(first: Dose, second: Dose): boolean {
+  const areDiseases = [first, second].every(({ names }) =>
+    SINGLE_DISEASE.test(names[0]?.foldedText ?? ''),
+  )
+  return areDiseases && areRowsOfOneList(first, second) && !shareName(first, second)
+}
+
+function areRowsOfOneList({ names: [upper] }: Dose, { names: [lower] }: Dose): boolean {
+  if (!upper || !lower || upper.row === lower.row) return false
   const haveOwnDates = [upper, lower].every(({ row }) => DATE_PATTERN.test(row.foldedText))
-  const areDiseases = [upper, lower].every(({ foldedText }) => SINGLE_DISEASE.test(foldedText))
-  return haveOwnDates && areDiseases && upper.row !== lower.row && !shareName(first, second)
+  return haveOwnDates && areInSameSection(upper.row, lower.row)
 }
 
 function isSameVaccine(first: Dose, second: Dose): boolean {
@@ -84,6 +89,9 @@ function joinDoses(first: Dose, second: Dose): Dose {
     names: [...first.names, ...second.names],
     families: first.families.length >= second.families.length ? first.families : second.families,
     isDoubtful: datedDoses.length > 0 && datedDoses.every(({ isDoubtful }) => isDoubtful),
+    // In one list, a due-only row can be a record of its own.
+    isExpiryDoubtful:
+      first.isExpiryDoubtful && (second.isExpiryDoubtful || areRowsOfOneList(first, second)),
     givenOn: mergeFields([first.givenOn, second.givenOn]),
     expiresOn: mergeFields([first.expiresOn, second.expiresOn]),
     lotNo: mergeFields([first.lotNo, second.lotNo]),

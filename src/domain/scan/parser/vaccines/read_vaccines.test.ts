@@ -66,6 +66,54 @@ describe('doses', () => {
     expect(vaccines.map(({ givenOn }) => givenOn.flagged)).toEqual([true, true])
   })
 
+  it.each([
+    ['an unknown status', 'Vaccine   Date given   Status\nLyme      6/17/2026    Opted out'],
+    ['the status N/A', 'Vaccine   Date given   Status\nLyme      6/17/2026    N/A'],
+    ['a disease that may be a test', 'Lyme C6 quant   Done 6/17/2026   Due 6/17/2027'],
+    ['advice', 'Reminders\nConsider the Lyme vaccine before boarding on 6/17/2027'],
+    ['a past date in a reminder list', 'Reminders\nLyme   6/17/2026'],
+    [
+      'a sentence that states no dose',
+      'We oppose rabies vaccination.\nDone 6/17/2026\nUntil 6/17/2027',
+    ],
+    ['a date after an unknown name', 'Lyme given 6/17/2026\nGiardia due 6/17/2027'],
+    ['a date that two names share', 'DHPP and Lepto given 6/17/2026'],
+    [
+      'a lot that two names share',
+      'Myxo given 6/17/2026   Lot A158D03\nRHD given 6/17/2026   Lot A158D03',
+    ],
+    [
+      'a date that only an interval implies',
+      'Visit summary\nDate: 6/17/2026\nLyme expires 6/17/2027',
+    ],
+    ['a price of zero', 'Invoice date: 6/17/2026\nExam   $60.00\nLyme   $0.00\nTotal  $60.00'],
+    [
+      'a lot without a date',
+      'Visit summary\nDate: 6/17/2026\nPlan\nRest\nDiet\nHistory\nLyme   Lot 582946',
+    ],
+  ])('are flagged for %s', (_, text) => {
+    expect(parseText(text).vaccines[0].name.flagReason).toBe('uncertainLabel')
+  })
+
+  it('are flagged when their row has lost its name', () => {
+    const { vaccines } = parseText(`
+      Vaccine   Date given   Next due
+      Rabies    4/22/2025    4/22/2028
+                5/16/2026    5/16/2027`)
+
+    expect(vaccines.map(({ name }) => name.flagged)).toEqual([false, true])
+  })
+
+  it('are not flagged for a brand that ends in a number', () => {
+    expect(parseText('Imrab 3 given 4/22/2026').vaccines[0].name.flagged).toBe(false)
+  })
+
+  it('take one name from a cell that wraps', () => {
+    const vaccines = readValues('Product   Date given\nPurevax   4/22/2026\nRabies')
+
+    expect(vaccines).toMatchObject([{ name: 'Rabies (Purevax)' }])
+  })
+
   it('keep an unknown name from a vaccine column, flagged', () => {
     const [vaccine] = parseText('Vaccine    Date given\nGiardia    4/22/2026').vaccines
 
@@ -101,6 +149,24 @@ describe('the expiry', () => {
     expect(vaccine.expiresOn.flagReason).toBe('implausibleValue')
   })
 
+  it.each([
+    ['the vial', 'Lot 18577A Exp 4/22/2027'],
+    ['something else', 'Subscription due   4/22/2027'],
+    ['the next row of a list', 'Rabies due 4/22/2027'],
+  ])('is flagged when it may describe %s', (_, text) => {
+    const [vaccine] = parseText(`Rabies given 4/22/2026\n${text}`).vaccines
+
+    expect(vaccine.expiresOn).toMatchObject({ value: '2027-04-22', flagReason: 'uncertainLabel' })
+  })
+
+  it('is not flagged when it fits the second reading of the date given', () => {
+    const [vaccine] = parseText(
+      'Rabies\nDate vaccinated: 05/01/2026\nValid until: 2029-01-05',
+    ).vaccines
+
+    expect(vaccine.expiresOn).toMatchObject({ value: '2029-01-05', flagged: false })
+  })
+
   it('is flagged when two printings disagree', () => {
     const [vaccine] = parseText(
       'Rabies given 4/22/2026, due 4/22/2027\nRabies due 4/22/2029',
@@ -111,6 +177,14 @@ describe('the expiry', () => {
 })
 
 describe('a lot number', () => {
+  it('is flagged when OCR may have split off its first character', () => {
+    const [vaccine] = parseText(
+      'Vaccine   Given       Lot number\nRabies    4/22/2026   D 482716A',
+    ).vaccines
+
+    expect(vaccine.lotNo.flagReason).toBe('unclearText')
+  })
+
   it.each(['A7I2CO1', '24-091 7,'])('is flagged when OCR may have misread "%s"', (lotNo) => {
     const [vaccine] = parseText(`Rabies given 4/22/2026\nLot ${lotNo}`).vaccines
 

@@ -1,5 +1,7 @@
 import type { LabelledDate } from '../labels/labelled_dates'
+import { getOverlap } from '../layout/cell'
 import { getSection, type Span } from '../layout/span'
+import { containsValue } from '../values/value_patterns'
 import { VACCINE_PRODUCT } from '../vocabulary/vaccines'
 import type { LotNumber } from './lot_numbers'
 import type { Subject } from './subjects'
@@ -7,13 +9,13 @@ import { shareFamily } from './vaccine_names'
 
 /** One printing of a vaccine, with the values that belong to it. */
 export interface VaccineEntry extends Subject {
-  /** `span`, then the other names in its row for the same dose, such as the product's. */
+  /** `span`, then the other names for the same dose, such as the product's. */
   names: Span[]
   dates: LabelledDate[]
   lots: LotNumber[]
 }
 
-/** Joins a row's disease and product columns into one entry. */
+/** Joins a disease and a product into one entry, when they are in one row or one wrapped cell. */
 export function createEntries(subjects: readonly Subject[]): VaccineEntry[] {
   const entries: VaccineEntry[] = []
   for (const subject of subjects) {
@@ -29,7 +31,8 @@ export function createEntries(subjects: readonly Subject[]): VaccineEntry[] {
 }
 
 function nameSameDose(first: Subject, second: Subject): boolean {
-  if (first.span.row !== second.span.row || first.span.text === second.span.text) return false
+  const areAdjacent = first.span.row === second.span.row || isWrappedLine(second.span, first.span)
+  if (!areAdjacent || first.span.text === second.span.text) return false
   const subjects = [first, second]
   return (
     subjects.every(({ kind }) => kind === 'vaccine') &&
@@ -37,6 +40,11 @@ function nameSameDose(first: Subject, second: Subject): boolean {
     getSection(first.span) === getSection(second.span) &&
     canBeSameVaccine(first, second)
   )
+}
+
+function isWrappedLine({ row, cell }: Span, upper: Span): boolean {
+  const isBelow = row.index === upper.row.index + 1 && getOverlap(cell, upper.cell) > 0
+  return isBelow && upper.row.cells.length > 1 && !containsValue(row.foldedText)
 }
 
 export function canBeSameVaccine(first: Subject, second: Subject): boolean {

@@ -50,11 +50,9 @@ export function shareFamily(
 }
 
 /** `species` decides a term such as "distemper", which is DHPP in a dog and FVRCP in a cat. */
-function getFamilies(term: string, species: Species = 'dog'): string[] {
-  const families = VACCINE_FAMILIES.filter(({ pattern }) => {
-    const match = pattern.exec(term)
-    return match?.index === 0 && match[0].length >= term.length - 1
-  })
+function getFamilies(foldedText: string, species: Species = 'dog'): string[] {
+  const term = VACCINE_TERM.exec(foldedText)?.[0] ?? ''
+  const families = VACCINE_FAMILIES.filter(({ pattern }) => pattern.exec(term)?.[0] === term)
   const ownFamilies = families.filter((family) => family.species === species)
   return [...new Set((ownFamilies.length > 0 ? ownFamilies : families).map(({ name }) => name))]
 }

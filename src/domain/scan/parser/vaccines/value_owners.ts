@@ -50,10 +50,13 @@ function findOwnersInRow<Owner extends Subject>(
   rowValues: readonly Span[],
   subjects: readonly Owner[],
 ): Owner[] {
-  const countValuesBefore = (span: Span): number =>
-    rowValues.filter((other) => compareSpans(other, span) < 0).length
-  const positions = subjects.map(({ span }) => countValuesBefore(span))
-  const valueIndex = countValuesBefore(value)
+  // A subject's position is the number of values before it. Both lists are in reading order.
+  const laterValues = [...rowValues]
+  const positions = subjects.map(({ span }) => {
+    while (laterValues[0] && compareSpans(laterValues[0], span) < 0) laterValues.shift()
+    return rowValues.length - laterValues.length
+  })
+  const valueIndex = rowValues.indexOf(value)
   const preceding = positions.filter((position) => position <= valueIndex).pop()
   const following = positions.find((position) => position > valueIndex)
 

@@ -1,4 +1,9 @@
-import { getValues, parseText } from '../../../../../test/support/scan_pages'
+import {
+  createOcrPage,
+  getValues,
+  parsePages,
+  parseText,
+} from '../../../../../test/support/scan_pages'
 
 const INVOICE = `
   Invoice
@@ -46,6 +51,34 @@ describe('readVisit', () => {
     expect(getValues(visit)).toMatchObject({ costCents: 115663, currency })
   })
 
+  it('prefers the total that the items add up to', () => {
+    const { visit } = parseText(
+      'Invoice\nExam   $20.00\nTotal regular fees   $68.00\nYour total   $20.00',
+    )
+
+    expect(visit.costCents.value).toBe(2000)
+  })
+
+  it('flags an invoice without the letterhead of a practice', () => {
+    const { visit } = parsePages([
+      createOcrPage(`Harbor Pet Insurance\nPatient: Biscuit${INVOICE}`),
+    ])
+
+    expect(visit.costCents.flagReason).toBe('uncertainLabel')
+  })
+
+  it('flags a receipt that charges for no care', () => {
+    const { visit } = parseText(INVOICE.replace('Wellness exam', 'Dry food 5 kg'))
+
+    expect(visit.costCents.flagReason).toBe('uncertainLabel')
+  })
+
+  it('flags a date whose label has an unexpected word', () => {
+    const { visit } = parseText(INVOICE.replace('Date:', 'Closing date:'))
+
+    expect(visit.date.flagReason).toBe('uncertainLabel')
+  })
+
   it('flags a negative total', () => {
     expect(parseText('Invoice\nTotal   -$74.00').visit.costCents.flagReason).toBe(
       'implausibleValue',
@@ -60,6 +93,7 @@ describe('readVisit', () => {
 
   it.each([
     'Health certificate\nExam date: 10/21/2026',
+    'Annual exam   2/16/2027',
     'Estimate\nDate: 10/21/2026\nTotal   $410.00',
     'Dog license\nDate: 10/21/2026\nFee paid   $18.00',
   ])('finds no visit in %j', (text) => {

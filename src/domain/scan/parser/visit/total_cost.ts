@@ -26,30 +26,30 @@ const PRINTED_AMOUNT = unionPatterns(AMOUNT_WITHOUT_POINT, SPACE_GROUPED_AMOUNT,
 export function readTotalCost(pages: readonly ScanPage[], locale: string): ParsedField<number> {
   const amounts = pages.flatMap((page) => findAmounts(page, locale))
   const candidates = listTotalCandidates(amounts)
-  const total = findBest(candidates, ({ cents }) => cents)
+  const sums = filterSums(candidates, amounts)
+  const total = findBest(sums.length > 0 ? sums : candidates, ({ cents }) => cents)
   if (!total) return ABSENT_FIELD
 
-  const isSum = listExpectedTotals(amounts).includes(total.cents)
+  const isSum = sums.length > 0
+  const mayIncludeBalance = total.role !== 'grandTotal' && sumCents(amounts, 'previousBalance') > 0
   const hasRival =
-    candidates.some(({ cents }) => cents !== total.cents) ||
-    (total.role !== 'grandTotal' && sumCents(amounts, 'previousBalance') > 0)
+    candidates.some(({ cents }) => cents !== total.cents) || (mayIncludeBalance && !isSum)
   const isSupported = (isSum || isConsistent(total, amounts)) && !mayBeNet(total, amounts)
 
   let field = createField(total.cents, total.span)
   field = flagIf(AMOUNT_WITHOUT_POINT.test(total.span.text), field, 'unclearText')
-  field = flagIf(hasRival && !isSum, field, 'conflictingValues')
+  field = flagIf(hasRival, field, 'conflictingValues')
   field = flagIf(NEGATIVE_SIGN.test(getTextBefore(total.span)), field, 'implausibleValue')
   return flagIf(!isSupported, field, 'uncertainLabel')
 }
 
 /** Returns the amounts of the most reliable kind that can stand for the total. */
 function listTotalCandidates(amounts: readonly Amount[]): Amount[] {
-  const expectedTotals = listExpectedTotals(amounts)
   const settlements = [...filterAmounts(amounts, 'due'), ...filterAmounts(amounts, 'payment')]
   const kinds = [
     filterAmounts(amounts, 'grandTotal'),
     filterAmounts(amounts, 'total'),
-    settlements.filter(({ cents }) => expectedTotals.includes(cents)),
+    filterSums(settlements, amounts),
     filterAmounts(amounts, 'subtotal'),
     settlements,
     amounts.filter(
@@ -105,9 +105,10 @@ function sumCents(amounts: readonly Amount[], role: Amount['role']): number {
   return filterAmounts(amounts, role).reduce((sum, { cents }) => sum + cents, 0)
 }
 
-/** Returns what the items or subtotals add up to, with and without the printed discounts. */
-function listExpectedTotals(amounts: readonly Amount[]): number[] {
-  return [sumCents(amounts, 'item'), sumCents(amounts, 'subtotal')]
+/** Returns the `candidates` that the items or subtotals add up to, with or without discounts. */
+function filterSums(candidates: readonly Amount[], amounts: readonly Amount[]): Amount[] {
+  const expectedTotals = [sumCents(amounts, 'item'), sumCents(amounts, 'subtotal')]
     .map((netCents) => netCents + sumCents(amounts, 'tax'))
     .flatMap((grossCents) => [grossCents, grossCents - sumCents(amounts, 'discount')])
+  return candidates.filter(({ cents }) => expectedTotals.includes(cents))
 }

@@ -5,6 +5,7 @@ import { flagIf, mergeFields } from '../fields'
 import { filterByRole, type LabelledDate } from '../labels/labelled_dates'
 import { isSentence } from '../layout/sentences'
 import { AMOUNT_PATTERN } from '../values/value_patterns'
+import { hasOnlyWording, VISIT_DATE_WORDING } from '../vocabulary/expected_wording'
 import { VACCINE_TERM } from '../vocabulary/vaccines'
 
 /** Returns the date of the visit among `dates`, flagged when several could be it. */
@@ -26,8 +27,8 @@ export function findVisitDate(
   ]
   if (labelledDates.length > 0) return mergeDates(labelledDates)
 
-  // A till receipt or a letterhead prints its date without a label.
-  const bareDates = filterByRole(formDates, 'unlabelled').filter(
+  // A till receipt or a letterhead prints its date without a label, or under a column header.
+  const bareDates = filterByRole(formDates, 'generic', 'unlabelled').filter(
     ({ span }) => !isSentence(span.cell),
   )
   if (bareDates.length > 0) return mergeDates([...bareDates, ...filterByRole(formDates, 'issue')])
@@ -38,5 +39,12 @@ export function findVisitDate(
 }
 
 function mergeDates(dates: readonly LabelledDate[]): ParsedField<CalendarDate> {
-  return mergeFields(dates.map(({ field }) => field))
+  const merged = mergeFields(dates.map(({ field }) => field))
+  return flagIf(!dates.some(hasExpectedLabel), merged, 'uncertainLabel')
+}
+
+/** The words before a date without a role are a label that the vocabulary does not have. */
+function hasExpectedLabel({ labelText, span }: LabelledDate): boolean {
+  const [textBefore = ''] = span.row.foldedText.split(span.foldedText)
+  return hasOnlyWording(labelText || textBefore, VISIT_DATE_WORDING)
 }

@@ -25,7 +25,7 @@ const SUBTOTAL = `
   sous total, base imponible, imponibile, patient total, total for`
 
 const GRAND_TOTAL = `
-  grand total, invoice total, total invoice, invoice amount, total this invoice,
+  grand total, invoice total, total invoice, invoice amount, this invoice,
   total this visit, total for this, total charges, total cost, visit total, receipt total,
   order total, gross, current charges, today s charges, new charges, gesamtbetrag,
   rechnungsbetrag, endbetrag, brutto*, total factura, totale fattura, totaalbedrag`

@@ -28,18 +28,18 @@ const UNUSED = `
   geldig vanaf, lot exp*, use by, use before, best before, discard*, do not use, beyond use,
   shelf life, manufactured, manufacture, mfg date, mfd, verw* bis, haltbar*, peremption, cad,
   caducidad, payment, pay by, payable, balance, terms, zahlbar, echeance, vervaldatum,
-  appointment on, next appointment, next appt, re check, follow up, sutures?, intake, adopt*,
-  implant*, inserted, microchipped, transponder, tattoo, check in, check out, arrival, departure,
+  appointment on, next appointment, next appt, re check, follow up, sutures?, intake, adopted,
+  adoption, implant*, inserted, microchipped, transponder, tattoo, check in, check out, arrival,
   drop off, pick up, travel*, sampl*, collected, collection, drawn, since, policy, rev, revised,
   end date, ends, ended, discontinued, stop date, stopped, spay date, neuter date, desexed on,
-  registered, registration`
+  departure, registered, registration`
 
 const ISSUE = `
   print*, generated, created, issued?, signed, signature, as of, as at, report date,
   statement date, certificate date, updated, exported, sent, ausgestellt, ausstellung*, gedruckt,
   fait a, fait le, emision, expedicion, rilascio`
 
-export const DUE_TERMS = `
+const DUE_TERMS = `
   due, due date, date due, next due, overdue, next, re vacc*, re vax, re immuni*, renew*,
   remind*, until, till, thru, through, valid to, valid up to, validity, good to, booster by,
   booster required, booster needed, repeat, return, needs?, upcoming, scheduled, laps*, runs out,
@@ -86,10 +86,28 @@ const PRODUCT = `
   lot, batch, serial, ser, vial, product, drug, rx, prescription, script, refills?, tag, licen*,
   permit, card, plan, estimate, quote, offer, coupon, invoice, charge, lote, lotto`
 
+export const DOSE_DATE_TERMS = [
+  DUE_TERMS,
+  EXPIRY,
+  GIVEN_TERMS,
+  VACCINATION_TERMS,
+  DOSE_NUMBER,
+  DATE,
+].join()
+export const VISIT_DATE_TERMS = [VISIT, INVOICE, DATE].join()
 export const DATE_LABEL_TERMS = [
-  ...[BIRTH, UNUSED, ISSUE, DUE_TERMS, EXPIRY, GIVEN_TERMS, VACCINATION_TERMS, DOSE_NUMBER],
-  ...[REFILL, START, VISIT, INVOICE, DATE],
-].join(',')
+  BIRTH,
+  UNUSED,
+  ISSUE,
+  REFILL,
+  START,
+  DOSE_DATE_TERMS,
+  VISIT,
+  INVOICE,
+].join()
+
+export const GIVEN_WORD = compileTerms(GIVEN_TERMS)
+export const DUE_WORD = compileTerms(DUE_TERMS)
 
 /** Matches a term of `firstTerms` followed by one of `secondTerms`, at most two words later. */
 function compileSequence(firstTerms: string, secondTerms: string): RegExp {
@@ -106,11 +124,11 @@ export const DATE_ROLE_RULES: ClassificationRules<DateRole> = [
   ['refill', compileTerms(REFILL)],
   ['unused', /(?:^|\n)from:?$/],
   ['due', /(?:^ ?|\n)to:? ?$/],
-  ['due', compileTerms(DUE_TERMS)],
+  ['due', DUE_WORD],
   ['due', compileSequence('immunity, vaccination, immuni?z?s?ation, protection, cover', EXPIRY)],
   ['expiry', compileTerms(EXPIRY)],
   ['start', compileTerms(START)],
-  ['given', compileTerms(GIVEN_TERMS)],
+  ['given', GIVEN_WORD],
   ['issue', compileTerms(ISSUE)],
   ['given', compileSequence('previous, prior', VACCINATION_TERMS)],
   ['unlabelled', compileTerms('booster date, date of booster')],
@@ -124,11 +142,8 @@ export const DATE_ROLE_RULES: ClassificationRules<DateRole> = [
 
 /** Words that cast doubt on a role, when its label also has one of them. */
 export const EQUIVOCAL_WORDS: Partial<Record<DateRole, RegExp>> = {
-  given: compileTerms('previous*, prior, should, will, must, to be, by, before, after'),
-  due: compileTerms(
-    GIVEN_TERMS,
-    'previous*, prior, sent, offer, save, off, free, just, discount*, special, appointment',
-  ),
-  invoice: compileTerms('by, before, after'),
-  refill: compileTerms(EXPIRY, 'refills, no, until, thru, through, before'),
+  given: compileTerms('to be, by'),
+  due: GIVEN_WORD,
+  invoice: compileTerms('by'),
+  refill: compileTerms(EXPIRY, 'refills, no, by, until, thru, through, before'),
 }

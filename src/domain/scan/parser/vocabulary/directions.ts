@@ -1,5 +1,5 @@
 import type { Frequency } from '../../../medications/medication'
-import { compileTerms, type ClassificationRules } from './term_pattern'
+import { compileTerms, unionPatterns, type ClassificationRules } from './term_pattern'
 
 /** Drugs and routes that are used in the clinic, and not taken home. */
 export const IN_CLINIC_TREATMENT = compileTerms(`
@@ -15,11 +15,6 @@ export const STOPPED = compileTerms(`
 export const END_LABEL = compileTerms('end, ends, ended, stop*, discontinued')
 
 export const PRESCRIBED = compileTerms('rx, prescri*, dispens*, continue, sent home')
-
-/** Invoice items that are often one dose in the clinic, a supplement or a shampoo. */
-export const NON_PRESCRIPTION_ITEM = compileTerms(`
-  pyrantel, strongid, nemex, capstar, administered, given, cosequin, dasuquin, yumove,
-  fortiflora, proviable, pro kolin, shampoo, wipes`)
 
 export const TAKE_HOME = compileTerms(`
   rx, prescri*, dispens*, refills?, repeats?, sent home, take home, go home, continue, start,
@@ -67,3 +62,5 @@ export const FREQUENCY_RULES: ClassificationRules<Frequency | 'unsupported'> = [
   ],
   ['asNeeded', compileTerms('as needed, as required, when needed, when required, if needed, prn')],
 ]
+
+export const ANY_FREQUENCY = unionPatterns(...FREQUENCY_RULES.map(([, pattern]) => pattern))

@@ -29,7 +29,7 @@ const PRACTICE_TERMS = `
   animal medical, animal emergency, pet hospital, pet clinic, cat clinic, cat hospital,
   vaccine clinic, spay, tierarzt*, tierklinik, kleintier*, dierenarts*, dierenkliniek, weteryn*`
 
-export const VETERINARY_PRACTICE = compileTerms(PRACTICE_TERMS)
+export const PRACTICE_NAME = compileTerms(PRACTICE_TERMS, 'clini*, hospital, surgery, practice')
 
 /** Separates an animal's paperwork from a person's prescription or a garage's invoice. */
 export const ANIMAL_WORD = compileTerms(
@@ -45,15 +45,10 @@ export const PATIENT_DETAIL = compileTerms(
   'patient, name, species, breed, owner, client, microchip, transponder, rx, batch, lot',
 )
 
-export const HUMAN_MEDICINE_WORD = compileTerms(`
-  tdap, dtap, mmr, covid, hpv, varicella, polio, hepatitis b, mrn, nhs, medicare, physician,
-  pa?ediatric*, family medicine, dds`)
-
 const SUMMARY_TERMS = `
-  visit summary, visit report, visit record, visit notes?, summary of visit, appointment summary,
-  discharge summary, discharge instructions, discharge notes?, discharge sheet, discharge report,
-  surgery discharge, consultation report, consultation summary, consultation notes?,
-  consultation record, exam* report, exam* summary, report card, go home instructions`
+  visit summary, visit report, summary of visit, discharge summary, discharge instructions,
+  discharge notes?, discharge sheet, discharge report, surgery discharge, consultation report,
+  consultation summary`
 
 export const SUMMARY_TITLE = compileTerms(SUMMARY_TERMS)
 
@@ -61,7 +56,9 @@ export const VISIT_DOCUMENT = compileTerms(
   SUMMARY_TERMS,
   `invoice, receipt, discharged, soap, reason for visit, presenting complaint, chief complaint,
   post operative, surgery report, dental report, aftercare, rechnung, quittung, facture, factura,
-  factuur, fattura, fatura, recibo, ricevuta`,
+  factuur, fattura, fatura, recibo, ricevuta, visit record, visit notes?, appointment summary,
+  consultation notes?, consultation record, exam* report, exam* summary, report card,
+  go home instructions`,
 )
 
 /** A record of many visits. */

@@ -90,7 +90,9 @@ export const INGREDIENT_PATTERNS = INGREDIENTS.map((names) => compileTerms(names
 const GENERIC_STEM =
   /\b[a-z]{2,12}(?:cill?in|mycin|cycline|floxacin|conazol|idazol|prazol|profen|oxicam|coxib|azepril|alapril|sartan|otidine|azepam|azolam)[aeo]?\b/
 
-export const DRUG_NAME = concatPatterns(
-  unionPatterns(compileTerms(...INGREDIENTS, OTHER_DRUGS), GENERIC_STEM),
+export const LISTED_DRUG_NAME = concatPatterns(
+  compileTerms(...INGREDIENTS, OTHER_DRUGS),
   /(?: (?:plus|trio|spectra|spectrum|combo|multi|gold|ii)\b)?/,
 )
+
+export const DRUG_NAME = unionPatterns(LISTED_DRUG_NAME, GENERIC_STEM)

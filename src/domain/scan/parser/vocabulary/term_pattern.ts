@@ -45,6 +45,10 @@ export function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
   return matches
 }
 
+export function removeMatches(text: string, pattern: RegExp): string {
+  return text.replace(getGlobalPattern(pattern), ' ')
+}
+
 export function classifyText<Kind>(
   text: string,
   rules: ClassificationRules<Kind>,

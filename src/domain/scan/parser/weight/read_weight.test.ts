@@ -3,7 +3,7 @@ import { getValues, parseText } from '../../../../../test/support/scan_pages'
 describe('readWeight', () => {
   it.each([
     ['Weight: 14,2 kg', 14200],
-    ['WT: 43 LBS', 19504],
+    ['WT: 43.0 LBS', 19504],
     ['Weight   44.2 |b', 20049],
     ['Weight: 8 lb 12 oz', 3969],
     ['Weight (kg)   4.6', 4600],
@@ -37,6 +37,17 @@ describe('readWeight', () => {
 
     expect(weight.grams.flagReason).toBe('conflictingValues')
   })
+
+  it('flags a whole number that may have lost its decimal point', () => {
+    expect(parseText('Weight: 29 lb').weight.grams.flagReason).toBe('unclearText')
+  })
+
+  it.each(['Dosing weight: 15.0 kg', 'Weight (lb or kg)   15.0'])(
+    'flags the label in "%s"',
+    (text) => {
+      expect(parseText(text).weight.grams.flagReason).toBe('uncertainLabel')
+    },
+  )
 
   it('flags a weight without a label', () => {
     expect(parseText('Beagle, 14.2 kg').weight.grams.flagReason).toBe('uncertainLabel')

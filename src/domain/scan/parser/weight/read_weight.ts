@@ -7,14 +7,19 @@ import { ABSENT_FIELD, createField, flagIf } from '../fields'
 import { ABOVE, findNeighbor, getNextCell } from '../labels/captions'
 import { findLabels } from '../labels/label_search'
 import { filterByRole } from '../labels/labelled_dates'
-import { isSentence } from '../layout/sentences'
 import { findSpans, getTextAfter, getTextBefore, type Span } from '../layout/span'
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
 import { AMOUNT_PATTERN } from '../values/value_patterns'
 import { DRUG_NAME } from '../vocabulary/drugs'
+import { hasOnlyWording, WEIGHT_WORDING } from '../vocabulary/expected_wording'
 import { WEIGHT_LABEL } from '../vocabulary/field_labels'
-import { compileTerms, concatPatterns, unionPatterns } from '../vocabulary/term_pattern'
+import {
+  compileTerms,
+  concatPatterns,
+  findMatches,
+  unionPatterns,
+} from '../vocabulary/term_pattern'
 
 interface Weighing {
   span: Span
@@ -42,9 +47,9 @@ const NOT_CURRENT = compileTerms(`
   previous*, prev, prior, last visit, last year, was, from, target, ideal, goal, optimal,
   healthy, birth, adult, standard, expected, gain*, lost, loss, lose, change, up, down, over,
   under, to, max*, min, limit, net, total, crate, carrier, shipping, zielgewicht, idealgewicht`)
-const POSSIBLY_EARLIER = compileTerms('last, intake, admi*, arrival, initial, start*')
-const PRESENT = compileTerms('today*, now, current*, weighs')
-const RANGE_BEFORE = /(?:\d ?-|[<>+]) ?$/
+/** OCR loses a faint decimal point, and reads "2.9 lb" as "29 lb". */
+const WHOLE_KG_OR_LB = /^\d+(?![\d.,]| ?g|.*z)/
+const RANGE_BEFORE = /(?:\d ?-|[<>]) ?$/
 const RANGE_OR_PACK_AFTER =
   /^ ?(?:- ?\d+(?:\.\d)? ?(?:kg|.b)|to \d|or |and (?:over|under|up)|dose|bag|sack|tub|tin|can\b)/
 
@@ -58,7 +63,7 @@ const PLAUSIBLE_GRAMS: Record<Species, readonly [number, number]> = {
 }
 
 /** One weight printed in both kg and lb differs by rounding. */
-const ROUNDING_TOLERANCE = 0.03
+const ROUNDING_TOLERANCE_GRAMS = 10
 
 /** Returns the current weight: the latest of a history, and never a target or a size range. */
 export function readWeight(
@@ -79,23 +84,16 @@ export function readWeight(
   if (!current) return null
 
   const { grams, span, isLabelled, date } = current
-  const hasRival = candidates
-    .filter((other) => !date || other.date?.value === date.value || other.date?.flagged)
-    .some((other) => !isSameWeight(other, current))
-
-  const mayBeEarlier = isSentence(span.cell) && !PRESENT.test(span.cell.foldedText)
+  const hasRival = [...labelled, ...plausible].some(
+    (other) => Math.abs(other.grams - grams) > ROUNDING_TOLERANCE_GRAMS,
+  )
 
   let field = createField(grams, span)
   field = flagIf(!plausible.includes(current), field, 'implausibleValue')
   field = flagIf(hasRival, field, 'conflictingValues')
-  field = flagIf(!isLabelled || mayBeEarlier || isPatientUncertain, field, 'uncertainLabel')
+  field = flagIf(WHOLE_KG_OR_LB.test(span.foldedText), field, 'unclearText')
+  field = flagIf(!isLabelled || isPatientUncertain, field, 'uncertainLabel')
   return { grams: field, date: date ?? visit?.date ?? ABSENT_FIELD }
-}
-
-function isSameWeight(first: Weighing, second: Weighing): boolean {
-  const haveSameUnit = POUND.test(first.span.foldedText) === POUND.test(second.span.foldedText)
-  const tolerance = haveSameUnit ? 0 : first.grams * ROUNDING_TOLERANCE
-  return Math.abs(first.grams - second.grams) <= tolerance
 }
 
 /** An undated weight is the current one, so it sorts after every date. */
@@ -109,7 +107,6 @@ function readWeighing(span: Span, page: ScanPage, locale: string): Weighing | un
   const labels = /[a-z]{2}/.test(before) ? [inlineLabel] : listOuterLabels(span, page)
   const label = labels.join(' | ')
   const hasWeightLabel = WEIGHT_LABEL.test(labels[0] ?? '')
-  const isLabelled = hasWeightLabel && !POSSIBLY_EARLIER.test(label)
   const hasUnit = UNIT.test(span.foldedText)
   if (!hasWeightLabel && (!hasUnit || isProductRow(span))) return undefined
   if (NOT_CURRENT.test(label.replace(/weight (?:today )?was/, ''))) return undefined
@@ -120,13 +117,17 @@ function readWeighing(span: Span, page: ScanPage, locale: string): Weighing | un
   if (unit === undefined) return undefined
   const text = `${span.foldedText} ${unit}`.replace(POUND, 'lb').replace('0z', 'oz')
   const grams = parseWeightGrams(text, 'kg', locale)
+  const hasOneUnit = hasUnit || findMatches(label, UNIT_IN_LABEL).length === 1
+  const isLabelled = hasWeightLabel && hasOneUnit && hasOnlyWording(label, WEIGHT_WORDING)
   return grams ? { span, grams, isLabelled, ...findWeighingDates(span, page) } : undefined
 }
 
 /** Returns the nearest label, and the column's in a table that compares visits. */
 function listOuterLabels(span: Span, page: ScanPage): string[] {
   return findLabels(span, page)
-    .filter(({ position }, index) => index === 0 || position === 'column')
+    .filter(
+      ({ position }, index) => index === 0 || (position === 'column' && span.row.cells.length > 2),
+    )
     .map(({ text }) => text)
 }
 

@@ -18,12 +18,6 @@ import { compileTerms, concatPatterns } from '../vocabulary/term_pattern'
 import { VACCINE_TERM } from '../vocabulary/vaccines'
 import { STRENGTH } from './dosage'
 
-export interface DrugMention {
-  span: Span
-  /** False for a name that only its strength or its label marks as a drug. */
-  isKnown: boolean
-}
-
 const WORD_BEFORE_STRENGTH = concatPatterns(
   /(?<=^|: |^\S{1,2} )[a-z][a-z/-]{4,30}/,
   new RegExp(`(?=(?: [a-z]{1,12}){0,3} (?:${STRENGTH.source}))`),
@@ -36,7 +30,7 @@ const HOME_INJECTION = compileTerms('insulin, vetsulin, caninsulin, prozinc, lan
 const BLOOD_LEVEL = compileTerms('levels?, mg dl, ug ml, ng ml')
 
 /** Returns the drugs on `page`, whether or not the pet takes them. */
-export function findDrugMentions(page: ScanPage): DrugMention[] {
+export function findDrugNames(page: ScanPage): Span[] {
   const knownSpans = findSpans(page.rows, DRUG_NAME)
   const otherRows = page.rows.filter((row) => !knownSpans.some((span) => span.row === row))
   const strengthSpans = findSpans(otherRows, WORD_BEFORE_STRENGTH)
@@ -44,16 +38,12 @@ export function findDrugMentions(page: ScanPage): DrugMention[] {
     (span) => !strengthSpans.some(({ row }) => row === span.row) && hasDrugLabel(span, page),
   )
   const unknownSpans = [...strengthSpans, ...labelledSpans].filter(canBeDrugName)
-  return [
-    ...knownSpans
-      .filter((span, index) => !isSynonym(span, knownSpans[index - 1]))
-      .map((span) => ({ span, isKnown: true })),
-    ...unknownSpans.map((span) => ({ span, isKnown: false })),
-  ].sort((first, second) => compareSpans(first.span, second.span))
+  const distinctSpans = knownSpans.filter((span, index) => !isSynonym(span, knownSpans[index - 1]))
+  return [...distinctSpans, ...unknownSpans].sort(compareSpans)
 }
 
 /** Whether the drug was stopped, declined, measured in blood or used only in the clinic. */
-export function isExcludedDrug({ span }: DrugMention): boolean {
+export function isExcludedDrug(span: Span): boolean {
   const section = getSection(span)
   if (section === 'excluded' || section === 'inClinic') return true
 
