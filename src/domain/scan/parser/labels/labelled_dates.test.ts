@@ -11,6 +11,8 @@ describe('the wording of a label', () => {
     ['Impfdatum', 'given'],
     ['Next rabies vaccination on:', 'due'],
     ['Gültig bis', 'due'],
+    ['Come back:', 'due'],
+    ['May be refilled on', 'refill'],
     ['Expires', 'expiry'],
     ['Lot expiration date', 'unused'],
     ['License expires', 'unused'],

@@ -29,7 +29,6 @@ const NO_LABEL: DateLabel = {
 
 /** A number, such as a lot, ends the label of the previous value. */
 const LABEL_SEPARATOR = /[,;] | (?:and|but|which) |\d{3,}/
-const LIST_SEPARATOR = /^(?:[,;&]| |and)*$/
 
 export function findLabelledDates(page: FormLayout, order: DocumentDateOrder): LabelledDate[] {
   const dates: LabelledDate[] = []
@@ -61,7 +60,7 @@ function findDateLabel(
   const outerLabels = findLabels(span, page).flatMap(readOuterLabel)
   const [label = NO_LABEL] = [
     ...inlineLabels,
-    ...inheritLabel(previous, textBefore),
+    ...inheritLabel(previous),
     ...outerLabels,
     ...readTrailingLabel(span),
   ]
@@ -90,10 +89,10 @@ function readInlineLabels(text: string): DateLabel[] {
 }
 
 /** In "Due: Rabies 4 May 2027, DHPP 9 June 2027", the second date shares the label of the first. */
-function inheritLabel(previous: LabelledDate | undefined, textBetween: string): DateLabel[] {
+function inheritLabel(previous: LabelledDate | undefined): DateLabel[] {
   if (previous?.position !== 'inline' || !['given', 'due'].includes(previous.role)) return []
   const { role, labelText, position } = previous
-  return [{ role, labelText, position, isUncertain: !LIST_SEPARATOR.test(textBetween) }]
+  return [{ role, labelText, position, isUncertain: true }]
 }
 
 function readOuterLabel({ text, position }: Label): DateLabel[] {

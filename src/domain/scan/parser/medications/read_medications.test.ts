@@ -62,10 +62,12 @@ describe('readMedications', () => {
     expect(medications.map(({ refillOn }) => refillOn.value)).toEqual([null, '2027-01-17'])
   })
 
-  it('joins a brand with its generic name', () => {
-    const { medications } = parseText('Metacam 10 ml   $20.00\nGive meloxicam once daily.')
-
-    expect(medications).toHaveLength(1)
+  it.each([
+    'Metacam 10 ml   $20.00\nGive meloxicam once daily.',
+    'Simparica Trio\nContains moxidectin',
+    'Vetsulin injection',
+  ])('finds one medication in %j', (text) => {
+    expect(parseText(text).medications).toHaveLength(1)
   })
 
   it.each([
@@ -95,6 +97,16 @@ describe('readMedications', () => {
     ['a name that only its stem marks as a drug', 'Medications\nCaprofen 75 mg once daily'],
   ])('flags a drug with %s', (_, text) => {
     expect(readMedication(SUMMARY + text).name.flagReason).toBe('uncertainLabel')
+  })
+
+  it('flags a drug that may be an ingredient of the previous one', () => {
+    const { medications } = parseText(`${SUMMARY}Medications\nHeartgard with pyrantel monthly`)
+
+    expect(medications[1].name.flagReason).toBe('uncertainLabel')
+  })
+
+  it.each(['Dental chews   $12.00', 'Rabies vaccine'])('reads no directions past "%s"', (item) => {
+    expect(readMedication(`Carprofen\n${item}\nOnce daily`).frequency.value).toBeNull()
   })
 
   it('flags a refill date between two drugs', () => {

@@ -4,11 +4,9 @@ import type { ParsedField, ParsedMedication } from '../../parsed_scan'
 import { ABSENT_FIELD, createField, flagIf, mergeFields } from '../fields'
 import { filterByRole } from '../labels/labelled_dates'
 import { isSentence } from '../layout/sentences'
-import { getHeading, getTextBefore } from '../layout/span'
+import { getHeading, getTextBefore, type Span } from '../layout/span'
 import type { RecordContext } from '../record_context'
 import type { ScanPage } from '../scan_document'
-import { AMOUNT_PATTERN } from '../values/value_patterns'
-import { END_LABEL, PRESCRIBED } from '../vocabulary/directions'
 import { DRUG_NAME, LISTED_DRUG_NAME } from '../vocabulary/drugs'
 import { hasOnlyWording, PRESCRIPTION_WORDING } from '../vocabulary/expected_wording'
 import { readDosage } from './dosage'
@@ -58,24 +56,25 @@ function isTakenAtHome(
 ): boolean {
   // A name after another drug's can be one of its ingredients.
   if (!LISTED_DRUG_NAME.test(span.foldedText) || DRUG_NAME.test(getTextBefore(span))) return false
-  if (dates.some(({ labelText }) => END_LABEL.test(labelText))) return false
-  const isDispensingLabel =
-    isOnlyDrug &&
-    filterByRole(dates, 'start', 'refill').some(({ position }) => position !== 'column')
-  if (isDispensingLabel && !isSentence(span.cell)) return true
 
-  const rowText = span.row.foldedText
-  const heading = getHeading(span)
-  const isListed =
-    (heading?.section === 'medications' &&
-      hasOnlyWording(heading.foldedText, PRESCRIPTION_WORDING)) ||
-    PRESCRIBED.test(rowText) ||
-    AMOUNT_PATTERN.test(rowText)
+  const formDates = filterByRole(dates, 'start', 'refill').filter(
+    ({ position }) => position !== 'column',
+  )
+  const isDispensingLabel = isOnlyDrug && formDates.length > 0 && !isSentence(span.cell)
+  if (isDispensingLabel) return true
+
   const hasNextRefill = filterByRole(dates, 'refill').some(
     ({ field }) => (field.value ?? '') >= today,
   )
-  const isCurrent = hasNextRefill || (isListed && visit?.date.flagged === false)
-  return isCurrent && hasOnlyWording(rowText, PRESCRIPTION_WORDING)
+  const isCurrent = hasNextRefill || (isInMedicationList(span) && visit?.date.flagged === false)
+  return isCurrent && hasOnlyWording(span.row.foldedText, PRESCRIPTION_WORDING)
+}
+
+function isInMedicationList(name: Span): boolean {
+  const heading = getHeading(name)
+  return (
+    heading?.section === 'medications' && hasOnlyWording(heading.foldedText, PRESCRIPTION_WORDING)
+  )
 }
 
 /** A due date on the drug's own row may be its next dose, so it is a flagged fallback. */

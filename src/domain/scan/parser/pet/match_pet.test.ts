@@ -12,6 +12,9 @@ describe('matchPet', () => {
     'Owner     Animal\nBiscuit   Moss',
     '"MOSS" WHITLOW (FELINE)',
     'Patient: Whitlow, Moss',
+    'Patient: Moss, Feline',
+    'Patient: Moss, Age 4',
+    'Thanks for bringing Moss in!',
     "It's time for Moss's checkup!",
   ])('matches the patient in %j', (text) => {
     expect(matchText(text)).toEqual({ status: 'matched', petId: 'moss', evidence: 'name' })
@@ -27,6 +30,7 @@ describe('matchPet', () => {
     'Colour    Biscuit',
     'DOG BISCUIT',
     'Town of Moss',
+    'Moss   Gordon\nCat    Pepper',
     'Name: Moss Adeyemi',
     'Patient: Moss "Pepper"',
     'Patient: Rex\nBiscuit is his best friend.',
@@ -50,15 +54,17 @@ describe('matchPet', () => {
     })
   })
 
-  it.each(['Species: Canine', 'Microchip: 999113004418870', 'Microchip: 99911300441870'])(
-    'doubts a namesake with "%s"',
-    (detail) => {
-      expect(matchText(`Patient: Moss\n${detail}`)).toEqual({
-        status: 'uncertain',
-        petIds: ['moss'],
-      })
-    },
-  )
+  it.each([
+    'Species: Canine',
+    'Species: Canine\nLives with a cat',
+    'Microchip: 999113004418870',
+    'Microchip: 99911300441870',
+  ])('doubts a namesake with "%s"', (detail) => {
+    expect(matchText(`Patient: Moss\n${detail}`)).toEqual({
+      status: 'uncertain',
+      petIds: ['moss'],
+    })
+  })
 
   it('lists both patients of a shared invoice', () => {
     expect(matchText('Patient: Biscuit\nPatient: Moss').petIds).toEqual(['biscuit', 'moss'])

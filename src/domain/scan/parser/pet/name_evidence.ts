@@ -33,7 +33,7 @@ const ENDS_WITH_INTRODUCTION = concatPatterns(
   compileTerms('that, give, bring*, keep, of, about, saw, seeing, examined, vaccinated, meet, and'),
   /\W{1,2}$/,
 )
-const ENDS_WITH_SPECIES = concatPatterns(SIGNALMENT, / ?$/)
+const ENDS_WITH_SPECIES = concatPatterns(SIGNALMENT, /$/)
 const STARTS_WITH_PROPER_NOUN = concatPatterns(
   /^,? (?:[a-z&]{1,12} )?/,
   compileTerms(`
@@ -84,8 +84,8 @@ function classifyName(span: Span, page: ScanPage): NameEvidence | undefined {
   if (precedesSurname(span)) return precedesSignalment(span, page) ? 'described' : 'bare'
   if (NAME_LABEL.test(label)) return classifyNameField(span, page)
 
-  const isIntroduced =
-    isSentence(span.cell) && (ENDS_WITH_INTRODUCTION.test(before) || ENDS_WITH_SPECIES.test(before))
+  const isProse = isSentence(span.cell) || span.cell.text.endsWith('!')
+  const isIntroduced = isProse && ENDS_WITH_INTRODUCTION.test(before)
   const isDescribed = STARTS_WITH_PREDICATE.test(after) || isIntroduced
   return isDescribed || precedesSignalment(span, page) ? 'described' : 'bare'
 }
@@ -138,6 +138,7 @@ function isSurnameFirst(span: Span): boolean {
 /** Whether a species or breed follows, as under a name that is printed as a title. */
 function precedesSignalment(span: Span, { rows }: ScanPage): boolean {
   if (span.text !== span.cell.text) return SIGNALMENT.test(getTextAfter(span).slice(0, 40))
-  const { index } = span.row
-  return rows.slice(index, index + 3).some(({ foldedText }) => SIGNALMENT.test(foldedText))
+  const { index, cells } = span.row
+  const rowCount = cells.length === 1 ? 3 : 1
+  return rows.slice(index, index + rowCount).some(({ foldedText }) => SIGNALMENT.test(foldedText))
 }

@@ -5,6 +5,7 @@ import { getTextBefore, isInHeader, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
 import { DOSE_WORDING, hasOnlyWording } from '../vocabulary/expected_wording'
 import { VACCINATION_WORD, VACCINE_FIELD_WORD } from '../vocabulary/vaccines'
+import { identifiesVaccine } from './exclusions'
 import { findLotNumbers } from './lot_numbers'
 import type { Subject } from './subjects'
 import { canBeSameVaccine, createEntries, type VaccineEntry } from './vaccine_entries'
@@ -17,11 +18,15 @@ const MAX_ROW_DISTANCE = 4
 export function assignValues(subjects: readonly Subject[], page: ScanPage): VaccineEntry[] {
   const entries = createEntries(subjects)
   const vaccines = entries.filter(isVaccine)
-  if (vaccines.length > 0) {
-    assignLots(entries, page)
-    assignDates(entries, page)
-  }
-  return vaccines
+  if (vaccines.length === 0) return []
+
+  assignLots(entries, page)
+  assignDates(entries, page)
+  return vaccines.map((entry) =>
+    hasOwnLot(entry) || entry.names.some((name) => identifiesVaccine(name, page))
+      ? entry
+      : { ...entry, isDoubtful: true },
+  )
 }
 
 function assignLots(entries: readonly VaccineEntry[], page: ScanPage): void {
@@ -62,9 +67,12 @@ function assignDates(entries: readonly VaccineEntry[], page: ScanPage): void {
  * word beside a date in another row can be the name of another item.
  */
 function mayNotOwnDate(owner: VaccineEntry, { span }: LabelledDate, ownerCount: number): boolean {
-  const hasOwnLot = owner.lots.some(({ field }) => field.flagReason !== 'uncertainLabel')
-  if (ownerCount > 1 && !hasOwnLot) return true
+  if (ownerCount > 1 && !hasOwnLot(owner)) return true
   return span.row !== owner.span.row && !hasOnlyWording(getTextBefore(span), DOSE_WORDING)
+}
+
+function hasOwnLot({ lots }: VaccineEntry): boolean {
+  return lots.some(({ field }) => field.flagReason !== 'uncertainLabel')
 }
 
 /** On a certificate for one vaccine, only an item next to `value` can take it from the vaccine. */
@@ -107,8 +115,9 @@ function canOwnDate({ span, kind }: Subject, date: LabelledDate, page: ScanPage)
     return role === 'due' || isTableTitle(span, page) || areInSameSection(span.row, date.span.row)
   }
   // On an invoice, a due date that is apart from the vaccine is the payment's.
-  if (role === 'due') return !page.hasPrices || followsClosely(date.span, span)
-  if (role === 'expiry') return true
+  const mayBePaymentDate = role === 'due' && page.hasPrices && !date.labelText.includes('next')
+  if (role === 'due' || role === 'expiry')
+    return !mayBePaymentDate || followsClosely(date.span, span)
 
   const maxDistance = role === 'unlabelled' ? 1 : MAX_ROW_DISTANCE
   return kind !== 'title' && Math.abs(date.span.row.index - span.row.index) <= maxDistance

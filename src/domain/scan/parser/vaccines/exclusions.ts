@@ -1,11 +1,22 @@
+import { memoizeByReference } from '../../../common/memoize'
 import { findColumnHeader } from '../labels/column_header'
 import { isSentence } from '../layout/sentences'
 import { getClause, getSection, getTextBefore, type Span } from '../layout/span'
 import type { ScanPage } from '../scan_document'
+import { containsValue } from '../values/value_patterns'
+import { GIVEN_WORD } from '../vocabulary/date_labels'
+import { DOSE_WORDING, hasOnlyWording } from '../vocabulary/expected_wording'
 import { DECLINED, LABORATORY_TEST, TEST_RESULT } from '../vocabulary/services'
-import { VACCINATION_WORD } from '../vocabulary/vaccines'
+import { unionPatterns } from '../vocabulary/term_pattern'
+import { VACCINATION_WORD, VACCINE_PRODUCT } from '../vocabulary/vaccines'
 
+const TOPIC = unionPatterns(VACCINATION_WORD, LABORATORY_TEST)
 const EMPTY_CHECK_BOX = /(?:[☐□]|\[ ?\]|\( ?\)) ?$/
+
+/** The titles and headers that say whether the diseases below them are vaccines or tests. */
+const listTopicRows = memoizeByReference(({ rows }: ScanPage) =>
+  rows.filter(({ foldedText }) => TOPIC.test(foldedText) && !containsValue(foldedText)),
+)
 
 export function isDeclined(name: Span, isAloneInRow: boolean, page: ScanPage): boolean {
   // In a row with several vaccines or doses, a status describes only its own part.
@@ -28,11 +39,19 @@ export function isLaboratoryTest(name: Span, isAloneInRow: boolean, page: ScanPa
 
 /** Whether a refusal or a test is printed near `name`, and may or may not refer to it. */
 export function isNearExclusion(name: Span): boolean {
-  const { foldedText, cells } = name.row
-  if (getSection(name) === 'excluded') return true
-  if (DECLINED.test(foldedText) || TEST_RESULT.test(foldedText)) return true
-  // A cell of one word can be the row's category, such as "Lab".
-  return cells
-    .filter((cell) => cell === name.cell || cell.words.length === 1)
-    .some((cell) => LABORATORY_TEST.test(cell.foldedText))
+  return (
+    getSection(name) === 'excluded' ||
+    [DECLINED, LABORATORY_TEST, TEST_RESULT].some((pattern) => pattern.test(name.row.foldedText))
+  )
+}
+
+/** A disease among unexpected words, as in "Lyme C6 quant", can be a test or a diagnosis. */
+export function identifiesVaccine({ cell, row }: Span, page: ScanPage): boolean {
+  const { foldedText } = cell
+  const keyword = isSentence(cell) ? GIVEN_WORD : VACCINATION_WORD
+  if (keyword.test(foldedText) || VACCINE_PRODUCT.test(foldedText)) return true
+  const title = listTopicRows(page)
+    .filter(({ index }) => index < row.index)
+    .pop()
+  return hasOnlyWording(foldedText, DOSE_WORDING) && !LABORATORY_TEST.test(title?.foldedText ?? '')
 }

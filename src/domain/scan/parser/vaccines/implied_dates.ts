@@ -26,11 +26,8 @@ const EARLIER = compileTerms(
 export function hasAdministrationEvidence({ span, lots }: VaccineEntry): boolean {
   const { foldedText } = span.row
   if (lots.length > 0) return true
-  if (getSection(span) === 'due' || EARLIER.test(foldedText)) return false
-  if (AMOUNT_PATTERN.test(foldedText) || ADMINISTERED.test(getClause(span))) {
-    return !isPlanned(span)
-  }
-  return !isPlanned(span) && ADMINISTERED.test(foldedText)
+  if (isPlanned(span) || EARLIER.test(foldedText)) return false
+  return AMOUNT_PATTERN.test(foldedText) || ADMINISTERED.test(foldedText)
 }
 
 /** Returns the date given of an entry that prints none: that of its group, or of the visit. */

@@ -75,8 +75,7 @@ function followsProduct(span: Span, page: ScanPage): boolean {
 function hasLotCaption(span: Span, page: ScanPage): boolean {
   const caption = findNeighbor(span, page, BELOW)?.cell
   if (!caption || span.text !== span.cell.text) return false
-  const hasOtherLabel = findLabels(span, page).some(({ text }) => OTHER_NUMBER_LABEL.test(text))
-  return isLabelCell(caption) && LOT_LABEL.test(caption.foldedText) && !hasOtherLabel
+  return isLabelCell(caption) && LOT_LABEL.test(caption.foldedText)
 }
 
 function createLotField(span: Span, label: string): ParsedField<string> {

@@ -28,6 +28,26 @@ describe('doses', () => {
     expect(vaccine.givenOn).toMatchObject({ value: '2026-10-21', flagged: false })
   })
 
+  it.each([
+    [
+      'a column shared with tests',
+      'Vaccine or test   Given\nRabies            4/22/2026',
+      ['Rabies'],
+    ],
+    ['a ticked column', 'Date        DHPP   Lyme   Rabies\n4/22/2026          X', ['Lyme']],
+    [
+      'one row for each disease',
+      'Distemper   4/22/2026\nParvo       4/22/2026',
+      ['Distemper', 'Parvo'],
+    ],
+  ])('are read from %s', (_, text, names) => {
+    expect(readValues(text).map(({ name }) => name)).toEqual(names)
+  })
+
+  it('are due-only when their status says so', () => {
+    expect(readValues('Lyme   4/22/2026   Overdue')).toMatchObject([{ expiresOn: '2026-04-22' }])
+  })
+
   it('are joined across pages', () => {
     const pages = ['Patient: Biscuit\nDA2PP given 10/21/2026', 'Reminders\nDHPP   10/21/2027']
 
@@ -38,6 +58,9 @@ describe('doses', () => {
 
   it.each([
     'Lyme   10/21/2026   Declined',
+    '[ ] Lyme   10/21/2026',
+    'Invoice date: 10/21/2026\nLyme recommended   $45.00',
+    'Visit date: 10/21/2026\nLyme given elsewhere',
     'Parvo antigen test   10/21/2026',
     'Rabies titer due 10/21/2027',
     'Rabies\nPrinted 10/21/2026',
@@ -70,6 +93,8 @@ describe('doses', () => {
     ['an unknown status', 'Vaccine   Date given   Status\nLyme      6/17/2026    Opted out'],
     ['the status N/A', 'Vaccine   Date given   Status\nLyme      6/17/2026    N/A'],
     ['a disease that may be a test', 'Lyme C6 quant   Done 6/17/2026   Due 6/17/2027'],
+    ['a disease under the title of a test', 'Titer report\nRabies   Done 6/17/2026'],
+    ['a refusal in their row', 'Lyme   6/17/2026   6/17/2027   Declined'],
     ['advice', 'Reminders\nConsider the Lyme vaccine before boarding on 6/17/2027'],
     ['a past date in a reminder list', 'Reminders\nLyme   6/17/2026'],
     [
@@ -129,6 +154,18 @@ describe('the expiry', () => {
     expect(readValues(text)).toMatchObject([{ givenOn: '2026-04-22', expiresOn: null }])
   })
 
+  it.each([
+    ['Next due', '2027-04-22'],
+    ['Expires', '2027-04-22'],
+    ['Due', null],
+  ])('is read from a distant "%s" on an invoice as %s', (label, expiresOn) => {
+    const gap = 'Notes\n'.repeat(5)
+
+    const vaccines = readValues(`Rabies given 4/22/2026   $32.00\n${gap}${label} 4/22/2027`)
+
+    expect(vaccines).toMatchObject([{ expiresOn }])
+  })
+
   it('belongs to the latest dose of a course', () => {
     const vaccines = readValues('DHPP given 5/13/2026, 6/17/2026; due 6/17/2027')
 
@@ -177,6 +214,15 @@ describe('the expiry', () => {
 })
 
 describe('a lot number', () => {
+  it.each([
+    'Given 4/22/2026   Rabisin L493817',
+    'Given 4/22/2026   Rabisin\n                  L493817',
+    'Vaccine   Given       Sticker\nRabies    4/22/2026   L493817',
+    'Vaccine   Given       Lot or tag\nRabies    4/22/2026   L493817',
+  ])('is flagged without a label of its own in %j', (text) => {
+    expect(parseText(text).vaccines[0].lotNo).toMatchObject({ value: 'L493817', flagged: true })
+  })
+
   it('is flagged when OCR may have split off its first character', () => {
     const [vaccine] = parseText(
       'Vaccine   Given       Lot number\nRabies    4/22/2026   D 482716A',

@@ -2,12 +2,9 @@ import type { Species } from '../../../pets/pet'
 import { compareSpans, findSpans, getClause, listCellSpans, type Span } from '../layout/span'
 import { isSentence } from '../layout/sentences'
 import type { ScanPage } from '../scan_document'
-import { GIVEN_WORD } from '../vocabulary/date_labels'
 import { DRUG_NAME } from '../vocabulary/drugs'
-import { DOSE_WORDING, hasOnlyWording } from '../vocabulary/expected_wording'
 import { OTHER_SERVICE } from '../vocabulary/services'
 import { compileTerms } from '../vocabulary/term_pattern'
-import { VACCINATION_WORD, VACCINE_PRODUCT } from '../vocabulary/vaccines'
 import { isDeclined, isLaboratoryTest, isNearExclusion } from './exclusions'
 import { classifyUnknownItem } from './unknown_items'
 import { findVaccineNames, type VaccineName } from './vaccine_names'
@@ -50,19 +47,7 @@ function classifyName(name: VaccineName, vaccines: readonly Span[], page: ScanPa
     return { ...name, kind: 'other', isDoubtful: true }
   }
   const isTitle = TITLE_WORD.test(getClause(span)) && !isSentence(span.cell)
-  const isDoubtful = isNearExclusion(span) || !identifiesVaccine(span)
-  return { ...name, kind: isTitle ? 'title' : 'vaccine', isDoubtful }
-}
-
-/** A disease among unexpected words can be a test or a diagnosis, as in "Lyme C6 quant". */
-function identifiesVaccine({ cell }: Span): boolean {
-  const { foldedText } = cell
-  const keyword = isSentence(cell) ? GIVEN_WORD : VACCINATION_WORD
-  return (
-    keyword.test(foldedText) ||
-    VACCINE_PRODUCT.test(foldedText) ||
-    hasOnlyWording(foldedText, DOSE_WORDING)
-  )
+  return { ...name, kind: isTitle ? 'title' : 'vaccine', isDoubtful: isNearExclusion(span) }
 }
 
 function createUnnamedSubject(span: Span, kind: Subject['kind']): Subject {

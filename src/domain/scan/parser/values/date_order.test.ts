@@ -12,6 +12,7 @@ describe('a printed date', () => {
     '3/24/26',
     '24/03/2026',
     '24.03.2026',
+    '124.03.2026',
     '03 / 24 / 2026',
     'March 24, 2026',
     '24th March 2026',
@@ -64,6 +65,10 @@ describe('the date order', () => {
     ['dates in both orders', '23/08/2020  08/23/2020'],
   ])('is not settled by %s', (_, evidence) => {
     expect(readFirstDate(`03/04/2026\n${evidence}`).flagReason).toBe('ambiguousDate')
+  })
+
+  it.each(['Sort code 20-11-26', '23-08-20 (yy-mm-dd)'])('is not settled by "%s"', (text) => {
+    expect(readFirstDate(`03-04-26\n${text}`).flagReason).toBe('ambiguousDate')
   })
 
   it('is not settled by a date that was read with low confidence', () => {

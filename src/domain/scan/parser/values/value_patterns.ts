@@ -23,8 +23,11 @@ const INCOMPLETE_DATE = unionPatterns(
   concatPatterns(/\b/, MONTH_NAME, /[ ,./-]{0,2}20\d\d/),
 )
 
+/** A passport numbers its dates, and OCR can drop the space in "1 14.05.2026". */
+const AFTER_ITEM_NUMBER = /(?<=^[123])(?=\d\d[./-]\d\d[./-]20\d\d)/
+
 export const DATE_PATTERN = concatPatterns(
-  /(?<!\d|\d[/.])/,
+  unionPatterns(/(?<!\d|\d[/.])/, AFTER_ITEM_NUMBER),
   unionPatterns(NUMERIC_DATE, NAMED_MONTH_DATE, INCOMPLETE_DATE),
   /(?![\da-z]|[./]\d)/,
 )

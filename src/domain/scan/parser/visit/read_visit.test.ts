@@ -73,8 +73,10 @@ describe('readVisit', () => {
     expect(visit.costCents.flagReason).toBe('uncertainLabel')
   })
 
-  it('flags a date whose label has an unexpected word', () => {
-    const { visit } = parseText(INVOICE.replace('Date:', 'Closing date:'))
+  it.each(['Closing date:', 'Enrolled  ', '14 kg on'])('flags the date after "%s"', (label) => {
+    const { visit } = parseText(
+      INVOICE.replace('Invoice\n', 'Invoice 4827\n').replace('Date:', label),
+    )
 
     expect(visit.date.flagReason).toBe('uncertainLabel')
   })

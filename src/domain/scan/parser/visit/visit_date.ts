@@ -45,6 +45,7 @@ function mergeDates(dates: readonly LabelledDate[]): ParsedField<CalendarDate> {
 
 /** The words before a date without a role are a label that the vocabulary does not have. */
 function hasExpectedLabel({ labelText, span }: LabelledDate): boolean {
+  if (labelText) return hasOnlyWording(labelText, VISIT_DATE_WORDING)
   const [textBefore = ''] = span.row.foldedText.split(span.foldedText)
-  return hasOnlyWording(labelText || textBefore, VISIT_DATE_WORDING)
+  return span.start === 0 && hasOnlyWording(textBefore, VISIT_DATE_WORDING)
 }

@@ -45,7 +45,7 @@ const DUE_TERMS = `
   booster required, booster needed, repeat, return, needs?, upcoming, scheduled, laps*, runs out,
   no later than, gultig bis, fallig*, nachste*, wiederhol*, auffrisch*, nachimpf*, rappel*,
   prochain*, jusqu*, proxim*, hasta, revacun*, revacin*, valid* ate, prossim*, richiamo, fino al,
-  geldig tot, volgende, herhal*, wazne do, nastepn*, nasta, giltig till, to do`
+  geldig tot, volgende, herhal*, wazne do, nastepn*, nasta, giltig till, to do, come back`
 
 const EXPIRY = 'exp, exp date, expir*, expn, ablauf*, verfall*, vence, vencimiento, scad*, validade'
 
@@ -65,7 +65,7 @@ const DOSE_NUMBER =
 const REFILL = `
   refills?, re order*, order more, order again, next fill, next supply, next dispens*,
   next ship*, next deliver*, next order, next auto ship*, repeat prescription, repeat rx,
-  next repeat, resupply, herhaalrecept, renouvel*, folgerezept`
+  next repeat, be refilled, resupply, herhaalrecept, renouvel*, folgerezept`
 
 const START = `
   filled, fill date, dispensed, disp, prescribed, start*, begin*, written, rx date, shipped`

@@ -12,10 +12,6 @@ export const STOPPED = compileTerms(`
   discontinued, stopped, inactive, finished, completed, ended, no longer, allerg*c, allergies,
   allergy to, reaction, intoleran*, avoid, do not give, never, previously, instead of, withdrawn`)
 
-export const END_LABEL = compileTerms('end, ends, ended, stop*, discontinued')
-
-export const PRESCRIBED = compileTerms('rx, prescri*, dispens*, continue, sent home')
-
 export const TAKE_HOME = compileTerms(`
   rx, prescri*, dispens*, refills?, repeats?, sent home, take home, go home, continue, start,
   tablets?, tabs?, capsules?, caps?, chew*, suspension, solution, liquid, drops, ointment, cream,

@@ -24,7 +24,8 @@ export const DOSE_WORDING = [
     DOSE_DATE_TERMS,
     `annual, years?, yrs?, months?, adult, core, series, combination, disease, against, product,
     name, type, certifica*, information, record, valid, good, sub q, subcut*, left, right, fore,
-    front, hind, rear, leg, shoulder, injection, protected, services, soon, again`,
+    front, hind, rear, leg, shoulder, injection, protected, services, soon, again, dosis,
+    on or before, must be re vacc*`,
   ),
 ]
 
