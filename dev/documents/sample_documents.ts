@@ -14,7 +14,9 @@ import {
   createMicrochipSheet,
   createPolicySheets,
 } from './sample_sheets'
-import { createPdf, drawSheet, getSheetText, type Sheet } from './sheet_rendering'
+import { drawSheet } from './sheet_image'
+import { getSheetText, type Sheet } from './sheet_layout'
+import { createPdf } from './sheet_pdf'
 
 interface SampleDocument extends Pick<PetDocument, 'id' | 'petId' | 'title' | 'tag' | 'createdAt'> {
   /** A `remote` document has a record but no file, as before sync has downloaded it. */

@@ -2,7 +2,7 @@ import type { CalendarDate } from '@/domain/calendar/calendar_date'
 import { formatDate } from '@/domain/calendar/date_format'
 import type { Pet } from '@/domain/pets/pet'
 import type { Vaccine } from '@/domain/vaccines/vaccine'
-import type { Sheet } from './sheet_rendering'
+import type { Sheet } from './sheet_layout'
 
 const CLINIC = { issuer: 'Elm Street Vets', address: '220 Elm Street, (202) 555-0118' }
 const INSURER = { issuer: 'Northfield Pet', address: 'PO Box 410, (202) 555-0190' }

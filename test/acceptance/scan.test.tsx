@@ -21,11 +21,15 @@ describe('check 5: scanning a certificate that names Moss', () => {
     expect(screen.getByRole('radio', { name: 'Moss' })).toBeChecked()
   })
 
-  it('fills in the fields', () => {
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rabies')
-    expect(screen.getByRole('button', { name: 'Given: Dec 14, 2026' })).toBeOnTheScreen()
-    expect(screen.getByRole('button', { name: 'Expires: Dec 14, 2027' })).toBeOnTheScreen()
-    expect(screen.getByLabelText('Lot number')).toHaveDisplayValue('47236')
+  it.each([
+    ['Name', 'Rabies'],
+    ['Lot number', '47236'],
+  ])('fills in the field %s', (label, expectedValue) => {
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedValue)
+  })
+
+  it.each(['Given: Dec 14, 2026', 'Expires: Dec 14, 2027'])('fills in the date %s', (name) => {
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen()
   })
 
   it('saves nothing before the user confirms', async () => {

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises'
+import { chooseFiles } from './document_steps'
 
 export async function openBackupOnEmptyApp(app) {
   await app.launchEmpty()
@@ -28,9 +29,7 @@ export async function downloadBackup(app) {
 
 export async function chooseBackup(app, buffer, name = 'Tailkeep backup 2027-01-02.zip') {
   await app.pressButton('Restore a backup')
-  const fileChooser = app.page.waitForEvent('filechooser')
-  await app.pressButton('Choose file')
-  await (await fileChooser).setFiles({ name, buffer, mimeType: 'application/zip' })
+  await chooseFiles(app, 'Choose file', { name, buffer, mimeType: 'application/zip' })
 }
 
 export async function restoreBackup(app, archive) {
