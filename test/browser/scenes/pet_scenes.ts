@@ -1,3 +1,5 @@
+import { joinRobinsFamily, returnToPets } from '../support/cloud_steps'
+
 async function openNewPet(app, tabName) {
   await app.launchEmpty()
   await app.addPet('Biscuit')
@@ -76,6 +78,15 @@ export const SCENES = {
     await openDeleteDialog(app)
     await app.pressDialogButton('Delete')
     await app.pressButton('Recently deleted')
+  },
+  pet_missing: async (app) => {
+    await joinRobinsFamily(app)
+    await returnToPets(app)
+    await app.pressButton('Juniper')
+    await app.setDevSwitch('Offline')
+    await app.runDevAction('Robin deletes Juniper')
+    await app.setDevSwitch('Offline', false)
+    await app.waitForText('This pet was deleted')
   },
   pet_recently_deleted_empty: (app) => app.openSetting('Recently deleted'),
   timeline_empty: (app) => openNewPet(app, 'Timeline'),
