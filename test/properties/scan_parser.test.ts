@@ -105,6 +105,21 @@ describe('parseScan', () => {
     )
   })
 
+  it('preselects no other pet when OCR loses a line', () => {
+    assertProperty(
+      fc.property(caseIndexArbitrary, fractionArbitrary, (index, position) => {
+        const { input } = CASES[index]
+        const { petId } = parseScan(input).pet
+        const pets = input.pets.filter(({ id }) => id !== petId)
+        const lines = [...input.pages[0].lines]
+        lines.splice(Math.floor(position * lines.length), 1)
+
+        expect(parseScan({ ...input, pets, pages: [{ lines }] }).pet.status).not.toBe('matched')
+      }),
+      RUN_COUNT,
+    )
+  })
+
   it('flags every ambiguous date', () => {
     const dateArbitrary = fc
       .tuple(

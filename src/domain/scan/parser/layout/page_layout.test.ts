@@ -55,6 +55,12 @@ describe('sentences', () => {
     expect(getCellTexts(page)).toEqual([['He was vaccinated against Rabies on 4 May 2026']])
   })
 
+  it('are split after 60 words', () => {
+    const rows = getRows('and so on and so on and so on and\n'.repeat(7))
+
+    expect(rows.map(({ cells }) => cells[0].words.length)).toEqual([60, 10])
+  })
+
   it('each get a row', () => {
     const page = createOcrPage('Rabies was given today. Lyme was declined.')
 

@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../../../common/memoize'
 import { containsValue } from '../values/value_patterns'
 import { DRUG_NAME } from '../vocabulary/drugs'
 import { FIELD_LABEL } from '../vocabulary/field_labels'
@@ -53,10 +54,10 @@ export function areInSameSection(first: Row, second: Row): boolean {
 }
 
 /** Whether `cell` names a field and holds no value. */
-export function isLabelCell({ words, foldedText }: Cell): boolean {
+export const isLabelCell = memoizeByReference(({ words, foldedText }: Cell): boolean => {
   if (words.length > MAX_LABEL_WORD_COUNT || /: ?[a-z\d]./.test(foldedText)) return false
   return FIELD_LABEL.test(foldedText) && !containsValue(foldedText)
-}
+})
 
 /** A header is a run of closely spaced rows of labels, with several columns. */
 function findHeaders(grid: CellGrid, lineHeight: number): CellGrid[] {

@@ -1,3 +1,4 @@
+import { memoizeByReference } from '../../../common/memoize'
 import { DATE_PATTERN } from '../values/value_patterns'
 import { ABBREVIATION, CONNECTIVE_ENDING, SENTENCE_WORD } from '../vocabulary/grammar'
 import { concatPatterns, findMatches } from '../vocabulary/term_pattern'
@@ -7,6 +8,8 @@ import type { CellGrid } from './cell_grid'
 const STARTS_WITH_WHOLE_DATE = concatPatterns(/^(?=\d)/, DATE_PATTERN)
 const MIN_SENTENCE_WORD_COUNT = 4
 const MAX_PARAGRAPH_WORD_COUNT = 200
+/** Each name and value searches its whole cell, so the work grows with the square of its length. */
+const MAX_SENTENCE_WORD_COUNT = 60
 const MAX_LINE_GAP_IN_LINE_HEIGHTS = 2.5
 
 /** Rejoins text that wraps or has fill-in gaps, then gives each sentence a row of its own. */
@@ -18,9 +21,10 @@ export function reflowSentences(grid: CellGrid, lineHeight: number): CellGrid {
   return rows.filter((cells) => cells.length > 0).flatMap(splitRow)
 }
 
-export function isSentence({ words, foldedText }: Cell): boolean {
-  return words.length >= MIN_SENTENCE_WORD_COUNT && SENTENCE_WORD.test(foldedText)
-}
+export const isSentence = memoizeByReference(
+  ({ words, foldedText }: Cell): boolean =>
+    words.length >= MIN_SENTENCE_WORD_COUNT && SENTENCE_WORD.test(foldedText),
+)
 
 /** Joins "was vaccinated against", "Rabies", "on" and "4 May 2026". */
 function joinFillIns(cells: readonly Cell[]): Cell[] {
@@ -96,7 +100,8 @@ function splitSentences(cell: Cell): Cell[] {
     const previous = cell.words[index - 1]?.text ?? ''
     const followsListNumber = index === 1 && /^[\dIVXil.]+$/.test(previous)
     const startsSentence = endsSentence(previous) && /^[A-Z]/.test(word.text) && !followsListNumber
-    if (index === 0 || startsSentence) sentences.push([])
+    const isFull = sentences[sentences.length - 1]?.length === MAX_SENTENCE_WORD_COUNT
+    if (index === 0 || startsSentence || isFull) sentences.push([])
     sentences[sentences.length - 1]?.push(word)
   })
   return sentences.map((words) => ({ ...createCell(words), left: cell.left }))

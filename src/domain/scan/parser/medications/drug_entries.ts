@@ -35,7 +35,8 @@ export function findDrugEntries(page: ScanPage): DrugEntry[] {
       span: name,
       isOnlyDrug,
       cells: [
-        ...listEntryCells(name, cellsByName.get(name) ?? [], page),
+        createNameCell(name, names),
+        ...listLaterCells(name, cellsByName.get(name) ?? [], page),
         ...(isOnlyDrug && name === names[0] ? listDirectionsAbove(name, page) : []),
       ],
       dates: isOnlyDrug ? page.dates : (datesByName.get(name) ?? []),
@@ -51,15 +52,25 @@ function findOwner(span: Span, names: readonly Span[]): Span | undefined {
   return rowNames.filter(precedes).pop() ?? rowNames[0]
 }
 
-/** Returns the text from `name` up to the next charge, vaccine or section. */
-function listEntryCells(name: Span, ownCells: readonly Span[], { rows }: ScanPage): Span[] {
-  const laterCells = ownCells.filter(
+/** Returns the text from `name` up to the next of `names` or the end of its cell. */
+function createNameCell(name: Span, names: readonly Span[]): Span {
+  const next = names[names.indexOf(name) + 1]
+  return createSpan(
+    name.row,
+    name.cell,
+    name.start,
+    next?.cell === name.cell ? next.start : undefined,
+  )
+}
+
+/** Returns the `ownCells` after `name`, up to the next charge, vaccine or section. */
+function listLaterCells(name: Span, ownCells: readonly Span[], { rows }: ScanPage): Span[] {
+  return ownCells.filter(
     (span) =>
       compareSpans(span, name) > 0 &&
       span.row.index - name.row.index < MAX_ENTRY_ROW_COUNT &&
       !rows.slice(name.row.index + 1, span.row.index + 1).some(endsEntry),
   )
-  return [createSpan(name.row, name.cell, name.start), ...laterCells]
 }
 
 function endsEntry({ foldedText, headings, index }: Row): boolean {

@@ -109,6 +109,12 @@ describe('readMedications', () => {
     expect(readMedication(`Carprofen\n${item}\nOnce daily`).frequency.value).toBeNull()
   })
 
+  it('gives each drug of a sentence its own directions', () => {
+    const { frequency } = readMedication('Give Metacam once daily and cisapride twice daily.')
+
+    expect(frequency).toMatchObject({ value: 'daily', flagged: false })
+  })
+
   it('flags a refill date between two drugs', () => {
     const { refillOn } = readMedication(
       'Apoquel once daily\nRefill due 1/21/2027\nGabapentin once daily',

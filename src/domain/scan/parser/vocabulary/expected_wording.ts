@@ -50,11 +50,14 @@ export const VISIT_DATE_WORDING = [compileTerms(VISIT_DATE_TERMS, 'time, tax, su
 
 /** Apart from "n/a" and "no", shorter runs of letters are initials, units, codes or OCR noise. */
 const WORD = /\b(?:[a-z]{3,}|[a-z]\/[a-z])\b|[|:-] no(?: \||$)/
+/** Longer text is a paragraph, which is slow to search and has other words. */
+const MAX_TEXT_LENGTH = 200
 
 /**
  * Whether `wording` accounts for every word of `foldedText`. Any other word can change the meaning
  * of a value, as "ideal" does for a weight, and no list of such words is complete.
  */
 export function hasOnlyWording(foldedText: string, wording: readonly RegExp[]): boolean {
+  if (foldedText.length > MAX_TEXT_LENGTH) return false
   return !WORD.test([...wording, NEUTRAL_WORDING].reduce(removeMatches, foldedText))
 }
