@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import { SPACING } from '@/theme/geometry'
 import { Button, type Action } from './button'
 import { Column } from './stack'
-import { Text } from './text'
+import { TitledMessage } from './titled_message'
 
 interface EmptyStateProps {
   artwork: ReactNode
@@ -25,12 +25,7 @@ export function EmptyState({
     <Column gap="lg" align="center" justify="center" style={styles.container}>
       {artwork}
       <Column gap="sm" style={styles.text}>
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-        <Text color="muted" align="center">
-          {message}
-        </Text>
+        <TitledMessage title={title} message={message} />
       </Column>
       {action && <Button {...action} style={styles.action} />}
       {secondaryAction && (

@@ -7,7 +7,7 @@ import { Button } from '../button'
 import { Card } from '../card'
 import { IconCircle } from '../icon_circle'
 import { Row } from '../stack'
-import { Text } from '../text'
+import { TitledMessage } from '../titled_message'
 
 interface ConfirmDialogProps {
   icon: LucideIcon
@@ -49,12 +49,7 @@ export function ConfirmDialog({
       >
         <Card style={styles.dialog}>
           <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'info'} size={60} />
-          <Text role="heading" variant="title" align="center">
-            {title}
-          </Text>
-          <Text color="muted" align="center">
-            {message}
-          </Text>
+          <TitledMessage title={title} message={message} />
           <Row canWrap gap="sm" style={styles.buttons}>
             <Button
               variant="outline"

@@ -11,7 +11,7 @@ import { useBusyTask } from '../../components/feedback/use_busy_task'
 import { IconCircle } from '../../components/icon_circle'
 import { Notice } from '../../components/notice'
 import { Column } from '../../components/stack'
-import { Text } from '../../components/text'
+import { TitledMessage } from '../../components/titled_message'
 import { getCloudErrorMessage } from '../cloud_error_messages'
 import { SYNC_STATES } from '../sync_states'
 import { SignInButtons } from './sign_in_buttons'
@@ -28,12 +28,7 @@ export function SyncStatusCard(): ReactElement {
     <Card>
       <Column gap="sm" align="center" aria-live="polite" style={{ paddingVertical: SPACING.sm }}>
         <IconCircle {...iconStyle} size={64} />
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-        <Text color="muted" align="center">
-          {message}
-        </Text>
+        <TitledMessage title={title} message={message} />
       </Column>
       {hasRejectedRecords && (
         <Notice message="Some records in your cloud couldn't be read and were left as they are. Updating Tailkeep may help." />
