@@ -35,8 +35,9 @@ function readChoice<Choice extends string>(name: string, choices: [Choice, ...Ch
 
 function readHttpsUrl(name: string): string | undefined {
   const url = process.env[name]
-  if (url && !url.startsWith('https://'))
+  if (url && !url.startsWith('https://')) {
     throw new Error(`${name} is "${url}"; expected an https:// URL`)
+  }
   return url || undefined
 }
 

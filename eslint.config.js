@@ -53,6 +53,7 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
       'no-nested-ternary': 'error',
     },

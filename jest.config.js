@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os')
 const iosPreset = require('jest-expo/ios/jest-preset')
 const androidPreset = require('jest-expo/android/jest-preset')
 
@@ -49,6 +50,10 @@ function createPlatformProject(platform, preset, otherPlatform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which on two cores means no parallelism.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // Each screen test file loads the whole app, and a worker does not release it.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedConfig,

@@ -1,11 +1,14 @@
 import { defineConfig } from '@playwright/test'
+import { availableParallelism } from 'node:os'
 import { getChromiumLaunchOptions } from './scripts/chromium'
 
+const MAX_WORKER_COUNT = 4
 const port = Number(process.env.PREVIEW_PORT ?? 8190)
 
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -28,12 +28,13 @@ export function createSignerServer({
   const admitRequest = createRateLimiter(getTime)
 
   async function handleSigningRequest(request: IncomingMessage): Promise<Reply> {
-    if (!admitRequest(getClientAddress(request, proxyCount)))
+    if (!admitRequest(getClientAddress(request, proxyCount))) {
       return {
         status: 429,
         body: 'Rate limit exceeded',
         headers: { 'Retry-After': WINDOW_SECONDS },
       }
+    }
 
     // Node reads no more of a body than its declared length.
     const contentLength = request.headers['content-length']

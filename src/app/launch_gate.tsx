@@ -24,7 +24,8 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   }, [isLoaded])
 
   if (!isLoaded) return null
-  if (launchStatus === 'failed')
+  if (launchStatus === 'failed') {
     return <RecoveryPage failure={{ reason: 'storageError', hasSnapshot: false }} />
+  }
   return vaultFailure ? <RecoveryPage failure={vaultFailure} /> : children
 }

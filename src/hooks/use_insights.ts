@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
 import type { InsightsState } from '@/domain/insights/insights_state'
-import { getPetHistory } from '@/domain/insights/pet_history'
+import { getPatternInput } from '@/domain/insights/pattern_input'
 import { getPetInsights, type PetInsights } from '@/domain/insights/pet_insights'
 import type { Pet } from '@/domain/pets/pet'
 import { useServices } from './app_context'
@@ -18,7 +18,7 @@ export function usePetInsights(pet: Pet | undefined): PetInsights | undefined {
   const state = useInsightsState()
   const context = useDisplayContext()
   return useMemo(
-    () => pet && getPetInsights(getPetHistory(index, pet), state, context),
+    () => pet && getPetInsights(getPatternInput(index, pet), state, context),
     [index, pet, state, context],
   )
 }

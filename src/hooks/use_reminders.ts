@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
 import type { ClosedReminder, Reminder } from '@/domain/reminders/reminder'
-import { getReminderHistory } from '@/domain/reminders/reminder_log'
+import { getReminderHistory } from '@/domain/reminders/reminder_history'
 import type { NotificationPermission } from '@/ports/device/push_gateway'
 import { useServices } from './app_context'
 import { useVaultIndex } from './use_vault'

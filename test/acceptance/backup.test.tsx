@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native'
 import { unzipSync } from 'fflate'
+import { readSharedBytes } from '../support/shared_file'
 import {
   BISCUIT,
   createArchiveOf,
   createPortsWithFiles,
   HOUSEHOLD,
   RABIES,
-  readSharedFile,
   readVaultContent,
   writePickedFile,
 } from '../support/backup_helpers'
@@ -45,7 +45,7 @@ describe('creating a backup on the free tier', () => {
     await pressButton('Create backup')
     await pressButton('Save or share')
 
-    expect(Object.keys(unzipSync(readSharedFile(ports)))).toContain('files/blood-panel.jpg')
+    expect(Object.keys(unzipSync(readSharedBytes(ports)))).toContain('files/blood-panel.jpg')
   })
 
   it('names the files that are not on the phone', async () => {

@@ -1,6 +1,6 @@
 import { addDays } from '@/domain/calendar/calendar_date'
 import { detectPatterns } from '@/domain/insights/detectors/detect_patterns'
-import { getPetHistory } from '@/domain/insights/pet_history'
+import { getPatternInput } from '@/domain/insights/pattern_input'
 import { SPECIES } from '@/domain/pets/pet'
 import { TODAY } from '../fakes/device_fakes'
 import { buildIndex, buildVaccine, buildVisit } from '../support/builders'
@@ -11,7 +11,7 @@ function measureShare(historyCount, buildRecords, predicate) {
   const random = createRandom(8)
   const results = Array.from({ length: historyCount }, () => {
     const records = buildRecords(random)
-    return predicate(detectPatterns(getPetHistory(buildIndex(records), records[0]), TODAY))
+    return predicate(detectPatterns(getPatternInput(buildIndex(records), records[0]), TODAY))
   })
   return results.filter(Boolean).length / historyCount
 }

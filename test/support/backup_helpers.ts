@@ -4,6 +4,7 @@ import { createBackupService } from '@/services/backup/backup_service'
 import { createCoreServices } from '@/services/core_services'
 import { buildDocument, buildPet, buildVaccine } from './builders'
 import { createSeededPorts, openStoredVault } from './launch_services'
+import { readSharedBytes } from './shared_file'
 
 export const MANIFEST_NAME = 'tailkeep-backup.json'
 
@@ -45,14 +46,10 @@ export function createAbortingControl(byteCount = 1) {
   return { signal, onProgress: ({ completedBytes }) => completedBytes >= byteCount && abort() }
 }
 
-export function readSharedFile({ cacheFiles, shareSheet }) {
-  return cacheFiles.disk.get(shareSheet.shareFile.mock.lastCall[0])
-}
-
 export async function createArchive(device) {
   const createdBackup = await device.backup.createBackup(createControl())
   await createdBackup.share()
-  return readSharedFile(device.ports)
+  return readSharedBytes(device.ports)
 }
 
 export async function createArchiveOf(deviceOptions) {

@@ -3,6 +3,7 @@ import { unescape } from 'html-escaper'
 import { getPetHistory } from '@/domain/export/pet_history'
 import { TODAY } from '../fakes/device_fakes'
 import { buildIndex, buildPet } from './builders'
+import { readSharedBytes } from './shared_file'
 
 export const CONTEXT = { today: TODAY, locale: 'en-US', regionCode: 'US', weightUnit: 'kg' }
 
@@ -15,10 +16,6 @@ export function buildHistory(records = [], petFields = {}) {
 export function extractBodyText(html) {
   const body = html.slice(html.indexOf('<body>'))
   return unescape(body.replace(/(<[^>]*>|\s)+/g, ' '))
-}
-
-export function readSharedBytes({ shareSheet, cacheFiles }) {
-  return cacheFiles.disk.get(shareSheet.shareFile.mock.lastCall[0])
 }
 
 export function readSharedPdfText(ports) {

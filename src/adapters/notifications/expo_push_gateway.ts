@@ -92,8 +92,9 @@ function cancelSlot(reminderId: string, slot: NotificationSlot): Promise<void> {
 /** A CALENDAR trigger follows time zone changes, but Android rejects it. */
 function toTrigger(triggerAt: LocalDateTime): Notifications.SchedulableNotificationTriggerInput {
   const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes
-  if (Platform.OS === 'android')
+  if (Platform.OS === 'android') {
     return { type: DATE, date: toTimestamp(triggerAt), channelId: CHANNEL_ID }
+  }
 
   const [year, month, day] = triggerAt.date.split('-').map(Number)
   return { type: CALENDAR, year, month, day, hour: triggerAt.hour, minute: 0, repeats: false }

@@ -41,8 +41,9 @@ export function useExternalNavigation(): void {
   const handleUrl = useEffectEvent((url: string) => {
     const link = parseDeepLink(url)
     if (!link) return
-    if (link.target === 'reminder')
+    if (link.target === 'reminder') {
       return handleReminder({ reminderId: link.reminderId, action: 'open' })
+    }
 
     sheets.dismissAll()
     if (link.target === 'emergency') navigation.navigate('Emergency', {})

@@ -9,13 +9,13 @@ import {
 import { buildWeightLossRecords, buildWeightSeries } from '../../../test/support/insights_setup'
 import { toDismissal } from './dismissal'
 import { OPTED_OUT_STATE } from './insights_state'
-import { getPetHistory } from './pet_history'
+import { getPatternInput } from './pattern_input'
 import { getPetInsights } from './pet_insights'
 
 function getInsights(records, { dismissals = [], weightUnit = 'kg' } = {}) {
   const state = { ...OPTED_OUT_STATE, isEnabled: true, dismissals }
   const context = { today: TODAY, locale: 'en-US', weightUnit }
-  return getPetInsights(getPetHistory(buildIndex(records), records[0]), state, context).insights
+  return getPetInsights(getPatternInput(buildIndex(records), records[0]), state, context).insights
 }
 
 function getDogTexts(records) {

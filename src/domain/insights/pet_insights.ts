@@ -5,7 +5,7 @@ import { describePattern } from './detectors/pattern_description'
 import { repeatsDismissal } from './dismissal'
 import type { Insight } from './insight'
 import { needsApproval, type InsightsState, type RequestOutcome } from './insights_state'
-import { hasEnoughRecords, type PetHistory } from './pet_history'
+import { hasEnoughRecords, type PatternInput } from './pattern_input'
 
 export type ModelState = RequestOutcome | { status: 'unused' | 'needsApproval' | 'loading' }
 
@@ -20,7 +20,7 @@ export interface PetInsights {
 
 /** Returns undefined, and runs no detector, until the user has opted in. */
 export function getPetInsights(
-  history: PetHistory,
+  history: PatternInput,
   state: InsightsState,
   context: DisplayContext,
 ): PetInsights | undefined {
@@ -40,16 +40,17 @@ export function getPetInsights(
   }
 }
 
-function getModelState(history: PetHistory, state: InsightsState): ModelState {
-  if (!state.endpoint || state.isEndpointDeclined || !hasEnoughRecords(history))
+function getModelState(history: PatternInput, state: InsightsState): ModelState {
+  if (!state.endpoint || state.isEndpointDeclined || !hasEnoughRecords(history)) {
     return { status: 'unused' }
+  }
   if (needsApproval(state)) return { status: 'needsApproval' }
   return state.outcomesByPetId[history.pet.id] ?? { status: 'loading' }
 }
 
 function toDeviceInsight(
   pattern: Pattern,
-  { pet }: PetHistory,
+  { pet }: PatternInput,
   { dismissals }: InsightsState,
   context: DisplayContext,
 ): Insight {
@@ -69,7 +70,7 @@ function toDeviceInsight(
 /** Drops each insight that cites a deleted record, and marks the dismissed ones. */
 function selectModelInsights(
   insights: readonly Insight[],
-  { weights, vaccines, medications, visits }: PetHistory,
+  { weights, vaccines, medications, visits }: PatternInput,
   { dismissals }: InsightsState,
 ): Insight[] {
   const liveIds = new Set([...weights, ...vaccines, ...medications, ...visits].map(({ id }) => id))

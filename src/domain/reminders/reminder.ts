@@ -55,3 +55,11 @@ export function toReminderSubject({
 }: ReminderSubject): ReminderSubject {
   return { kind, refId, dueOn, petId, title }
 }
+
+export function toClosedReminder(
+  subject: ReminderSubject,
+  state: ClosedReminder['state'],
+  closedOn: ClosedReminder['closedOn'],
+): ClosedReminder {
+  return { ...toReminderSubject(subject), id: getReminderId(subject), state, closedOn }
+}

@@ -1,9 +1,8 @@
 import { toCalendarDate, type Timestamp } from '../calendar/calendar_date'
-import { sortDescending } from '../common/collections'
-import { getPets } from '../vault/household'
-import { getHouseholdRecords, getPetRecords, type VaultIndex } from '../vault/vault_index'
+import { getHouseholdRecords, type VaultIndex } from '../vault/vault_index'
 import {
   getReminderId,
+  toClosedReminder,
   toReminderSubject,
   type ClosedReminder,
   type DueItem,
@@ -56,19 +55,6 @@ export function pruneReminderLog(log: ReminderLog, index: VaultIndex): ReminderL
   return cancelled.length === log.cancelled.length ? log : { ...log, cancelled }
 }
 
-/** Returns the done and cancelled reminders of visible pets, newest first. */
-export function getReminderHistory(index: VaultIndex, log: ReminderLog): ClosedReminder[] {
-  const petIds = getPets(index).map((pet) => pet.id)
-  const done = petIds
-    .flatMap((petId) => getPetRecords(index, petId, 'reminderCompletion'))
-    .map((completion) => toClosedReminder(completion, 'done', completion.doneOn))
-  const doneIds = new Set(done.map(({ id }) => id))
-  const cancelled = log.cancelled.filter(
-    ({ id, petId }) => !doneIds.has(id) && petIds.includes(petId),
-  )
-  return sortDescending([...done, ...cancelled], ({ closedOn }) => closedOn)
-}
-
 /**
  * A new lead time resets `firstSeenAt`, because it can move `notifyAt` into the past. So does a
  * clock that was set back, because a future `firstSeenAt` would delay the notification.
@@ -78,12 +64,4 @@ function toOpenEntry(item: DueItem, previous: OpenEntry | undefined, now: Timest
     return { ...toReminderSubject(item), leadDays: item.leadDays, firstSeenAt: now }
   }
   return previous.title === item.title ? previous : { ...previous, title: item.title }
-}
-
-function toClosedReminder(
-  subject: ReminderSubject,
-  state: ClosedReminder['state'],
-  closedOn: ClosedReminder['closedOn'],
-): ClosedReminder {
-  return { ...toReminderSubject(subject), id: getReminderId(subject), state, closedOn }
 }

@@ -57,8 +57,9 @@ export function findAnswerHint(
   field: ReviewField,
   { weightUnit, locale }: DisplayContext,
 ): string | undefined {
-  if (field.value === '')
+  if (field.value === '') {
     return field.question === 'missing' ? EMPTY_VALUE_HINTS[field.name] : undefined
+  }
   const grams = field.name === 'weight' ? parseWeightGrams(field.value, weightUnit, locale) : null
   if (grams === null) return undefined
   return `${formatWeight(grams, 'kg', locale)} is ${formatWeight(grams, 'lb', locale)}.`

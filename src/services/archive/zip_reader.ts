@@ -32,8 +32,9 @@ export function readEntryBytes(file: ZipFile, entry: ZipEntry): Uint8Array {
     offset += chunk.length
   }
   const crc = updateCrc32(0, bytes)
-  if (crc !== entry.crc)
+  if (crc !== entry.crc) {
     throw new ZipError('corrupt', `Entry has CRC ${crc}; expected ${entry.crc}`)
+  }
   return bytes
 }
 

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/domain/calendar/calendar_date'
+import { readSharedBytes } from '../../../test/support/shared_file'
 import {
   createAbortingControl,
   createArchive,
@@ -7,7 +8,6 @@ import {
   HOUSEHOLD,
   openArchive,
   openDevice,
-  readSharedFile,
 } from '../../../test/support/backup_helpers'
 import { flushPromises } from '../../../test/support/launch_services'
 
@@ -39,7 +39,7 @@ describe('a created archive', () => {
     control.abort()
     await flushPromises()
 
-    expect(readSharedFile(ports)).toBeDefined()
+    expect(readSharedBytes(ports)).toBeDefined()
   })
 
   it.each([

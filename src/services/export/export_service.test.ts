@@ -1,12 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate'
 import { createExportRequest } from '@/domain/export/export_request'
 import { buildDocument } from '../../../test/support/builders'
-import {
-  buildHistory,
-  CONTEXT,
-  extractBodyText,
-  readSharedBytes,
-} from '../../../test/support/export_helpers'
+import { readSharedBytes } from '../../../test/support/shared_file'
+import { buildHistory, CONTEXT, extractBodyText } from '../../../test/support/export_helpers'
 import { launchServices, relaunchServices } from '../../../test/support/launch_services'
 import { createExportJob } from './export_job'
 

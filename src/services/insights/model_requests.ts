@@ -12,7 +12,7 @@ import {
   buildInsightsPayload,
   type IndexedPayload,
 } from '@/domain/insights/payload/insights_payload'
-import { getPetHistory, hasEnoughRecords } from '@/domain/insights/pet_history'
+import { getPatternInput, hasEnoughRecords } from '@/domain/insights/pattern_input'
 import { validateReply } from '@/domain/insights/reply_validation'
 import { findPet } from '@/domain/vault/household'
 import type { Ports } from '@/ports/ports'
@@ -75,7 +75,7 @@ export function createModelRequests(
     endpoint: InsightsEndpoint,
   ): Promise<ModelRequest | undefined> {
     const pet = findPet(vault.index, petId)
-    if (!pet || !hasEnoughRecords(getPetHistory(vault.index, pet))) return undefined
+    if (!pet || !hasEnoughRecords(getPatternInput(vault.index, pet))) return undefined
     const today = calendar.store.getState()
     const indexed = buildInsightsPayload(vault.index, pet, today, store.getState().pastIdentifiers)
     const bytes = new TextEncoder().encode(JSON.stringify(indexed.payload))

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/domain/calendar/calendar_date'
-import { getReminderHistory } from '@/domain/reminders/reminder_log'
+import { getReminderHistory } from '@/domain/reminders/reminder_history'
 import {
   buildCustomReminder,
   buildMedication,

@@ -79,8 +79,9 @@ function renderBody(
   layout: Layout,
   context: RenderContext,
 ): ReactElement | ReactElement[] {
-  if (content.type === 'message')
+  if (content.type === 'message') {
     return <Message message={content} isStacked={layout !== 'wide'} context={context} />
+  }
 
   const Row = layout === 'wide' ? WideRow : CompactRow
   const rows = content.rows.map((row, index) => <Row key={index} row={row} context={context} />)

@@ -169,12 +169,14 @@ export function renderHomeScreenWidget(
   ): ReactElement {
     const title = renderText(target.title, isSmall ? 'callout' : 'headline', palette.heading, true)
     const texts = [title, renderText(detail, 'footnote', palette.muted), pill]
-    if (isSmall)
+    if (isSmall) {
       return renderLink(target, 0, [
         renderColumn(2, [renderAvatar(target.avatar, 48), spacer, texts]),
       ])
-    if (!isLarge)
+    }
+    if (!isLarge) {
       return renderLink(target, 14, [renderAvatar(target.avatar, 64), renderColumn(2, texts)])
+    }
     const column = (
       <VStack spacing={8}>{[spacer, renderAvatar(target.avatar, 96), texts, spacer]}</VStack>
     )
@@ -184,8 +186,9 @@ export function renderHomeScreenWidget(
   function renderBody(): ReactNode {
     const firstRow = props.rows[0]
     if (!firstRow) return props.message && renderSingle(props.message, props.message.detail)
-    if ((isSmall || isLarge) && props.rows.length === 1)
+    if ((isSmall || isLarge) && props.rows.length === 1) {
       return renderSingle(firstRow, firstRow.petName, renderDuePill(firstRow))
+    }
 
     const renderWideRow = isLarge ? renderLargeRow : renderMediumRow
     const rows = props.rows.map(isSmall ? renderSmallRow : renderWideRow)

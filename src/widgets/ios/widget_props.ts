@@ -97,8 +97,9 @@ export function toLockScreenProps(content: WidgetContent, context: PropsContext)
   const { target, details } = summarizeWidget(content)
   const targetProps = toTargetProps(target, context)
   const rectangular = { ...targetProps, details }
-  if (content.type === 'message')
+  if (content.type === 'message') {
     return { rectangular, inline: targetProps, circular: { ...targetProps, title: '' } }
+  }
 
   const [{ shortDueLabel, title, petName }] = content.rows
   return {

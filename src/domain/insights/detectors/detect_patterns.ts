@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../../calendar/calendar_date'
-import type { PetHistory } from '../pet_history'
+import type { PatternInput } from '../pattern_input'
 import type { Pattern } from './pattern'
 import { detectVaccineGaps } from './vaccine_gaps'
 import { detectVisitPatterns } from './visit_patterns'
@@ -7,7 +7,7 @@ import { detectWeightTrend } from './weight_trend'
 
 /** Returns the patterns of the on-device detectors, in display order. */
 export function detectPatterns(
-  { pet, weights, visits, vaccines }: PetHistory,
+  { pet, weights, visits, vaccines }: PatternInput,
   today: CalendarDate,
 ): Pattern[] {
   const weightTrend = detectWeightTrend(pet, weights, today)

@@ -4,7 +4,7 @@ import { memoizeByKey } from '../../common/memoize'
 import type { Pet, Species } from '../../pets/pet'
 import type { VaultIndex } from '../../vault/vault_index'
 import type { WeightEntry } from '../../weight/weight_entry'
-import { getPetHistory } from '../pet_history'
+import { getPatternInput } from '../pattern_input'
 import { findNewIdentifiers, type Identifier } from './identifiers'
 import { createRedactor } from './redaction'
 
@@ -35,7 +35,7 @@ export function buildInsightsPayload(
   today: CalendarDate,
   pastIdentifiers: readonly Identifier[],
 ): IndexedPayload {
-  const { weights, vaccines, medications, visits } = getPetHistory(index, pet)
+  const { weights, vaccines, medications, visits } = getPatternInput(index, pet)
   const redactText = memoizeByKey(
     createRedactor([...pastIdentifiers, ...findNewIdentifiers(index, pastIdentifiers)]),
   )

@@ -37,8 +37,9 @@ export function DatePrompt({
     onDismiss: onClose,
   }
 
-  if (Platform.OS === 'android')
+  if (Platform.OS === 'android') {
     return <DatePicker {...pickerProps} onChange={onSelect} onClear={onClear} />
+  }
   return (
     <Sheet title={label} onClose={onClose}>
       <Column align="center">

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye'
 import type { ReactElement } from 'react'
-import { inviteSchema } from '@/domain/family/share'
+import { inviteSchema } from '@/domain/family/invite_form'
 import { getHostName } from '@/domain/sync/cloud_account'
 import { useServices } from '@/hooks/app_context'
 import { useCloudConnection } from '@/hooks/use_sync_status'

@@ -56,8 +56,9 @@ export function PurchaseControls(): ReactElement {
     setRunningRequest(undefined)
   }
 
-  if (product.status === 'loading')
+  if (product.status === 'loading') {
     return <Button isBusy variant="tinted" label="Getting the price" onPress={() => undefined} />
+  }
   if (product.status === 'failed') {
     return Platform.OS === 'android' ? (
       <Notice message="The store is unavailable in this edition. On Android, Tailkeep Plus is a separate paid edition. A backup from Settings moves your records into it." />

@@ -44,8 +44,9 @@ function ScanStart(): ReactElement {
     navigation.navigate('ScanFlow', { pickedUris: images.map(({ uri }) => uri) })
   }
 
-  if (denial)
+  if (denial) {
     return <EmptyState {...INTRODUCTION} title="Read-only" message={DENIAL_MESSAGES[denial]} />
+  }
   if (tier === 'free') return <LockedState {...INTRODUCTION} />
   if (pets.length === 0) {
     const action = { label: 'Add a pet first', onPress: () => navigation.navigate('PetForm', {}) }

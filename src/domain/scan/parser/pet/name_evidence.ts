@@ -67,8 +67,9 @@ export function findNameEvidence(name: string, page: ScanPage): NameEvidence[] {
 function classifyName(span: Span, page: ScanPage): NameEvidence | undefined {
   const before = getTextBefore(span)
   const after = getTextAfter(span)
-  if (ENDS_WITH_TITLE.test(before) || /(?:\bby|belong[a-z]{1,3} to) $/.test(before))
+  if (ENDS_WITH_TITLE.test(before) || /(?:\bby|belong[a-z]{1,3} to) $/.test(before)) {
     return undefined
+  }
 
   const label = /[a-z]{2}/.test(before)
     ? getInlineLabel(before.replace(/: [a-z]+, $/, ':'))

@@ -116,8 +116,9 @@ function canOwnDate({ span, kind }: Subject, date: LabelledDate, page: ScanPage)
   }
   // On an invoice, a due date that is apart from the vaccine is the payment's.
   const mayBePaymentDate = role === 'due' && page.hasPrices && !date.labelText.includes('next')
-  if (role === 'due' || role === 'expiry')
+  if (role === 'due' || role === 'expiry') {
     return !mayBePaymentDate || followsClosely(date.span, span)
+  }
 
   const maxDistance = role === 'unlabelled' ? 1 : MAX_ROW_DISTANCE
   return kind !== 'title' && Math.abs(date.span.row.index - span.row.index) <= maxDistance

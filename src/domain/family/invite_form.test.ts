@@ -1,4 +1,4 @@
-import { parseEmailAddress } from './share'
+import { parseEmailAddress } from './invite_form'
 
 describe('parseEmailAddress', () => {
   it.each([

@@ -9,7 +9,7 @@ import type { WeightEntry } from '../weight/weight_entry'
 import { sortWeightEntries } from '../weight/weight_history'
 
 /** The records that Patterns reads. Each list is oldest first. */
-export interface PetHistory {
+export interface PatternInput {
   pet: Pet
   weights: readonly WeightEntry[]
   vaccines: readonly Vaccine[]
@@ -35,7 +35,7 @@ const sortVaccines = createDateSorter<Vaccine>(({ givenOn }) => givenOn)
 const sortMedications = createDateSorter<Medication>(({ startOn }) => startOn)
 const sortVisits = createDateSorter<Visit>(({ date }) => date)
 
-export function getPetHistory(index: VaultIndex, pet: Pet): PetHistory {
+export function getPatternInput(index: VaultIndex, pet: Pet): PatternInput {
   return {
     pet,
     weights: sortWeightEntries(getPetRecords(index, pet.id, 'weight')),
@@ -46,7 +46,12 @@ export function getPetHistory(index: VaultIndex, pet: Pet): PetHistory {
 }
 
 /** Returns whether there are three records, two of which have the same type and can be compared. */
-export function hasEnoughRecords({ weights, vaccines, medications, visits }: PetHistory): boolean {
+export function hasEnoughRecords({
+  weights,
+  vaccines,
+  medications,
+  visits,
+}: PatternInput): boolean {
   const counts = [weights, vaccines, medications, visits].map((records) => records.length)
   return Math.max(...counts) > 1 && counts.reduce((sum, count) => sum + count) >= MIN_RECORD_COUNT
 }
