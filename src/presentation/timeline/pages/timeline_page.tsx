@@ -1,13 +1,13 @@
 import History from 'lucide-react-native/icons/history'
 import Search from 'lucide-react-native/icons/search'
 import { useMemo, useState, type ReactElement } from 'react'
-import { useWindowDimensions } from 'react-native'
 import { getMonthStart } from '@/domain/calendar/calendar_grid'
 import { formatMonthYear } from '@/domain/calendar/date_format'
 import { groupBy } from '@/domain/common/collections'
 import { getTimeline, getTimelineEntryKey, type TimelineEntry } from '@/domain/timeline/timeline'
 import { filterTimeline, type TimelineFilter } from '@/domain/timeline/timeline_search'
 import { getVets } from '@/domain/vault/household'
+import { useEditDenial } from '@/hooks/use_access'
 import { useDisplayContext } from '@/hooks/use_display_context'
 import { useVaultIndex } from '@/hooks/use_vault'
 import type { ListSection } from '../../components/screen/card_list'
@@ -18,13 +18,11 @@ import { TimelineFilters } from '../components/timeline_filters'
 import { TimelineRow } from '../components/timeline_row'
 
 const NO_FILTER: TimelineFilter = { type: 'all', query: '' }
-/** On a shorter screen the Patterns card would push the empty state's button out of view. */
-const MIN_HEIGHT_FOR_PATTERNS_FIRST = 760
 
 export function TimelinePage({ pet }: PetTabProps): ReactElement {
   const index = useVaultIndex()
   const { today, locale } = useDisplayContext()
-  const { height, fontScale } = useWindowDimensions()
+  const isEditable = useEditDenial(pet.id) === undefined
   const [filter, setFilter] = useState(NO_FILTER)
   const [isAdding, setIsAdding] = useState(false)
   const entries = useMemo(() => getTimeline(index, pet.id, today), [index, pet.id, today])
@@ -33,14 +31,15 @@ export function TimelinePage({ pet }: PetTabProps): ReactElement {
     [entries, filter, index, locale],
   )
   // During a search the results need the room that the keyboard leaves.
-  const patternsCard = !pet.deceasedOn && !filter.query && <PatternsCard pet={pet} />
-  const showsPatternsFirst =
-    entries.length > 0 || height / fontScale >= MIN_HEIGHT_FOR_PATTERNS_FIRST
+  const showsPatterns = !pet.deceasedOn && !filter.query
+  const addAction = { label: 'Add record', onPress: () => setIsAdding(true) }
 
   const noRecords = {
     badge: { icon: History, tone: 'info' },
     title: 'No records yet',
     message: `Vaccines, visits, meds and weights for ${pet.name} will line up here.`,
+    // Keeps the floating button, because Patterns can push this one off a short screen.
+    action: isEditable ? { ...addAction, label: 'Add the first record' } : undefined,
   } as const
   const noMatches = {
     badge: { icon: Search, tone: 'info' },
@@ -55,15 +54,14 @@ export function TimelinePage({ pet }: PetTabProps): ReactElement {
         pet={pet}
         header={
           <>
-            {showsPatternsFirst && patternsCard}
+            {showsPatterns && <PatternsCard pet={pet} />}
             {entries.length > 0 && <TimelineFilters filter={filter} onChange={setFilter} />}
           </>
         }
-        footer={!showsPatternsFirst && patternsCard}
         sections={sections}
         getKey={getTimelineEntryKey}
         renderItem={(entry) => <TimelineRow entry={entry} />}
-        addAction={{ label: 'Add record', onPress: () => setIsAdding(true) }}
+        addAction={addAction}
         empty={entries.length > 0 ? noMatches : noRecords}
       />
       {isAdding && <AddRecordSheet pet={pet} onClose={() => setIsAdding(false)} />}
