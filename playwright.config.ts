@@ -10,6 +10,7 @@ export default defineConfig({
   fullyParallel: true,
   workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

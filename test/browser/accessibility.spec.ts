@@ -17,7 +17,7 @@ for (const [name, openScene] of loadScenes()) {
 test.describe('the accessibility checks', () => {
   test.beforeEach(async ({ app }) => {
     await app.launchEmpty()
-    await app.hideDevPanel()
+    await app.prepareForCapture()
   })
 
   test('report a button without a label', async ({ app, page }) => {

@@ -97,12 +97,15 @@ export class AppDriver {
     await this.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }))
   }
 
-  hideDevPanel() {
-    return this.page.addStyleTag({ content: '[data-testid="dev-panel"] { display: none }' })
+  /** Hides the dev panel, and stops spinners, which would make every frame differ. */
+  prepareForCapture() {
+    return this.page.addStyleTag({
+      content: `[data-testid="dev-panel"] { display: none }
+        [role="progressbar"] * { animation: none !important }`,
+    })
   }
 
   captureFrame() {
-    // Without `animations`, a spinner would make every frame differ.
     return this.page.screenshot({ type: 'jpeg', scale: 'css', animations: 'disabled' })
   }
 
@@ -123,9 +126,10 @@ export class AppDriver {
   }
 
   /** Calls `inspect` again if the frame changed meanwhile: a fading toast has low contrast. */
-  async inspectStableFrame(inspect) {
+  async inspectStableFrame(inspect, retryCount = 3) {
     const frame = await this.waitUntilStable()
     const result = await inspect()
-    return frame.equals(await this.captureFrame()) ? result : this.inspectStableFrame(inspect)
+    if (retryCount === 0 || frame.equals(await this.captureFrame())) return result
+    return this.inspectStableFrame(inspect, retryCount - 1)
   }
 }

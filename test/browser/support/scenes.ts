@@ -14,7 +14,7 @@ export function loadScenes() {
 
 /** Returns the result of `inspect` for each colour scheme, with the dev panel hidden. */
 export async function inspectColorSchemes(app, inspect) {
-  await app.hideDevPanel()
+  await app.prepareForCapture()
   const results = {}
   for (const colorScheme of ['light', 'dark']) {
     await app.page.emulateMedia({ colorScheme })
