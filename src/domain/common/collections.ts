@@ -30,15 +30,15 @@ export function findMaximum<Item>(
 
 /** `Map.groupBy`, which Hermes lacks. */
 export function groupBy<Item, Key>(
-  items: Iterable<Item>,
+  items: readonly Item[],
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>()
-  for (const item of items) {
+  items.forEach((item) => {
     const key = getKey(item)
     const group = groups.get(key)
     if (group) group.push(item)
     else groups.set(key, [item])
-  }
+  })
   return groups
 }

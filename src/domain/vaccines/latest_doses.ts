@@ -27,14 +27,16 @@ export function getLatestDoses<Dose extends DoseFields>(
     }
   }
 
-  return [...groupBy(latestByComponent, ([, vaccine]) => vaccine)].map(([vaccine, entries]) => {
-    const { name } = vaccine
-    if (entries.length === getVaccineComponents(name, species).length) {
-      return { vaccine, title: name, boosterName: name }
-    }
-    const boosterName = entries.map(([component]) => component).join(', ')
-    return { vaccine, title: `${name} (${boosterName})`, boosterName }
-  })
+  return [...groupBy([...latestByComponent], ([, vaccine]) => vaccine)].map(
+    ([vaccine, entries]) => {
+      const { name } = vaccine
+      if (entries.length === getVaccineComponents(name, species).length) {
+        return { vaccine, title: name, boosterName: name }
+      }
+      const boosterName = entries.map(([component]) => component).join(', ')
+      return { vaccine, title: `${name} (${boosterName})`, boosterName }
+    },
+  )
 }
 
 /** Counts the doses before `dose` that share a component with it. */

@@ -22,7 +22,9 @@ export class RecordTable {
   }
 
   getAllRecords(): StoredRecord[] {
-    return Array.from(this.entriesById.values(), (entry) => entry.record)
+    const records: StoredRecord[] = []
+    this.entriesById.forEach(({ record }) => records.push(record))
+    return records
   }
 
   isPendingSync(id: string): boolean {
